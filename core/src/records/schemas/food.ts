@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import {
+  ENTRY_KCAL_RANGE,
+  ENTRY_MACRO_RANGE,
+  FOOD_LOG_METHODS,
+  GRAMS_RANGE,
+  KCAL_PER_100G_RANGE,
+  MACRO_PER_100G_RANGE,
+  MEALS,
+} from '../../nutrition/foodOptions';
+import {
+  baseRecordSchema,
+  catalogIdSchema,
+  createNumberSchema,
+  defaultToNull,
+  instantSchema,
+  localDateSchema,
+  nameSchema,
+} from './fields';
+
+export const portionSchema = z.object({ label: nameSchema, grams: z.number().positive().max(50_000) });
+
+/** A food that the member created or corrected. */
+export const foodItemSchema = baseRecordSchema.extend({
+  source: z.enum(['barcode', 'custom']),
+  name: nameSchema,
+  brand: defaultToNull(nameSchema),
+  barcode: defaultToNull(z.string().regex(/^\d{6,14}$/)),
+  kcalPer100g: createNumberSchema(KCAL_PER_100G_RANGE),
+  proteinPer100g: createNumberSchema(MACRO_PER_100G_RANGE),
+  carbPer100g: createNumberSchema(MACRO_PER_100G_RANGE),
+  fatPer100g: createNumberSchema(MACRO_PER_100G_RANGE),
+  portions: z.array(portionSchema).max(20).default([]),
+});
+export type FoodItem = z.infer<typeof foodItemSchema>;
+
+const macroSchema = defaultToNull(createNumberSchema(ENTRY_MACRO_RANGE));
+
+/** An amount of a food with its own copy of the name and nutrients, so that later edits leave history unchanged. */
+export const foodServingSchema = z.object({
+  /** Null, like `grams`, for a quick add or an imported entry. */
+  foodItemId: defaultToNull(catalogIdSchema),
+  name: nameSchema,
+  grams: defaultToNull(createNumberSchema(GRAMS_RANGE)),
+  /** The household measure in which the amount was given; the count is `grams / portion.grams`. */
+  portion: defaultToNull(portionSchema),
+  kcal: createNumberSchema(ENTRY_KCAL_RANGE),
+  proteinG: macroSchema,
+  carbG: macroSchema,
+  fatG: macroSchema,
+  isEstimate: z.boolean().default(false),
+});
+export type FoodServing = z.infer<typeof foodServingSchema>;
+
+export const foodEntrySchema = baseRecordSchema.extend({
+  ...foodServingSchema.shape,
+  meal: z.enum(MEALS),
+  method: z.enum(FOOD_LOG_METHODS),
+  loggedAt: instantSchema,
+  localDate: localDateSchema,
+});
+export type FoodEntry = z.infer<typeof foodEntrySchema>;
+
+export const savedMealSchema = baseRecordSchema.extend({
+  name: nameSchema,
+  items: z.array(foodServingSchema).min(1).max(100),
+});
+export type SavedMeal = z.infer<typeof savedMealSchema>;
