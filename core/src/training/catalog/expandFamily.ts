@@ -1,0 +1,69 @@
+import type { DemoImplement } from '../demos/demoReference';
+import type { EquipmentType, ExerciseMeasure } from '../exerciseOptions';
+import type { BuiltInExercise, ExerciseEntry, ExerciseFamily, ExerciseVariant } from './catalogTypes';
+
+const EQUIPMENT_BY_IMPLEMENT: Record<DemoImplement, EquipmentType> = {
+  none: 'bodyweight',
+  barbell: 'barbell',
+  ez_bar: 'barbell',
+  trap_bar: 'barbell',
+  landmine: 'barbell',
+  smith_bar: 'smith',
+  dumbbell: 'dumbbell',
+  dumbbells: 'dumbbell',
+  kettlebell: 'kettlebell',
+  kettlebells: 'kettlebell',
+  cable: 'cable',
+  band: 'band',
+  straps: 'suspension',
+  machine: 'machine',
+  dowel: 'other',
+  plate: 'other',
+  medicine_ball: 'other',
+  sandbag: 'other',
+};
+const UNWEIGHTED_IMPLEMENTS: readonly DemoImplement[] = ['none', 'band', 'straps', 'dowel'];
+const OTHER_SIDE_STEP = 'Finish the set, then repeat on the other side.';
+
+function getDefaultMeasure(implement: DemoImplement): ExerciseMeasure {
+  return UNWEIGHTED_IMPLEMENTS.includes(implement) ? 'reps' : 'weight_reps';
+}
+
+function createExercise(
+  family: ExerciseFamily,
+  variant: ExerciseVariant,
+  entry: ExerciseEntry,
+  setupSteps: string[],
+): BuiltInExercise {
+  const fields = { ...family, ...variant, ...entry };
+  const { primaryMuscle, implement, singleArm, singleLeg, alternating, grip } = fields;
+  const isUnilateral = family.isUnilateral || singleArm || singleLeg;
+
+  return {
+    id: entry.id,
+    name: entry.name,
+    aliases: entry.aliases ?? [],
+    popularity: entry.popularity ?? 1,
+    keywords: family.keywords,
+    pattern: family.pattern,
+    primaryMuscle,
+    secondaryMuscles: [family.primaryMuscle, ...family.secondaryMuscles].filter((muscle) => muscle !== primaryMuscle),
+    equipment: fields.equipment ?? EQUIPMENT_BY_IMPLEMENT[implement],
+    measure: fields.measure ?? getDefaultMeasure(implement),
+    steps: [...setupSteps, ...family.steps, ...(isUnilateral ? [OTHER_SIDE_STEP] : [])],
+    cues: family.cues,
+    demo: { id: fields.demoId, implement, singleArm, singleLeg, alternating, grip },
+    demoUrl: null,
+    custom: false,
+  };
+}
+
+/** Returns one exercise for each variant and each variation that `family` lists. */
+export function expandFamily(family: ExerciseFamily): BuiltInExercise[] {
+  return family.variants.flatMap((variant) => [
+    createExercise(family, variant, variant, [variant.setup]),
+    ...(variant.variations ?? []).map((variation) =>
+      createExercise(family, variant, variation, [variant.setup, variation.note]),
+    ),
+  ]);
+}
