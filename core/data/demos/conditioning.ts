@@ -1,0 +1,328 @@
+import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/demoDefinition';
+import type { Attachment, MountName } from '../../src/training/demos/equipment/attachments';
+import {
+  createPost,
+  createRing,
+  createRoller,
+  createSlab,
+  createTubing,
+} from '../../src/training/demos/equipment/scenery';
+import type { Point, SceneryPart } from '../../src/training/demos/equipment/scenery';
+import type { ArmPose, LegPose, Pose, TrunkPose, WorldTarget } from '../../src/training/demos/figure/pose';
+import { ROW_FINISH } from './parts/armPoses';
+import { HINGED, mirrorPose, QUARTER_SQUAT, SPLIT_STANCE, STANDING } from './parts/basePoses';
+import { createBackedSeat } from './parts/stations';
+
+const POSES_PER_REVOLUTION = 12;
+const CRANK_LENGTH = 15;
+
+/** Samples one revolution. The limb functions take its angle in radians; the left side is half a turn behind. */
+function createRevolution(
+  trunk: TrunkPose,
+  getArm: (angle: number) => ArmPose,
+  getLeg: (angle: number) => LegPose,
+): DemoDefinition {
+  const poses = Array.from({ length: POSES_PER_REVOLUTION }, (_, index): Pose => {
+    const angle = (2 * Math.PI * index) / POSES_PER_REVOLUTION;
+    return {
+      ...trunk,
+      arms: getArm(angle),
+      leftArm: getArm(angle + Math.PI),
+      legs: getLeg(angle),
+      leftLeg: getLeg(angle + Math.PI),
+    };
+  });
+  return { poses, playback: 'cycle', machine: 'scenery' };
+}
+
+function createLinkPair(mount: MountName, to: Point, halfWidth: number, radius: number): Attachment[] {
+  return [
+    { kind: 'link', at: { mount, side: 'right' }, to: { ...to, z: halfWidth }, radius },
+    { kind: 'link', at: { mount, side: 'left' }, to: { ...to, z: -halfWidth }, radius },
+  ];
+}
+
+function createPedaling(
+  trunk: TrunkPose,
+  crank: { x: number; y: number },
+  getArm: (angle: number) => ArmPose,
+): DemoDefinition {
+  const getFoot = (angle: number): WorldTarget => ({
+    x: crank.x - 8 + CRANK_LENGTH * Math.cos(angle),
+    y: crank.y - CRANK_LENGTH * Math.sin(angle),
+    out: 11,
+    heel: (trunk.lean ?? 0) < 0 ? -50 : 12,
+  });
+  return { ...createRevolution(trunk, getArm, getFoot), attachments: [createLinkPair('soles', crank, 6, 1.6)] };
+}
+
+function createBikeDemos(): DemoDefinitions {
+  const crank = { x: 0, y: 30 };
+  const onSaddle = { x: -22, y: 102 };
+  const saddle = [createTubing([crank, { x: -21, y: 88 }]), createSlab({ x: -34, y: 92 }, { x: -8, y: 92 }, 14, 4)];
+  const createHandlebar = (x: number, y: number): SceneryPart[] =>
+    createTubing([
+      { x, y, z: -22 },
+      { x, y, z: 22 },
+    ]);
+  const base = [createTubing([{ x: -38, y: 3 }, crank, { x: 48, y: 34 }, { x: 62, y: 3 }, { x: -38, y: 3 }], 2.8)];
+  const airBike = createPedaling({ ...onSaddle, lean: 14 }, crank, (angle) => ({
+    x: 30 - 14 * Math.cos(angle),
+    y: 128,
+    out: 24,
+  }));
+  const recumbentSeat = { x: -40, y: 52, lean: -22 };
+  return {
+    cycle: {
+      ...createPedaling({ ...onSaddle, lean: 44, curl: 10, nod: -30 }, crank, () => ({ x: 52, y: 97, out: 20 })),
+      scenery: [
+        ...saddle,
+        createRing({ x: -44, y: 34 }, 32),
+        createRing({ x: 62, y: 34 }, 32),
+        createTubing([crank, { x: -44, y: 34 }, { x: -17, y: 78 }, { x: 45, y: 82 }, crank], 1.8),
+        createTubing(
+          [
+            { x: 62, y: 34 },
+            { x: 42, y: 92 },
+            { x: 52, y: 95 },
+          ],
+          1.8,
+        ),
+        createHandlebar(52, 95),
+      ],
+    },
+    'stationary-bike': {
+      ...createPedaling({ ...onSaddle, lean: 28, nod: -14 }, crank, () => ({ x: 44, y: 114, out: 20 })),
+      scenery: [
+        ...saddle,
+        ...base,
+        createRoller({ x: 48, y: 32 }, 22, 6),
+        createTubing([
+          { x: 48, y: 34 },
+          { x: 36, y: 100 },
+          { x: 44, y: 112 },
+        ]),
+        createHandlebar(44, 112),
+      ],
+    },
+    'air-bike': {
+      ...airBike,
+      scenery: [...saddle, ...base, createRing({ x: 52, y: 40 }, 32), createRoller({ x: 52, y: 40 }, 25, 8)],
+      attachments: [createLinkPair('soles', crank, 6, 1.6), createLinkPair('hands', { x: 36, y: 50 }, 20, 1.8)],
+    },
+    'recumbent-bike': {
+      ...createPedaling(recumbentSeat, { x: 34, y: 34 }, () => ({ raise: -8, spread: 14, bend: 35 })),
+      scenery: [
+        createBackedSeat(recumbentSeat),
+        createRoller({ x: 40, y: 28 }, 24, 8),
+        createTubing([
+          { x: -60, y: 3 },
+          { x: 60, y: 3 },
+          { x: 48, y: 92 },
+        ]),
+        createSlab({ x: 40, y: 90 }, { x: 52, y: 108 }, 26, 4),
+      ],
+    },
+  };
+}
+
+function createSwimDemos(): DemoDefinitions {
+  const surface = Array.from({ length: 31 }, (_, index) => ({
+    x: -120 + 8 * index,
+    y: 58 + 2 * Math.sin(index * 1.3),
+  }));
+  const inWater: Partial<DemoDefinition> = {
+    durationMs: 2200,
+    scenery: [-26, 26].map((z) =>
+      createTubing(
+        surface.map((point) => ({ ...point, z })),
+        1.4,
+      ),
+    ),
+  };
+  const getFlutterKick = (angle: number): LegPose => ({
+    raise: 5 + 11 * Math.sin(3 * angle),
+    bend: 14 + 10 * Math.cos(3 * angle),
+    flex: 60,
+  });
+  const getCrawlArm = (angle: number): ArmPose => {
+    const isPulling = Math.sin(angle) >= 0;
+    return {
+      forward: (isPulling ? 46 : 18) * Math.sin(angle),
+      up: 58 * Math.cos(angle),
+      out: isPulling ? 18 : 18 - 22 * Math.sin(angle),
+      pole: 'back',
+    };
+  };
+  const getBackstrokeArm = (angle: number): ArmPose => {
+    const isRecovering = Math.sin(angle) >= 0;
+    return {
+      forward: (isRecovering ? 61 : 18) * Math.sin(angle),
+      up: -61 * Math.cos(angle),
+      out: isRecovering ? 20 : 20 - 36 * Math.sin(angle),
+      pole: 'out',
+    };
+  };
+  const glide: Pose = { x: 0, y: 50, lean: 88, arms: { raise: 176, spread: -8 }, legs: { raise: 0, flex: 60 } };
+  return {
+    'swim-freestyle': { ...createRevolution({ x: 0, y: 50, lean: 87 }, getCrawlArm, getFlutterKick), ...inWater },
+    'swim-backstroke': {
+      ...createRevolution({ x: 0, y: 50, lean: -85 }, getBackstrokeArm, getFlutterKick),
+      ...inWater,
+      stillIndex: 4,
+    },
+    'swim-breaststroke': {
+      ...inWater,
+      view: 'above',
+      playback: 'loop',
+      poses: [
+        glide,
+        {
+          ...glide,
+          y: 46,
+          lean: 72,
+          nod: -25,
+          arms: { forward: 26, up: 22, out: 44, pole: 'up' },
+          legs: { raise: -6, bend: 25, flex: 50 },
+        },
+        {
+          ...glide,
+          y: 44,
+          lean: 66,
+          nod: -25,
+          arms: { forward: 24, up: 12, out: 6 },
+          legs: { raise: 22, spread: 14, bend: 120, rotation: -18 },
+        },
+        {
+          ...glide,
+          lean: 84,
+          arms: { raise: 165, bend: 16, spread: -8 },
+          legs: { raise: 14, spread: 24, bend: 36, rotation: -25 },
+        },
+      ],
+    },
+  };
+}
+
+export function createConditioningDemos(): DemoDefinitions {
+  const feetOnRower = { x: 56, y: 16, out: 11, heel: -45 };
+  const guard: ArmPose = { forward: 22, up: 10, out: 12 };
+  const punch: ArmPose = { forward: 56, up: 8, out: 28, pole: 'flared' };
+  const fightingStance: Pose = { ...mirrorPose(SPLIT_STANCE), y: 85, lean: 6, arms: guard, leftArm: guard };
+  const ropeWave: Pose = {
+    ...QUARTER_SQUAT,
+    x: -18,
+    y: 72,
+    lean: 28,
+    nod: -16,
+    arms: { raise: 62, bend: 62 },
+    leftArm: { raise: 30, bend: 22 },
+  };
+  const ropeAnchor = { x: 165, y: 16 };
+  return {
+    ...createBikeDemos(),
+    ...createSwimDemos(),
+    'row-erg': {
+      poses: [
+        { x: 16, y: 42, lean: 24, arms: { raise: 92 }, legs: feetOnRower },
+        { x: -20, y: 42, lean: 10, arms: { raise: 80 }, legs: feetOnRower },
+        { x: -27, y: 42, lean: -24, arms: { ...ROW_FINISH, forward: 16, up: -18 }, legs: feetOnRower },
+      ],
+      durationMs: 2700,
+      machine: 'scenery',
+      scenery: [
+        createTubing(
+          [
+            { x: -62, y: 26 },
+            { x: 56, y: 22 },
+            { x: 112, y: 48 },
+          ],
+          3,
+        ),
+        createPost({ x: -58, y: 26 }),
+        createPost({ x: 112, y: 40 }),
+        createRoller({ x: 116, y: 48 }, 23, 14),
+        createSlab({ x: 56, y: 12 }, { x: 76, y: 32 }, 36, 3),
+      ],
+      attachments: [
+        createLinkPair('hands', { x: 108, y: 64 }, 0, 0.8),
+        [
+          {
+            kind: 'platform',
+            at: { mount: 'hips', side: 'left', offset: { y: -12, z: 8 } },
+            extent: { x: 13 },
+            halfWidth: 14,
+          },
+        ],
+      ],
+    },
+    'ski-erg': {
+      poses: [
+        { ...STANDING, lean: 6, arms: { raise: 128, bend: 42 } },
+        { ...HINGED, x: -14, y: 86, lean: 32, arms: { raise: 62, bend: 70 } },
+        { ...HINGED, y: 76, lean: 56, arms: { raise: 26, spread: 8, bend: 8 } },
+      ],
+      durationMs: 1900,
+      machine: 'scenery',
+      scenery: [
+        createPost({ x: 82, y: 205 }),
+        createRoller({ x: 84, y: 32 }, 22, 14),
+        createTubing([
+          { x: 74, y: 205, z: -22 },
+          { x: 82, y: 205 },
+          { x: 74, y: 205, z: 22 },
+        ]),
+      ],
+      attachments: [createLinkPair('hands', { x: 74, y: 205 }, 22, 0.8)],
+    },
+    elliptical: {
+      ...createRevolution(
+        { x: 0, y: 108, lean: 6 },
+        (angle) => ({ x: 42 - 14 * Math.cos(angle), y: 140, out: 24 }),
+        (angle) => ({ x: -2 + 24 * Math.cos(angle), y: 26 - 7 * Math.sin(angle), out: 10 }),
+      ),
+      durationMs: 1500,
+      scenery: [
+        createRoller({ x: -62, y: 26 }, 22, 10),
+        createTubing(
+          [
+            { x: -70, y: 3 },
+            { x: 68, y: 3 },
+            { x: 62, y: 140 },
+          ],
+          3,
+        ),
+        createSlab({ x: 56, y: 140 }, { x: 68, y: 158 }, 28, 4),
+      ],
+      attachments: [
+        createLinkPair('hands', { x: 56, y: 50 }, 20, 1.8),
+        createLinkPair('soles', { x: 56, y: 50 }, 20, 1.8),
+        createLinkPair('soles', { x: -62, y: 26 }, 10, 1.8),
+      ],
+    },
+    'battle-rope': {
+      playback: 'loop',
+      poses: [ropeWave, mirrorPose(ropeWave)],
+      durationMs: 700,
+      machine: 'scenery',
+      scenery: [createPost({ ...ropeAnchor, y: 24 })],
+      attachments: [
+        [
+          { kind: 'waveRope', at: { mount: 'hands', side: 'right' }, to: ropeAnchor },
+          { kind: 'waveRope', at: { mount: 'hands', side: 'left' }, to: ropeAnchor },
+        ],
+      ],
+    },
+    'shadow-box': {
+      playback: 'loop',
+      poses: [
+        fightingStance,
+        { ...fightingStance, twist: -26, arms: punch },
+        fightingStance,
+        { ...fightingStance, twist: 24, leftArm: punch },
+      ],
+      durationMs: 1500,
+      band: 'back',
+    },
+  };
+}

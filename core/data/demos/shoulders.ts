@@ -1,0 +1,209 @@
+import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/demoDefinition';
+import type { ArmPose, Pose } from '../../src/training/demos/figure/pose';
+import { ARMS_AT_THIGHS, ARMS_DOWN, ARMS_OUT, OVERHEAD, PRESS_START } from './parts/armPoses';
+import {
+  HALF_KNEELING,
+  HINGED,
+  KNEELING,
+  LONG_SITTING,
+  PRONE_ON_INCLINE,
+  SEATED,
+  SIDE_LYING,
+  SPLIT_STANCE,
+  STANDING,
+  varyArms,
+} from './parts/basePoses';
+import { createBackedSeat, createChestPad, createSeat } from './parts/stations';
+
+function createPressDemos(): DemoDefinitions {
+  const landmineArms: ArmPose[] = [
+    { forward: 18, up: -2, out: 16 },
+    { forward: 42, up: 43, out: 14 },
+  ];
+  const besideShoulders: ArmPose = { forward: 7, up: 14, out: 40, pole: 'down' };
+  const createPress = (pose: Pose): DemoDefinition => ({
+    poses: varyArms(pose, PRESS_START, OVERHEAD),
+    cable: { x: -35, y: 12, z: 45 },
+    hasTwoPulleys: true,
+    band: pose.y > 90 ? 'soles' : 'knees',
+    overrides: {
+      dumbbells: { view: 'diagonal', poses: varyArms(pose, besideShoulders, OVERHEAD) },
+      landmine: { poses: varyArms(pose, ...landmineArms) },
+    },
+  });
+  return {
+    'overhead-press': createPress(STANDING),
+    'seated-overhead-press': { ...createPress(SEATED), scenery: [createBackedSeat(SEATED)], band: 'hips' },
+    'half-kneeling-press': createPress(HALF_KNEELING),
+    'tall-kneeling-press': createPress(KNEELING),
+    'z-press': createPress(LONG_SITTING),
+    'landmine-press': { poses: varyArms(SPLIT_STANCE, ...landmineArms) },
+    'arnold-press': {
+      view: 'front',
+      poses: varyArms(SEATED, { forward: 24, up: 6, out: 15 }, { ...besideShoulders, up: 24, out: 44 }, OVERHEAD),
+      scenery: [createBackedSeat(SEATED)],
+    },
+    'push-press': {
+      playback: 'loop',
+      poses: [
+        { ...STANDING, arms: PRESS_START },
+        { ...STANDING, x: -3, y: 80, arms: PRESS_START },
+        ...varyArms(STANDING, OVERHEAD, OVERHEAD),
+      ],
+      durationMs: 2600,
+      stillIndex: 2,
+    },
+  };
+}
+
+function createRaiseDemos(): DemoDefinitions {
+  const lateralRaise: Partial<DemoDefinition> = {
+    view: 'front',
+    handle: 'neutral',
+    cable: { x: 14, y: 12, z: -62 },
+    hasTwoPulleys: true,
+    band: 'soles',
+  };
+  const frontRaiseTop: ArmPose = { raise: 90, bend: 6 };
+  return {
+    'lateral-raise': {
+      ...lateralRaise,
+      poses: varyArms(STANDING, ARMS_DOWN, ARMS_OUT),
+      machine: { x: -16, y: 140, z: 14 },
+    },
+    'seated-lateral-raise': {
+      ...lateralRaise,
+      poses: varyArms(SEATED, { ...ARMS_DOWN, spread: 12 }, ARMS_OUT),
+      scenery: [createSeat()],
+      machine: { x: -16, y: 102, z: 14 },
+    },
+    'standing-y-raise': { ...lateralRaise, poses: varyArms(STANDING, { raise: 14 }, { raise: 165, spread: 36 }) },
+    'front-raise': {
+      poses: varyArms(STANDING, ARMS_AT_THIGHS, frontRaiseTop),
+      cable: { x: -55, y: 12 },
+      band: 'soles',
+    },
+    'seated-front-raise': {
+      poses: varyArms(SEATED, { raise: 48, spread: 6 }, { ...frontRaiseTop, raise: 100 }),
+      scenery: [createSeat()],
+      overrides: { dumbbells: { poses: varyArms(SEATED, ARMS_DOWN, frontRaiseTop) } },
+    },
+    'side-lying-lateral-raise': {
+      poses: varyArms(SIDE_LYING, { raise: 8, spread: 20 }, { raise: 0, spread: 92 }),
+      isOneSided: true,
+      handle: 'neutral',
+    },
+    'upright-row': {
+      view: 'front',
+      poses: varyArms(
+        STANDING,
+        { forward: 13, up: -59, out: 16, pole: 'up' },
+        { forward: 16, up: -9, out: 16, pole: 'up' },
+      ),
+      cable: { x: 50, y: 10 },
+      band: 'soles',
+      overrides: { cable: { view: 'diagonal', cable: { x: 80, y: 10 } } },
+    },
+    halo: {
+      view: 'diagonal',
+      playback: 'cycle',
+      durationMs: 2800,
+      poses: [
+        { ...STANDING, arms: { forward: 26, up: 12, out: 5 }, leftArm: { forward: 26, up: 12, out: 5 } },
+        { ...STANDING, arms: { forward: 0, up: 28, out: 28 }, leftArm: { forward: 6, up: 30, out: -20 } },
+        { ...STANDING, arms: { forward: -22, up: 22, out: 5 }, leftArm: { forward: -22, up: 22, out: 5 } },
+        { ...STANDING, arms: { forward: 6, up: 30, out: -20 }, leftArm: { forward: 0, up: 28, out: 28 } },
+      ],
+    },
+  };
+}
+
+function createRearShoulderDemos(): DemoDefinitions {
+  const createReverseFly = (pose: Pose, raise: number): Pose[] =>
+    varyArms(pose, { raise, spread: 2, rotation: -90, bend: 14 }, { raise, spread: 92, rotation: -90, bend: 16 });
+  const reverseFly: Partial<DemoDefinition> = {
+    view: 'diagonal',
+    handle: 'hinge',
+    cable: { x: 30, y: 12, z: -85 },
+    hasTwoPulleys: true,
+    band: 'soles',
+  };
+  const proneBench = [createChestPad(PRONE_ON_INCLINE)];
+  return {
+    'bent-over-reverse-fly': { ...reverseFly, poses: createReverseFly({ ...HINGED, lean: 70 }, 72) },
+    'seated-reverse-fly': {
+      ...reverseFly,
+      poses: createReverseFly({ ...SEATED, lean: 56, curl: 12 }, 66),
+      scenery: [createSeat()],
+    },
+    'prone-reverse-fly': { ...reverseFly, poses: createReverseFly(PRONE_ON_INCLINE, 58), scenery: proneBench },
+    'machine-reverse-fly': {
+      view: 'rear',
+      poses: createReverseFly(SEATED, 88),
+      scenery: [createSeat(), createChestPad(SEATED)],
+      machine: { x: 62, y: 156, z: 12 },
+    },
+    'standing-reverse-fly': {
+      ...reverseFly,
+      view: 'rear',
+      poses: createReverseFly(STANDING, 88),
+      cable: { x: 85, y: 150, z: -45 },
+      band: 'between',
+      overrides: { band: { view: 'diagonal' } },
+    },
+    'prone-y-raise': {
+      view: 'diagonal',
+      poses: varyArms(PRONE_ON_INCLINE, { raise: 55, spread: 4 }, { raise: 170, spread: 32 }),
+      scenery: proneBench,
+      handle: 'neutral',
+    },
+    'face-pull': {
+      poses: varyArms(
+        { ...SPLIT_STANCE, lean: -4 },
+        { forward: 58, up: 10, out: 7, pole: 'out' },
+        { forward: 6, up: 22, out: 30, pole: 'out' },
+      ),
+      view: 'rear',
+      cable: { x: 105, y: 165 },
+    },
+  };
+}
+
+function createRotatorDemos(): DemoDefinitions {
+  const rotateForearm = (rotation: number): ArmPose => ({ raise: 0, spread: 6, bend: 90, rotation });
+  const leftArmDown: Pose = { ...STANDING, leftArm: ARMS_DOWN };
+  const elbowsOut = { raise: 88, plane: 86, bend: 90 };
+  return {
+    'external-rotation': {
+      view: 'front',
+      isOneSided: true,
+      poses: varyArms(leftArmDown, rotateForearm(-55), rotateForearm(72)),
+      cable: { x: 24, y: 112, z: -75 },
+    },
+    'internal-rotation': {
+      view: 'front',
+      isOneSided: true,
+      poses: varyArms(leftArmDown, rotateForearm(65), rotateForearm(-58)),
+      cable: { x: 18, y: 112, z: 95 },
+    },
+    'side-lying-external-rotation': {
+      view: 'diagonal',
+      isOneSided: true,
+      poses: varyArms(
+        SIDE_LYING,
+        { raise: 0, spread: 20, bend: 90, rotation: -45 },
+        { raise: 0, spread: 20, bend: 90, rotation: 72 },
+      ),
+      handle: 'hinge',
+    },
+    'cuban-rotation': {
+      view: 'diagonal',
+      poses: varyArms(STANDING, { ...elbowsOut, rotation: -55 }, { ...elbowsOut, rotation: 85 }),
+      cable: { x: 100, y: 60 },
+    },
+  };
+}
+
+export function createShoulderDemos(): DemoDefinitions {
+  return { ...createPressDemos(), ...createRaiseDemos(), ...createRearShoulderDemos(), ...createRotatorDemos() };
+}
