@@ -17,18 +17,27 @@ export function isWithinEditLimit(first: string, second: string, editLimit: numb
   );
 }
 
+function collapseDoubleLetters(word: string): string {
+  return word.replace(/(.)\1/g, '$1');
+}
+
+/** In ascending order of tolerance. */
+const SIMILARITY_TESTS: ((word: string, known: string) => boolean)[] = [
+  (word, known) => collapseDoubleLetters(word) === collapseDoubleLetters(known),
+  (word, known) => isWithinEditLimit(word, known, 1),
+  (word, known) => Math.min(word.length, known.length) >= MIN_LENGTH_FOR_TWO_EDITS && isWithinEditLimit(word, known, 2),
+];
+
 /** Returns the only closest word with the same initial, or null if there is none or a tie. */
 function findClosestWord(word: string, vocabulary: ReadonlySet<string>): string | null {
   if (word.length < MIN_CORRECTABLE_LENGTH) return null;
 
   const candidates = [...vocabulary].filter((known) => known[0] === word[0] && known.length >= MIN_CORRECTABLE_LENGTH);
-  let closestWords = candidates.filter((known) => isWithinEditLimit(word, known, 1));
-  if (closestWords.length === 0) {
-    closestWords = candidates.filter(
-      (known) => known.length >= MIN_LENGTH_FOR_TWO_EDITS && isWithinEditLimit(word, known, 2),
-    );
+  for (const isSimilar of SIMILARITY_TESTS) {
+    const [closestWord, tiedWord] = candidates.filter((known) => isSimilar(word, known));
+    if (closestWord) return tiedWord ? null : closestWord;
   }
-  return closestWords.length === 1 ? (closestWords[0] ?? null) : null;
+  return null;
 }
 
 function splitCompound(word: string, vocabulary: ReadonlySet<string>): string[] | null {

@@ -11,7 +11,15 @@ export const SYNONYMS: Record<string, string[]> = {
   cable: ['pulley', 'cable machine'],
   smith: ['smith machine'],
   suspension: ['trx', 'suspended', 'suspension trainer'],
-  plateloaded: ['plate loaded', 'iso lateral', 'hammer strength', 'leverage', 'leverage iso', 'machine plate'],
+  'plateloaded machine': [
+    'plate loaded',
+    'plateloaded',
+    'iso lateral',
+    'hammer strength',
+    'leverage',
+    'leverage iso',
+    'machine plate',
+  ],
   ezbar: ['ez', 'ez bar', 'ez barbell', 'ez curl bar', 'e z bar', 'curl bar', 'easy bar', 'sz bar'],
   trapbar: ['trap bar', 'hex bar', 'hexbar'],
   safetybar: ['safety bar', 'safety squat bar', 'ssb'],
@@ -43,14 +51,20 @@ export const SYNONYMS: Record<string, string[]> = {
   stiffleg: ['stiff leg', 'stiff legged', 'straight legged'],
   hightolow: ['high to low', 'up to down'],
   lowtohigh: ['low to high', 'down to up'],
+  antirotation: ['anti rotation'],
+  'machine reverse fly': ['rear delt machine'],
+  'hip thrust': ['hip thruster'],
+  'lateral raise': ['lat raise'],
+  'pec deck': ['pec dec'],
   plyometric: ['plyo'],
   'stationary bike': ['exercise bike'],
   'foam roll': ['foam roller', 'foam rolling', 'smr'],
   scapular: ['scap', 'scapula'],
   pullup: ['pull up'],
-  chinup: ['chin up'],
+  chinup: ['chin up', 'chin'],
   pushup: ['push up', 'press up', 'pressup'],
   situp: ['sit up'],
+  askip: ['a skip'],
   stepup: ['step up'],
   muscleup: ['muscle up'],
   pushdown: ['press down', 'pressdown'],
@@ -103,6 +117,7 @@ export const FILLER_WORDS = [
   'w',
   'on',
   'of',
+  'a',
   'an',
   'and',
   'using',
@@ -146,4 +161,4 @@ export const IMPLEMENT_TOKENS: Partial<Record<DemoImplement, string[]>> = {
 };
 
 /** Equipment that a name may omit, as "seated curl" does for "seated dumbbell curl". */
-export const OMISSIBLE_TOKENS = ['barbell', 'dumbbell', 'kettlebell', 'cable', 'machine', 'band', 'ezbar'];
+export const OMISSIBLE_TOKENS = ['barbell', 'dumbbell', 'cable', 'machine', 'ezbar'];
