@@ -66,6 +66,12 @@ export const MEASURE_LABELS: Record<ExerciseMeasure, string> = {
   distance: 'Distance',
 };
 
+const UNWEIGHTED_EQUIPMENT: readonly EquipmentType[] = ['bodyweight', 'band', 'suspension'];
+
+export function getDefaultMeasure(equipment: EquipmentType): ExerciseMeasure {
+  return UNWEIGHTED_EQUIPMENT.includes(equipment) ? 'reps' : 'weight_reps';
+}
+
 export const MOVEMENT_PATTERNS = [
   'squat',
   'hinge',

@@ -1,5 +1,5 @@
 import type { DemoImplement } from '../demos/demoReference';
-import type { EquipmentType, ExerciseMeasure } from '../exerciseOptions';
+import { type EquipmentType, getDefaultMeasure } from '../exerciseOptions';
 import type { BuiltInExercise, ExerciseEntry, ExerciseFamily, ExerciseVariant } from './catalogTypes';
 
 const EQUIPMENT_BY_IMPLEMENT: Record<DemoImplement, EquipmentType> = {
@@ -22,12 +22,7 @@ const EQUIPMENT_BY_IMPLEMENT: Record<DemoImplement, EquipmentType> = {
   medicine_ball: 'other',
   sandbag: 'other',
 };
-const UNWEIGHTED_IMPLEMENTS: readonly DemoImplement[] = ['none', 'band', 'straps', 'dowel'];
 const OTHER_SIDE_STEP = 'Finish the set, then repeat on the other side.';
-
-function getDefaultMeasure(implement: DemoImplement): ExerciseMeasure {
-  return UNWEIGHTED_IMPLEMENTS.includes(implement) ? 'reps' : 'weight_reps';
-}
 
 function createExercise(
   family: ExerciseFamily,
@@ -49,7 +44,7 @@ function createExercise(
     primaryMuscle,
     secondaryMuscles: [family.primaryMuscle, ...family.secondaryMuscles].filter((muscle) => muscle !== primaryMuscle),
     equipment: fields.equipment ?? EQUIPMENT_BY_IMPLEMENT[implement],
-    measure: fields.measure ?? getDefaultMeasure(implement),
+    measure: fields.measure ?? getDefaultMeasure(EQUIPMENT_BY_IMPLEMENT[implement]),
     steps: [...setupSteps, ...family.steps, ...(isUnilateral ? [OTHER_SIDE_STEP] : [])],
     cues: family.cues,
     demo: { id: fields.demoId, implement, singleArm, singleLeg, alternating, grip },

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { ExerciseBrowser } from './ExerciseBrowser';
+import { openExercise } from './openExercise';
+
+export function ExerciseLibrary(): ReactElement {
+  return <ExerciseBrowser onSelect={openExercise} />;
+}

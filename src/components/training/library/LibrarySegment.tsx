@@ -1,0 +1,3 @@
+export function LibrarySegment(): null {
+  return null;
+}
