@@ -6,7 +6,7 @@ export interface BuiltInExercise extends Exercise {
   /** Canonical tokens that are true of the exercise and that a name may include or omit, such as "standing". */
   keywords: string[];
   pattern: MovementPattern;
-  /** From 1 (specialist) to 5 (staple). */
+  /** From 1 (specialist) to 6 (the best-known lifts). */
   popularity: number;
   steps: string[];
   cues: string[];

@@ -5,14 +5,16 @@ import type { BuiltInExercise } from './catalogTypes';
 
 const NON_STRENGTH_PATTERNS: readonly MovementPattern[] = ['cardio', 'conditioning', 'mobility'];
 
-// Added to popularity (1 to 5). Other equipment ranks higher because a swap usually follows a busy or missing station.
+// Added to popularity (1 to 6). Other equipment ranks higher because a swap usually follows a busy or missing station.
 const SAME_MUSCLE_BONUS = 3;
+const SAME_MEASURE_BONUS = 1;
 const OTHER_EQUIPMENT_BONUS = 0.5;
 
 function scoreAlternative(exercise: Exercise, candidate: BuiltInExercise): number {
   return (
     candidate.popularity +
     (candidate.primaryMuscle === exercise.primaryMuscle ? SAME_MUSCLE_BONUS : 0) +
+    (candidate.measure === exercise.measure ? SAME_MEASURE_BONUS : 0) +
     (candidate.equipment === exercise.equipment ? 0 : OTHER_EQUIPMENT_BONUS)
   );
 }

@@ -13,49 +13,49 @@ export interface ExerciseSearch {
   equipment?: EquipmentType | null;
 }
 
+/** Each text contains the previous one, and a space precedes each of its words. */
 interface SearchDocument {
   exercise: Exercise;
-  /** In descending score. Each text contains the previous one, and a space precedes each of its words. */
-  fields: { text: string; score: number }[];
+  popularity: number;
+  nameText: string;
+  aliasText: string;
+  keywordText: string;
 }
 
 /** For each query word, the word prefixes that satisfy it, each with a leading space. */
 type QueryTerms = string[][];
 
-// A field's score is the exercise's popularity (1 to 5) plus the field's bonus.
+// A score is the exercise's popularity (1 to 6) plus the bonus of the first text that matches.
 const NAME_BONUS = 6;
 const ALIAS_BONUS = 4.5;
-const CUSTOM_EXERCISE_SCORE = 12;
-const EXACT_MATCH_SCORE = 13;
+const CUSTOM_EXERCISE_POPULARITY = 7;
 const MIN_FUZZY_PREFIX_LENGTH = 4;
 
 let builtInDocuments: SearchDocument[] | undefined;
 
-function joinNames(names: IndexedName[]): string {
-  return names.map(({ words, tokens }) => ` ${words.join(' ')} ${tokens.join(' ')}`).join('');
+function joinWords(words: string[]): string {
+  return ['', ...new Set(words)].join(' ');
 }
 
-function createNameText({ primaryMuscle, equipment }: Exercise, name: IndexedName): string {
-  return [joinNames([name]), ...primaryMuscle.split('_'), ...MUSCLE_WORDS[primaryMuscle], equipment].join(' ');
+function getNameWords({ primaryMuscle, equipment }: Exercise, { words, tokens }: IndexedName): string[] {
+  return [...words, ...tokens, ...primaryMuscle.split('_'), ...MUSCLE_WORDS[primaryMuscle], equipment];
 }
 
 function createBuiltInDocument({ exercise, name, aliases }: IndexedExercise): SearchDocument {
-  const nameText = createNameText(exercise, name);
-  const aliasText = nameText + joinNames(aliases);
-  const keywordText = [aliasText, ...exercise.keywords, ...exercise.pattern.split('_')].join(' ');
+  const nameWords = getNameWords(exercise, name);
+  const aliasWords = [...nameWords, ...aliases.flatMap(({ words, tokens }) => [...words, ...tokens])];
   return {
     exercise,
-    fields: [
-      { text: nameText, score: exercise.popularity + NAME_BONUS },
-      { text: aliasText, score: exercise.popularity + ALIAS_BONUS },
-      { text: keywordText, score: exercise.popularity },
-    ],
+    popularity: exercise.popularity,
+    nameText: joinWords(nameWords),
+    aliasText: joinWords(aliasWords),
+    keywordText: joinWords([...aliasWords, ...exercise.keywords, ...exercise.pattern.split('_')]),
   };
 }
 
 function createCustomDocument(exercise: Exercise): SearchDocument {
-  const text = createNameText(exercise, indexName(exercise.name));
-  return { exercise, fields: [{ text, score: CUSTOM_EXERCISE_SCORE }] };
+  const text = joinWords(getNameWords(exercise, indexName(exercise.name)));
+  return { exercise, popularity: CUSTOM_EXERCISE_POPULARITY, nameText: text, aliasText: text, keywordText: text };
 }
 
 /** Returns `word`, or, if no known word starts with it, the known words that do after one edit. */
@@ -66,21 +66,28 @@ function expandPrefix(word: string, knownWords: string[]): string[] {
   );
 }
 
-/** Returns two readings of `query`: as typed, where the last word may be incomplete, and as canonical tokens. */
+/** Reads `query` as typed, as canonical tokens, and with its last two words joined ("pull d" for "pulldown"). */
 function parseQuery(query: string, customExercises: readonly Exercise[]): QueryTerms[] {
   const { vocabulary } = getExerciseIndex();
   const knownWords = [...vocabulary, ...customExercises.flatMap(({ name }) => splitWords(name))];
   const words = splitWords(query);
   const typedTerms = words.map((word) => expandPrefix(word, knownWords).map((prefix) => ` ${prefix}`));
   const canonicalTerms = tokenizeWords(correctSpelling(words, vocabulary)).map((token) => [` ${token}`]);
-  return [typedTerms, canonicalTerms].filter((terms) => terms.length > 0);
+  const joinedTerms = [...typedTerms.slice(0, -2), [` ${words.slice(-2).join('')}`]];
+  return [typedTerms, canonicalTerms, joinedTerms].filter((terms) => terms.length > 0);
 }
 
-function scoreDocument({ fields }: SearchDocument, readings: QueryTerms[]): number {
-  const matchingField = fields.find(({ text }) =>
-    readings.some((terms) => terms.every((prefixes) => prefixes.some((prefix) => text.includes(prefix)))),
-  );
-  return matchingField?.score ?? 0;
+function matchesQuery(text: string, readings: QueryTerms[]): boolean {
+  return readings.some((terms) => terms.every((prefixes) => prefixes.some((prefix) => text.includes(prefix))));
+}
+
+function scoreDocument(
+  { nameText, aliasText, keywordText, popularity }: SearchDocument,
+  readings: QueryTerms[],
+): number {
+  if (!matchesQuery(keywordText, readings)) return 0;
+  if (matchesQuery(nameText, readings)) return popularity + NAME_BONUS;
+  return matchesQuery(aliasText, readings) ? popularity + ALIAS_BONUS : popularity;
 }
 
 function rankExercises(query: string, customExercises: readonly Exercise[]): Exercise[] {
@@ -90,7 +97,7 @@ function rankExercises(query: string, customExercises: readonly Exercise[]): Exe
   const results = [...customExercises.map(createCustomDocument), ...builtInDocuments]
     .map((document) => ({
       exercise: document.exercise,
-      score: document.exercise === exactMatch ? EXACT_MATCH_SCORE : scoreDocument(document, readings),
+      score: document.exercise === exactMatch ? Infinity : scoreDocument(document, readings),
     }))
     .filter(({ score }) => score > 0);
   return sortItems(results, ({ score }) => score, 'descending').map(({ exercise }) => exercise);

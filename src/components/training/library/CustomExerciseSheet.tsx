@@ -6,7 +6,7 @@ import { ChipGroup } from '@/components/ui/controls/Chip';
 import { createOptions } from '@/components/ui/controls/option';
 import type { OptionListProps } from '@/components/ui/controls/OptionList';
 import { TextField } from '@/components/ui/controls/TextField';
-import { Column, Row } from '@/components/ui/layout/Flex';
+import { Column } from '@/components/ui/layout/Flex';
 import { ConfirmSheet } from '@/components/ui/overlays/ConfirmSheet';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { Text } from '@/components/ui/Text';
