@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { CARDIO_ACTIVITIES, GOAL_TYPES, MAX_TRAINING_DAYS_PER_WEEK } from '../../plan/goalOptions';
+import { CARDIO_ACTIVITIES, GOAL_TYPES, MAX_TRAINING_DAYS_PER_WEEK, TARGET_RANGES } from '../../plan/goalOptions';
 import { METRIC_RANGES } from '../../recovery/metricOptions';
 import {
   baseRecordSchema,
@@ -13,10 +13,10 @@ import {
 } from './fields';
 
 export const targetsSchema = z.object({
-  targetKcal: z.int().min(1200).max(10_000),
-  proteinG: z.int().min(0).max(600),
-  carbG: z.int().min(0).max(2500),
-  fatG: z.int().min(0).max(1100),
+  targetKcal: createNumberSchema(TARGET_RANGES.targetKcal).int(),
+  proteinG: createNumberSchema(TARGET_RANGES.proteinG).int(),
+  carbG: createNumberSchema(TARGET_RANGES.carbG).int(),
+  fatG: createNumberSchema(TARGET_RANGES.fatG).int(),
 });
 export type Targets = z.infer<typeof targetsSchema>;
 

@@ -1,0 +1,7 @@
+import type { RecordChange } from '@core/records/entities';
+
+import type { DemoContext } from './demoContext';
+
+export function createFoodHistory({ dates }: DemoContext): RecordChange[] {
+  return dates.flatMap(() => []);
+}

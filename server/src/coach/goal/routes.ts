@@ -1,0 +1,33 @@
+import { draftGoal } from '@core/plan/draftGoal';
+import { localDateSchema, noteSchema } from '@core/records/schemas/fields';
+import { z } from 'zod';
+
+import { Problem } from '../../http/problem';
+import { defineRoute, type Route } from '../../http/route';
+import { callCoachModel } from '../model/callModel';
+import { mergeGoalIntent } from './mergeGoalIntent';
+import { goalDraftSchema, goalIntentSchema, memberFactsSchema } from './schemas';
+
+export const goalRoutes: Route[] = [
+  defineRoute({
+    method: 'post',
+    path: '/coach/draft-goal',
+    summary: 'Draft a plan from a goal in plain words, or refine the current draft',
+    body: z.object({
+      text: noteSchema.trim().min(1),
+      localDate: localDateSchema,
+      member: memberFactsSchema,
+      currentIntent: goalIntentSchema.nullish(),
+    }),
+    response: z.object({ intent: goalIntentSchema, draft: goalDraftSchema }),
+    async handle({ body: { text, localDate, member, currentIntent = null }, userId, services }) {
+      const currentDraft = currentIntent && draftGoal(member, currentIntent, localDate).goal;
+      const extractedGoal = await callCoachModel(services, userId, (model) =>
+        model.extractGoal({ text, today: localDate, currentDraft }),
+      );
+      const intent = mergeGoalIntent(member, currentIntent, extractedGoal);
+      if (!intent) throw new Problem(422, 'goal_not_found', 'text states no goal and no change to currentIntent');
+      return { intent, draft: draftGoal(member, intent, localDate) };
+    },
+  }),
+];

@@ -1,0 +1,2381 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check that the database answers */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "ok";
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/request-code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mail a sign-in code */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        email: string;
+                        /** @enum {string} */
+                        intent: "sign_in" | "sign_up";
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                202: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a sign-in code for a session */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        email: string;
+                        code: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Session"];
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/refresh": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a refresh token for a new token pair */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        refreshToken: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            accessToken: string;
+                            refreshToken: string;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End the current session */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Apply queued writes and report which entities have changes */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        writes: {
+                            entity: string;
+                            /** @description A record as GET /{entity} returns it */
+                            record?: unknown;
+                        }[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @description One result for each write, in request order */
+                            results: {
+                                id: string | null;
+                                /** @enum {string} */
+                                status: "applied" | "stale" | "rejected";
+                                error?: components["schemas"]["WriteError"];
+                            }[];
+                            cursors: {
+                                [key: string]: number;
+                            };
+                            serverTime: string;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/profiles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the profiles that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["Profile"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/goals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the goals that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["Goal"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chapters": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the chapters that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["Chapter"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/food-items": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the food-items that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["FoodItem"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/recipes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the recipes that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["Recipe"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/saved-meals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the saved-meals that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["SavedMeal"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/meal-plan-entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the meal-plan-entries that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["MealPlanEntry"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/grocery-items": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the grocery-items that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["GroceryItem"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/food-entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the food-entries that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["FoodEntry"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/intakes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the intakes that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["Intake"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dose-logs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the dose-logs that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["DoseLog"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/metrics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the metrics that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["Metric"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exercises": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the exercises that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["CustomExercise"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/workout-plan-days": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the workout-plan-days that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["WorkoutPlanDay"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/workout-sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the workout-sessions that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["WorkoutSession"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/set-logs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the set-logs that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["SetLog"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat-messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the chat-messages that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["ChatMessage"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/proposals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the proposals that changed after a cursor */
+        get: {
+            parameters: {
+                query?: {
+                    since?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            records: components["schemas"]["Proposal"][];
+                            cursor: number;
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/foods": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search the food table */
+        get: {
+            parameters: {
+                query: {
+                    q: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            foods: components["schemas"]["Food"][];
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/foods/common": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the foods that the phone caches; null if its version is current */
+        get: {
+            parameters: {
+                query?: {
+                    version?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            version: string;
+                            foods: components["schemas"]["CommonFood"][] | null;
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/foods/barcode/{code}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Find a food by its EAN or UPC code */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    code: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Food"];
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/foods/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get one food of the food table */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Food"];
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload a photo or an audio clip */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "multipart/form-data": {
+                        /** Format: binary */
+                        file: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Media"];
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download one of the member's own files */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "image/jpeg": string;
+                        "audio/*": string;
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/coach/draft-goal": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Draft a plan from a goal in plain words, or refine the current draft */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        text: string;
+                        /** Format: date */
+                        localDate: string;
+                        member: {
+                            /** @enum {string} */
+                            sex: "female" | "male" | "other";
+                            ageYears: number;
+                            heightCm: number;
+                            weightKg: number;
+                            /** @enum {string} */
+                            activityLevel: "sedentary" | "light" | "moderate" | "high";
+                            isPregnantOrBreastfeeding: boolean;
+                            /** @enum {string} */
+                            units: "metric" | "imperial";
+                        };
+                        currentIntent?: {
+                            /** @enum {string} */
+                            type: "lose_fat" | "build_muscle" | "recomp" | "strength" | "endurance" | "fitness";
+                            targetWeightKg: number | null;
+                            /** Format: date */
+                            targetDate: string | null;
+                            strengthDaysPerWeek: number | null;
+                            cardioDaysPerWeek: number | null;
+                            /** @enum {string|null} */
+                            cardioActivity: "run" | "ride" | "walk" | null;
+                            targetKcal: number | null;
+                            proteinG: number | null;
+                            fatG: number | null;
+                        } | null;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            intent: {
+                                /** @enum {string} */
+                                type: "lose_fat" | "build_muscle" | "recomp" | "strength" | "endurance" | "fitness";
+                                targetWeightKg: number | null;
+                                /** Format: date */
+                                targetDate: string | null;
+                                strengthDaysPerWeek: number | null;
+                                cardioDaysPerWeek: number | null;
+                                /** @enum {string|null} */
+                                cardioActivity: "run" | "ride" | "walk" | null;
+                                targetKcal: number | null;
+                                proteinG: number | null;
+                                fatG: number | null;
+                            };
+                            draft: {
+                                goal: {
+                                    /** @enum {string} */
+                                    type: "lose_fat" | "build_muscle" | "recomp" | "strength" | "endurance" | "fitness";
+                                    targetKcal: number;
+                                    proteinG: number;
+                                    carbG: number;
+                                    fatG: number;
+                                    /** Format: date */
+                                    startDate: string;
+                                    /** Format: date */
+                                    endDate: string;
+                                    strengthDaysPerWeek: number;
+                                    cardioDaysPerWeek: number;
+                                    /**
+                                     * @default run
+                                     * @enum {string}
+                                     */
+                                    cardioActivity: "run" | "ride" | "walk";
+                                    /** @default null */
+                                    targetWeightKg: number | null;
+                                    /**
+                                     * Format: date
+                                     * @default null
+                                     */
+                                    eventDate: string | null;
+                                };
+                                chapters: {
+                                    index: number;
+                                    title: string;
+                                    /** Format: date */
+                                    startDate: string;
+                                    /** Format: date */
+                                    endDate: string;
+                                    focus: string;
+                                }[];
+                                notes: string[];
+                            };
+                        };
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/coach/transcribe": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Turn an audio clip into text, without storing the clip */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "multipart/form-data": {
+                        /** Format: binary */
+                        file: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Transcript"];
+                    };
+                };
+                /** @description Failure */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        Problem: {
+            title: string;
+            status: number;
+            code: string;
+            detail: string;
+        };
+        Session: {
+            accessToken: string;
+            refreshToken: string;
+            user: {
+                id: string;
+                email: string;
+            };
+        };
+        WriteError: {
+            /** @enum {string} */
+            code: "unknown_entity" | "read_only_entity" | "invalid_record" | "clock_skew" | "unknown_reference";
+            detail: string;
+            field?: string;
+        };
+        Profile: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            birthYear: number;
+            /** @enum {string} */
+            sex: "female" | "male" | "other";
+            heightCm: number;
+            /** @enum {string} */
+            units: "metric" | "imperial";
+            tz: string;
+            /** Format: date-time */
+            disclaimerAcceptedAt: string;
+            /** @enum {string} */
+            activityLevel: "sedentary" | "light" | "moderate" | "high";
+            /** @enum {string} */
+            experience: "beginner" | "intermediate" | "advanced";
+            /** @enum {string} */
+            equipment: "gym" | "dumbbells" | "bodyweight";
+            /** @enum {string} */
+            diet: "omnivore" | "pescatarian" | "vegetarian" | "vegan";
+            allergies: ("milk" | "egg" | "fish" | "shellfish" | "tree_nuts" | "peanuts" | "gluten" | "soy" | "sesame")[];
+            /** @default false */
+            isPregnantOrBreastfeeding: boolean;
+            /**
+             * @default mmol_l
+             * @enum {string}
+             */
+            glucoseUnit: "mmol_l" | "mg_dl";
+            /** @default false */
+            sharesCycleDataWithCoach: boolean;
+            /**
+             * Format: time
+             * @default null
+             */
+            morningMessageTime: string | null;
+            /** @default true */
+            hasDoseReminders: boolean;
+            /** @default false */
+            showsIntakeNamesInReminders: boolean;
+            /** @default null */
+            visibleMetricCards: string[] | null;
+            /** @default null */
+            barWeightKg: number | null;
+            /** @default null */
+            plateWeightsKg: number[] | null;
+        };
+        Goal: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** @enum {string} */
+            type: "lose_fat" | "build_muscle" | "recomp" | "strength" | "endurance" | "fitness";
+            statement: string;
+            targetKcal: number;
+            proteinG: number;
+            carbG: number;
+            fatG: number;
+            /** @enum {string} */
+            status: "draft" | "active" | "archived";
+            /** Format: date */
+            startDate: string;
+            /** Format: date */
+            endDate: string;
+            /** @default [] */
+            previousTargets: {
+                targetKcal: number;
+                proteinG: number;
+                carbG: number;
+                fatG: number;
+                /** Format: date */
+                endDate: string;
+            }[];
+            strengthDaysPerWeek: number;
+            cardioDaysPerWeek: number;
+            /**
+             * @default run
+             * @enum {string}
+             */
+            cardioActivity: "run" | "ride" | "walk";
+            /** @default null */
+            targetWeightKg: number | null;
+            /**
+             * Format: date
+             * @default null
+             */
+            eventDate: string | null;
+        };
+        Chapter: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** Format: uuid */
+            goalId: string;
+            index: number;
+            title: string;
+            /** Format: date */
+            startDate: string;
+            /** Format: date */
+            endDate: string;
+            focus: string;
+        };
+        FoodItem: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** @enum {string} */
+            source: "barcode" | "custom";
+            name: string;
+            /** @default null */
+            brand: string | null;
+            /** @default null */
+            barcode: string | null;
+            kcalPer100g: number;
+            proteinPer100g: number;
+            carbPer100g: number;
+            fatPer100g: number;
+            /** @default [] */
+            portions: {
+                label: string;
+                grams: number;
+            }[];
+        };
+        Recipe: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            name: string;
+            /** @default null */
+            sourceUrl: string | null;
+            servings: number;
+            ingredients: {
+                /** @default null */
+                foodItemId: string | null;
+                /** @default null */
+                grams: number | null;
+            }[];
+        };
+        SavedMeal: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            name: string;
+            items: {
+                /** @default null */
+                foodItemId: string | null;
+                name: string;
+                /** @default null */
+                grams: number | null;
+                /** @default null */
+                portion: {
+                    label: string;
+                    grams: number;
+                } | null;
+                kcal: number;
+                /** @default null */
+                proteinG: number | null;
+                /** @default null */
+                carbG: number | null;
+                /** @default null */
+                fatG: number | null;
+                /** @default false */
+                isEstimate: boolean;
+            }[];
+        };
+        MealPlanEntry: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** Format: date */
+            date: string;
+            /** @enum {string} */
+            meal: "breakfast" | "lunch" | "dinner" | "snack";
+            /** @default null */
+            recipeId: string | null;
+            /** @default null */
+            foodItemId: string | null;
+            servings: number;
+        };
+        GroceryItem: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** Format: date */
+            date: string;
+            name: string;
+            qty: string;
+            checked: boolean;
+        };
+        FoodEntry: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** @default null */
+            foodItemId: string | null;
+            name: string;
+            /** @default null */
+            grams: number | null;
+            /** @default null */
+            portion: {
+                label: string;
+                grams: number;
+            } | null;
+            kcal: number;
+            /** @default null */
+            proteinG: number | null;
+            /** @default null */
+            carbG: number | null;
+            /** @default null */
+            fatG: number | null;
+            /** @default false */
+            isEstimate: boolean;
+            /** @enum {string} */
+            meal: "breakfast" | "lunch" | "dinner" | "snack";
+            /** @enum {string} */
+            method: "photo" | "video" | "voice" | "text" | "barcode" | "search" | "chat" | "import";
+            /** Format: date-time */
+            loggedAt: string;
+            /** Format: date */
+            localDate: string;
+        };
+        Intake: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            name: string;
+            /** @enum {string} */
+            kind: "vitamin" | "supplement" | "medication" | "injection";
+            doseText: string;
+            /** @default null */
+            schedule: {
+                everyNDays: number;
+                timesOfDay: string[];
+                /** Format: date */
+                startDate: string;
+            } | null;
+            /** @default null */
+            stockCount: number | null;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            stockCountedAt: string | null;
+            /** @default true */
+            active: boolean;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            archivedAt: string | null;
+        };
+        DoseLog: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** Format: uuid */
+            intakeId: string;
+            /**
+             * @default taken
+             * @enum {string}
+             */
+            status: "taken" | "skipped";
+            /** Format: date-time */
+            takenAt: string;
+            /** Format: date */
+            localDate: string;
+            /**
+             * Format: time
+             * @default null
+             */
+            slotTime: string | null;
+            /** @default  */
+            doseText: string;
+            /**
+             * @default null
+             * @enum {string|null}
+             */
+            site: "abdomen_L" | "abdomen_R" | "thigh_L" | "thigh_R" | "arm_L" | "arm_R" | null;
+            /** @default null */
+            feeling: string | null;
+            /** @default null */
+            note: string | null;
+        };
+        Metric: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** @enum {string} */
+            type: "weight" | "sleep_min" | "hrv" | "rhr" | "mood" | "water_ml" | "bp_sys" | "bp_dia" | "glucose" | "cycle_day";
+            value: number;
+            /** Format: date-time */
+            at: string;
+            /** Format: date */
+            localDate: string;
+            /** @enum {string} */
+            source: "manual" | "health" | "oura" | "garmin" | "fitbit" | "chat" | "import";
+            /**
+             * @default null
+             * @enum {string|null}
+             */
+            hrvMethod: "sdnn" | "rmssd" | null;
+        };
+        CustomExercise: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            name: string;
+            /** @enum {string} */
+            primaryMuscle: "chest" | "shoulders" | "biceps" | "triceps" | "forearms" | "abs" | "traps" | "upper_back" | "lower_back" | "glutes" | "quads" | "hamstrings" | "adductors" | "calves";
+            /** @default [] */
+            secondaryMuscles: ("chest" | "shoulders" | "biceps" | "triceps" | "forearms" | "abs" | "traps" | "upper_back" | "lower_back" | "glutes" | "quads" | "hamstrings" | "adductors" | "calves")[];
+            /** @enum {string} */
+            equipment: "barbell" | "dumbbell" | "kettlebell" | "cable" | "machine" | "smith" | "band" | "suspension" | "bodyweight" | "other";
+            /**
+             * @default weight_reps
+             * @enum {string}
+             */
+            measure: "weight_reps" | "reps" | "duration" | "distance";
+            /** @default null */
+            demoUrl: string | null;
+            /**
+             * @default true
+             * @enum {boolean}
+             */
+            custom: true;
+        };
+        WorkoutPlanDay: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            goalId: string | null;
+            /** Format: date */
+            date: string;
+            /** @enum {string} */
+            kind: "strength" | "cardio" | "rest";
+            title: string;
+            /** @default [] */
+            items: {
+                exerciseId: string;
+                sets: number;
+                reps: number;
+                /** @default null */
+                weightKg: number | null;
+                /** @default null */
+                durationSeconds: number | null;
+            }[];
+            /** @default null */
+            cardio: {
+                /** @enum {string} */
+                activity: "run" | "ride" | "walk";
+                durationSeconds: number;
+            } | null;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            lighterOf: string | null;
+        };
+        WorkoutSession: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /**
+             * Format: uuid
+             * @default null
+             */
+            planDayId: string | null;
+            /**
+             * @default strength
+             * @enum {string}
+             */
+            kind: "strength" | "cardio";
+            /** @default Workout */
+            title: string;
+            /** Format: date-time */
+            startedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            endedAt: string | null;
+            /** Format: date */
+            localDate: string;
+            /** @enum {string} */
+            status: "in_progress" | "done" | "abandoned";
+            /**
+             * @default manual
+             * @enum {string}
+             */
+            source: "manual" | "health" | "oura" | "garmin" | "fitbit" | "chat" | "import";
+            /** @default [] */
+            items: {
+                exerciseId: string;
+                sets: number;
+                reps: number;
+                /** @default null */
+                weightKg: number | null;
+                /** @default null */
+                durationSeconds: number | null;
+            }[];
+            /**
+             * @default null
+             * @enum {string|null}
+             */
+            cardioActivity: "run" | "ride" | "walk" | null;
+            /** @default null */
+            durationSeconds: number | null;
+            /** @default null */
+            distanceMeters: number | null;
+            /** @default null */
+            gpsTrack: {
+                /** @enum {string} */
+                type: "LineString";
+                coordinates: number[][];
+            } | null;
+            /** @default null */
+            note: string | null;
+        };
+        SetLog: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** Format: uuid */
+            sessionId: string;
+            exerciseId: string;
+            setIndex: number;
+            reps: number;
+            weightKg: number;
+            /** @default null */
+            rpe: number | null;
+            done: boolean;
+            /** @default false */
+            isWarmUp: boolean;
+            /** @default null */
+            durationSeconds: number | null;
+            /** @default null */
+            distanceMeters: number | null;
+            /** Format: date-time */
+            loggedAt: string;
+            /** Format: date */
+            localDate: string;
+        };
+        ChatMessage: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** @enum {string} */
+            role: "user" | "coach";
+            text: string;
+            /** @default null */
+            imageUrl: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date */
+            localDate: string;
+        };
+        Proposal: {
+            /** Format: uuid */
+            id: string;
+            /** Format: date-time */
+            updatedAt: string;
+            /**
+             * Format: date-time
+             * @default null
+             */
+            deletedAt: string | null;
+            /** Format: uuid */
+            messageId: string;
+            /** @enum {string} */
+            action: "set_targets" | "edit_workout" | "log_food" | "log_metric" | "log_workout" | "add_intake";
+            payload: {
+                [key: string]: unknown;
+            };
+            /** @enum {string} */
+            status: "pending" | "approved" | "rejected" | "expired";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date */
+            localDate: string;
+        };
+        Food: {
+            id: string;
+            /** @enum {string} */
+            source: "db" | "barcode" | "custom" | "recipe";
+            name: string;
+            brand: string | null;
+            barcode: string | null;
+            kcalPer100g: number;
+            proteinPer100g: number;
+            carbPer100g: number;
+            fatPer100g: number;
+            portions: {
+                label: string;
+                grams: number;
+            }[];
+            allergens: ("milk" | "egg" | "fish" | "shellfish" | "tree_nuts" | "peanuts" | "gluten" | "soy" | "sesame")[] | null;
+            /** @enum {string|null} */
+            diet: "omnivore" | "pescatarian" | "vegetarian" | "vegan" | null;
+        };
+        CommonFood: {
+            id: string;
+            /** @enum {string} */
+            source: "db" | "barcode" | "custom" | "recipe";
+            name: string;
+            brand: string | null;
+            barcode: string | null;
+            kcalPer100g: number;
+            proteinPer100g: number;
+            carbPer100g: number;
+            fatPer100g: number;
+            portions: {
+                label: string;
+                grams: number;
+            }[];
+            allergens: ("milk" | "egg" | "fish" | "shellfish" | "tree_nuts" | "peanuts" | "gluten" | "soy" | "sesame")[] | null;
+            /** @enum {string|null} */
+            diet: "omnivore" | "pescatarian" | "vegetarian" | "vegan" | null;
+            aliases: string[];
+            rank: number;
+            /** @enum {string} */
+            aisle: "produce" | "meat" | "seafood" | "dairy" | "bakery" | "grains" | "canned" | "condiments" | "spices" | "baking" | "snacks" | "frozen" | "drinks" | "prepared";
+        };
+        Media: {
+            id: string;
+            url: string;
+        };
+        Transcript: {
+            text: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export type operations = Record<string, never>;
