@@ -47,6 +47,14 @@ function createCrunchDemos(): DemoDefinitions {
     leftArm: { x: 0, y: 12, out: 20 },
     legs: { x: 36, out: 12 },
   };
+  const headHigh: Pose = {
+    anchor: 'shoulder',
+    x: -46,
+    y: 76,
+    lean: -72,
+    arms: { x: -78, y: 78, out: 17 },
+    legs: { ...TABLETOP, raise: 70 },
+  };
   const onBall: Pose = { x: 0, y: 56, lean: -66, curl: -22, arms: HANDS_ON_CHEST, legs: { x: 46, out: 16 } };
   return {
     crunch: { ...loadAtChest, poses: [lyingBack, crunched] },
@@ -80,6 +88,19 @@ function createCrunchDemos(): DemoDefinitions {
       mount: 'ankles',
       cable: { x: 110, y: 14 },
       overrides: { medicine_ball: { mount: 'knees' } },
+    },
+    'decline-reverse-crunch': {
+      poses: [headHigh, { ...headHigh, lean: -116, curl: 42, legs: { ...TABLETOP, raise: 105, bend: 100 } }],
+      scenery: [
+        createPost({ x: -66, y: 66 }),
+        createPost({ x: 18, y: 38 }),
+        createSlab({ x: -90, y: 78 }, { x: 34, y: 38 }),
+      ],
+    },
+    'cross-body-crunch': {
+      playback: 'loop',
+      poses: alternateSides(lyingBack, { ...bicycle, leftLeg: HOOK_LYING.legs }),
+      arms: HANDS_BEHIND_HEAD,
     },
     'bicycle-crunch': { playback: 'loop', poses: [bicycle, mirrorPose(bicycle)], mount: 'soles', band: 'between' },
     'toe-touch-crunch': {
@@ -123,7 +144,7 @@ function createCrunchDemos(): DemoDefinitions {
     },
     'neck-flexion': {
       poses: [-32, 42].map((nod) => ({ ...ON_FLAT_BENCH, nod })),
-      arms: HANDS_ON_CHEST,
+      arms: { forward: 13, up: -40, out: 8, pole: 'out' },
       scenery: [createBench({ from: -54, to: 18 })],
       overrides: { plate: { arms: { forward: 16, up: 19, out: 14 } } },
     },
@@ -145,6 +166,7 @@ function createLegRaiseDemos(): DemoDefinitions {
   const onBar: Partial<DemoDefinition> = {
     scenery: [createFixedBar()],
     straps: { y: 255 },
+    alternatingLimbs: 'legs',
     overrides: BODYWEIGHT_LOADS,
   };
   const inChair: Pose = { x: 0, y: 110, arms: { raise: 0, spread: 12, bend: 90 }, legs: { raise: 4, flex: 25 } };
@@ -155,6 +177,7 @@ function createLegRaiseDemos(): DemoDefinitions {
     createSlab({ x: -14, y: 126, z: 25 }, { x: 32, y: 126, z: 25 }, 12),
   ];
   const stretchedOut: Pose = { ...SUPINE, arms: { raise: 176, spread: 4 } };
+  const hollow: Pose = { ...SUPINE, lean: -86, curl: 20, nod: 10, arms: { raise: 172 }, legs: { raise: 22, flex: 40 } };
   const deadBug: Pose = { ...SUPINE, arms: { raise: 90 }, legs: TABLETOP };
   const flutter: Pose = {
     ...SUPINE,
@@ -184,9 +207,17 @@ function createLegRaiseDemos(): DemoDefinitions {
   };
   return {
     'lying-leg-raise': {
+      alternatingLimbs: 'legs',
       poses: varyLegs(SUPINE, { raise: 6, flex: 25 }, { raise: 88, flex: 20 }),
       mount: 'ankles',
       band: { x: 120, y: 2 },
+    },
+    'lying-knee-raise': {
+      poses: varyLegs(SUPINE, { raise: 8, bend: 4, flex: 25 }, { ...TABLETOP, raise: 102, bend: 100 }),
+    },
+    'knees-to-elbows': {
+      ...onBar,
+      poses: [HANGING, { ...HANGING, x: 22, y: 134, lean: -76, curl: 34, legs: { raise: 128, bend: 120, flex: 25 } }],
     },
     'hanging-leg-raise': {
       ...onBar,
@@ -212,18 +243,20 @@ function createLegRaiseDemos(): DemoDefinitions {
       poses: [HANGING, { ...HANGING, x: 14, y: 167, lean: -90, legs: { raise: 0, flex: 40 } }],
     },
     'v-up': {
+      alternatingLimbs: 'opposite',
       poses: [stretchedOut, { ...SUPINE, lean: -50, curl: 18, arms: { raise: 92 }, legs: { raise: 98, flex: 30 } }],
     },
     'hollow-hold': {
       playback: 'hold',
-      poses: [
-        stretchedOut,
-        { ...SUPINE, lean: -86, curl: 20, nod: 10, arms: { raise: 172 }, legs: { raise: 22, flex: 40 } },
-      ],
+      poses: [stretchedOut, hollow],
+    },
+    'hollow-rock': {
+      poses: [-92, -66].map((lean) => ({ ...hollow, y: 12.5, lean, legs: { raise: 30, flex: 40 } })),
+      durationMs: 1500,
     },
     'flutter-kick': { poses: [flutter, mirrorPose(flutter)], playback: 'loop', durationMs: 900 },
     'seated-knee-tuck': {
-      poses: [leaningBack, { ...leaningBack, lean: -32, legs: { raise: 118, bend: 112, flex: 25 } }],
+      poses: [leaningBack, { ...leaningBack, lean: -38, legs: { raise: 124, bend: 92, flex: 25 } }],
       mount: 'ankles',
     },
     'dead-bug': {

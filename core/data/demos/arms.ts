@@ -7,6 +7,7 @@ import { ARMS_AT_THIGHS } from './parts/armPoses';
 import {
   HINGED,
   HOOK_LYING,
+  KNEELING,
   ON_DECLINE_BENCH,
   ON_FLAT_BENCH,
   ON_INCLINE_BENCH,
@@ -43,12 +44,13 @@ function createCurlDemos(): DemoDefinitions {
     legs: { x: 40, out: 34, toeOut: 25, pole: 'open' },
   };
   return {
-    curl: { poses: varyArms(STANDING, ...curlArms), band: 'soles' },
+    curl: { hasSmallPlates: true, poses: varyArms(STANDING, ...curlArms), band: 'soles' },
     'hammer-curl': {
       poses: varyArms(STANDING, { raise: 0, spread: 7, bend: 8 }, { raise: 10, spread: 4, bend: 116, rotation: -12 }),
       handle: 'neutral',
     },
     'seated-curl': {
+      hasSmallPlates: true,
       poses: bendElbows(SEATED, { raise: 10, spread: 8 }, { from: 62, to: 128 }),
       scenery: [createSeat()],
       cable: { x: 100, y: 12 },
@@ -64,6 +66,7 @@ function createCurlDemos(): DemoDefinitions {
       cable: { x: -85, y: 12 },
     },
     'preacher-curl': {
+      hasSmallPlates: true,
       poses: bendElbows(AT_PREACHER_BENCH, { raise: 62 }, { from: 14, to: 112 }),
       scenery: createPreacherBench(),
       cable: { x: 110, y: 12 },
@@ -71,6 +74,7 @@ function createCurlDemos(): DemoDefinitions {
       restingArm: { raise: 62, bend: 70, rotation: -75 },
     },
     'spider-curl': {
+      hasSmallPlates: true,
       poses: bendElbows(PRONE_ON_INCLINE, { raise: 62 }, { from: 4, to: 118 }),
       scenery: [createChestPad(PRONE_ON_INCLINE)],
       cable: { x: 105, y: 12 },
@@ -95,7 +99,10 @@ function createCurlDemos(): DemoDefinitions {
       cable: { y: 175, z: 105 },
       hasTwoPulleys: true,
     },
-    'drag-curl': { poses: varyArms(STANDING, { forward: 13, up: -59, out: 23 }, { forward: 14, up: -19, out: 23 }) },
+    'drag-curl': {
+      hasSmallPlates: true,
+      poses: varyArms(STANDING, { forward: 13, up: -59, out: 23 }, { forward: 14, up: -19, out: 23 }),
+    },
     'lying-curl': {
       poses: bendElbows(ON_FLAT_BENCH, { raise: 12, spread: 6 }, { from: 8, to: 115 }),
       scenery: [createFlatBench()],
@@ -108,6 +115,7 @@ function createCurlDemos(): DemoDefinitions {
 function createTricepsDemos(): DemoDefinitions {
   const createExtension = (pose: Pose, raise: number): DemoDefinition => ({
     poses: bendElbows(pose, { raise, spread: -3 }, { from: 4, to: 108 }),
+    hasSmallPlates: true,
     handle: 'neutral',
     cable: { x: -135, y: 20 },
   });
@@ -137,6 +145,17 @@ function createTricepsDemos(): DemoDefinitions {
     },
     'decline-triceps-extension': { ...createExtension(ON_DECLINE_BENCH, 88), scenery: [createDeclineBench()] },
     'floor-triceps-extension': createExtension(HOOK_LYING, 102),
+    'jm-press': {
+      poses: varyArms(ON_FLAT_BENCH, { raise: 88, bend: 4 }, { raise: 52, bend: 128 }),
+      scenery: [createFlatBench()],
+      hasSmallPlates: true,
+    },
+    'kneeling-pushdown': {
+      poses: bendElbows(KNEELING, { raise: 10, spread: -2 }, { from: 108, to: 8 }),
+      stillIndex: 0,
+      cable: { x: 38, y: 165 },
+      towerX: 64,
+    },
     'triceps-kickback': {
       poses: bendElbows({ ...HINGED, lean: 68 }, { raise: -16, spread: 8 }, { from: 88, to: 2 }),
       handle: 'neutral',
@@ -162,13 +181,18 @@ function createForearmDemos(): DemoDefinitions {
   const rollerArms = { raise: 78, bend: 12, spread: -4 };
   return {
     'wrist-curl': {
+      hasSmallPlates: true,
       poses: flexWrists({ ...SEATED, lean: 34, nod: -5 }, { raise: 22, bend: 100, spread: -5 }, -65),
       durationMs: 1900,
       scenery: [createSeat()],
       cable: { x: 105, y: 10 },
       band: 'soles',
     },
-    'standing-wrist-curl': { poses: flexWrists(STANDING, { raise: 12, spread: 6, bend: 4 }, -15), durationMs: 1900 },
+    'standing-wrist-curl': {
+      hasSmallPlates: true,
+      poses: flexWrists(STANDING, { raise: 12, spread: 6, bend: 4 }, -15),
+      durationMs: 1900,
+    },
     'wrist-roller': {
       poses: [50, -50].map((flex) => ({
         ...STANDING,

@@ -40,6 +40,10 @@ export function createChestDemos(): DemoDefinitions {
       poses: varyArms(ON_FLAT_BENCH, AT_CHEST, PRESSED),
       scenery: [createFlatBench()],
     },
+    'feet-up-bench-press': {
+      poses: varyArms({ ...ON_FLAT_BENCH, legs: { raise: 2, flex: 20 } }, AT_CHEST, PRESSED),
+      scenery: [createFlatBench()],
+    },
     'incline-press': {
       ...pulleysBesideBench,
       poses: varyArms(ON_INCLINE_BENCH, ...INCLINE_PRESS),
@@ -64,6 +68,10 @@ export function createChestDemos(): DemoDefinitions {
     'machine-incline-press': {
       poses: varyArms(reclined, { ...AT_CHEST, up: -4 }, { ...PRESSED, forward: 57, up: 16 }),
       scenery: [createBackedSeat(reclined)],
+    },
+    'machine-decline-press': {
+      poses: varyArms(upright, { ...AT_CHEST, up: -17 }, { ...PRESSED, forward: 50, up: -33 }),
+      scenery: [createBackedSeat(upright)],
     },
     'standing-chest-press': {
       poses: varyArms(SPLIT_STANCE, { ...AT_CHEST, out: 28 }, { ...PRESSED, up: 4, out: 14 }),
@@ -108,6 +116,12 @@ export function createChestDemos(): DemoDefinitions {
       scenery: [createBackedSeat(SEATED)],
       cable: { x: -25, y: 100, z: 98 },
       machine: { x: -4, y: 158, z: 18 },
+    },
+    'machine-pullover': {
+      poses: varyArms(upright, { raise: 155, spread: 10, bend: 70 }, { raise: 8, spread: 10, bend: 70 }),
+      stillIndex: 0,
+      scenery: [createBackedSeat(upright)],
+      machine: { x: -8, y: 104, z: 34 },
     },
     pullover: {
       poses: varyArms(ON_FLAT_BENCH, { raise: 84, bend: 14 }, { raise: 166, bend: 20 }),

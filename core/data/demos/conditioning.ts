@@ -1,6 +1,7 @@
 import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/demoDefinition';
 import type { Attachment, MountName } from '../../src/training/demos/equipment/attachments';
 import {
+  accentuateParts,
   createPost,
   createRing,
   createRoller,
@@ -10,7 +11,7 @@ import {
 import type { Point, SceneryPart } from '../../src/training/demos/equipment/scenery';
 import type { ArmPose, LegPose, Pose, TrunkPose, WorldTarget } from '../../src/training/demos/figure/pose';
 import { ROW_FINISH } from './parts/armPoses';
-import { HINGED, mirrorPose, QUARTER_SQUAT, SPLIT_STANCE, STANDING } from './parts/basePoses';
+import { HINGED, mirrorPose, QUARTER_SQUAT, SPLIT_STANCE, STANDING, varyArms } from './parts/basePoses';
 import { createBackedSeat } from './parts/stations';
 
 const POSES_PER_REVOLUTION = 12;
@@ -134,9 +135,11 @@ function createSwimDemos(): DemoDefinitions {
   const inWater: Partial<DemoDefinition> = {
     durationMs: 2200,
     scenery: [-26, 26].map((z) =>
-      createTubing(
-        surface.map((point) => ({ ...point, z })),
-        1.4,
+      accentuateParts(
+        createTubing(
+          surface.map((point) => ({ ...point, z })),
+          1.4,
+        ),
       ),
     ),
   };
@@ -219,6 +222,9 @@ export function createConditioningDemos(): DemoDefinitions {
     leftArm: { raise: 30, bend: 22 },
   };
   const ropeAnchor = { x: 165, y: 16 };
+  const createRope = (side: 'right' | 'left', phase: number): Attachment[] => [
+    { kind: 'waveRope', at: { mount: 'hands', side }, to: ropeAnchor, phase },
+  ];
   return {
     ...createBikeDemos(),
     ...createSwimDemos(),
@@ -249,7 +255,8 @@ export function createConditioningDemos(): DemoDefinitions {
         [
           {
             kind: 'platform',
-            at: { mount: 'hips', side: 'left', offset: { y: -12, z: 8 } },
+            at: { mount: 'hips', side: 'center', offset: { y: -12 } },
+            depth: 'far',
             extent: { x: 13 },
             halfWidth: 14,
           },
@@ -302,16 +309,18 @@ export function createConditioningDemos(): DemoDefinitions {
     },
     'battle-rope': {
       playback: 'loop',
-      poses: [ropeWave, mirrorPose(ropeWave)],
+      poses: varyArms({ ...ropeWave, leftArm: undefined }, ropeWave.arms, mirrorPose(ropeWave).arms),
+      overrides: {
+        alternating: {
+          poses: [ropeWave, mirrorPose(ropeWave)],
+          attachments: [createRope('right', 0), createRope('left', 0.5)],
+        },
+        singleArm: { attachments: [createRope('right', 0)] },
+      },
       durationMs: 700,
       machine: 'scenery',
       scenery: [createPost({ ...ropeAnchor, y: 24 })],
-      attachments: [
-        [
-          { kind: 'waveRope', at: { mount: 'hands', side: 'right' }, to: ropeAnchor },
-          { kind: 'waveRope', at: { mount: 'hands', side: 'left' }, to: ropeAnchor },
-        ],
-      ],
+      attachments: [createRope('right', 0), createRope('left', 0)],
     },
     'shadow-box': {
       playback: 'loop',

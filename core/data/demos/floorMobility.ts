@@ -111,6 +111,10 @@ function createLyingDemos(): DemoDefinitions {
       { ...PRONE, lean: 86, arms: { x: 44, y: 4, out: 25, pole: 'back' }, legs: { raise: -1, flex: 68 } },
       { lean: 62, curl: -32, nod: -14, legs: { raise: -25, flex: 68 } },
     ),
+    'back-bridge': createStretch(
+      { ...HOOK_LYING, arms: { x: -62, y: 4, out: 22 }, legs: { x: 40, out: 14 } },
+      { x: -8, y: 76, lean: -92, curl: -52, nod: -30 },
+    ),
     'downward-dog': createStretch(
       { ...DOWNWARD_DOG, x: 4, y: 52, lean: 78, legs: { x: -76, out: 9, heel: 66 } },
       DOWNWARD_DOG,
@@ -165,7 +169,7 @@ function createSeatedDemos(): DemoDefinitions {
     'straddle-stretch': createStretch(
       { ...LONG_SITTING, legs: { raise: 87, spread: 48 } },
       { lean: 40, curl: 20, arms: { x: 82, y: 5, out: 14 }, legs: { raise: 127, spread: 48 } },
-      'diagonal',
+      'front',
     ),
   };
 }

@@ -1,4 +1,5 @@
 import type { DemoDefinitions } from '../../src/training/demos/demoDefinition';
+import { createBar } from '../../src/training/demos/equipment/freeWeights';
 import { createPost, createRoller, createSlab, createTubing } from '../../src/training/demos/equipment/scenery';
 import type { Pose } from '../../src/training/demos/figure/pose';
 import { BACK_RACK, HANDS_BEHIND_HEAD, HANDS_ON_CHEST, hangArms } from './parts/armPoses';
@@ -22,6 +23,7 @@ import { createBench, createBox, createSeat } from './parts/stations';
 export function createHingeDemos(): DemoDefinitions {
   const deepHinge: Pose = { ...HINGED, x: -26, y: 85, lean: 76, arms: hangArms(66) };
   const footOnPlate = { ...HIP_WIDTH, y: 8 };
+  const footOnBox = { ...HIP_WIDTH, y: 30 };
   const kickstandFoot = { x: -30, out: 11, heel: 45 };
   const hikePosition: Pose = {
     ...HINGED,
@@ -31,6 +33,11 @@ export function createHingeDemos(): DemoDefinitions {
     legs: SHOULDER_WIDTH,
     arms: { raise: 34, spread: -10 },
   };
+  const swing: Pose[] = [
+    hikePosition,
+    { ...SQUAT_TOP, x: -4, y: 90, lean: 14, arms: { raise: 36, spread: -8 } },
+    { ...SQUAT_TOP, lean: -3, arms: { raise: 84, spread: -6 } },
+  ];
   const goodMorningLoads = {
     none: { arms: HANDS_BEHIND_HEAD },
     dumbbell: { arms: HANDS_ON_CHEST },
@@ -49,7 +56,7 @@ export function createHingeDemos(): DemoDefinitions {
   return {
     deadlift: { poses: [DEADLIFT_START, DEADLIFT_AT_KNEES, LOCKOUT], stillIndex: 0 },
     'sumo-deadlift': {
-      view: 'diagonal',
+      view: 'front',
       poses: [
         { x: -26, y: 50, lean: 50, nod: -20, legs: WIDE_STANCE, arms: { raise: 50, spread: -2 } },
         { ...LOCKOUT, legs: WIDE_STANCE, arms: { raise: 12, spread: -2 } },
@@ -97,14 +104,11 @@ export function createHingeDemos(): DemoDefinitions {
       scenery: [createSeat()],
       overrides: goodMorningLoads,
     },
-    'kettlebell-swing': {
-      poses: [
-        hikePosition,
-        { ...SQUAT_TOP, x: -4, y: 90, lean: 14, arms: { raise: 36, spread: -8 } },
-        { ...SQUAT_TOP, lean: -3, arms: { raise: 84, spread: -6 } },
-      ],
-      durationMs: 1900,
-      stillIndex: 2,
+    'kettlebell-swing': { poses: swing, durationMs: 1900, stillIndex: 2, handle: 'limb' },
+    'american-swing': {
+      poses: [...swing, { ...SQUAT_TOP, arms: { raise: 170, spread: -6 } }],
+      durationMs: 2500,
+      stillIndex: 3,
       handle: 'limb',
     },
     'pull-through': {
@@ -131,6 +135,23 @@ export function createHingeDemos(): DemoDefinitions {
       restingLeg: { x: -70, y: 56, out: 9, heel: 70 },
       overrides: { barbell: { arms: BACK_RACK } },
     },
+    'machine-back-extension': {
+      poses: [42, -22].map((lean) => ({ ...SEATED, lean, arms: HANDS_ON_CHEST })),
+      scenery: [createSeat(), createRoller({ x: 26, y: 68 }, 6, 46)],
+      mount: 'back',
+      machine: { x: -22, y: 52, z: 18 },
+      attachments: [createBar({ mount: 'back', side: 'center', offset: { x: -3 } }, 14, 6.5)],
+    },
+    'jefferson-curl': {
+      poses: [
+        { ...LOCKOUT, y: 122.8, legs: footOnBox },
+        { ...LOCKOUT, x: -5, y: 122.6, lean: 14, curl: 44, nod: 40, arms: hangArms(58), legs: footOnBox },
+        { ...LOCKOUT, x: -14, y: 121.8, lean: 112, curl: 46, nod: 20, arms: hangArms(162), legs: footOnBox },
+      ],
+      durationMs: 6000,
+      hasSmallPlates: true,
+      scenery: [createBox({ from: -26, to: 18, height: 30 })],
+    },
     'reverse-hyperextension': {
       poses: varyLegs(onHighBench, { raise: 82, flex: 15 }, { raise: -4, flex: 25 }),
       scenery: [createBench({ from: 6, to: 86, height: 95, width: 40 })],
@@ -140,6 +161,7 @@ export function createHingeDemos(): DemoDefinitions {
       overrides: { machine: { attachments: [createLeverPad('calves', { x: 10, y: 90 })] } },
     },
     superman: {
+      alternatingLimbs: 'opposite',
       poses: [
         PRONE,
         { ...PRONE, lean: 86, curl: -20, arms: { raise: 176, spread: 10 }, legs: { raise: -18, flex: 60 } },

@@ -4,6 +4,9 @@ import { createBall, createPost, createWeightStack } from '../../src/training/de
 import type { Pose } from '../../src/training/demos/figure/pose';
 import { HANDS_ON_HIPS } from './parts/armPoses';
 import {
+  alternateSides,
+  BRIDGE_BOTTOM,
+  BRIDGE_TOP,
   HIP_WIDTH,
   QUADRUPED,
   QUADRUPED_LEG,
@@ -11,8 +14,6 @@ import {
   SEATED,
   SIDE_LYING,
   STANDING,
-  BRIDGE_BOTTOM,
-  BRIDGE_TOP,
   varyLegs,
 } from './parts/basePoses';
 import { createLeverPad, FEET_IN_STRAPS } from './parts/loads';
@@ -49,7 +50,17 @@ function createBridgeDemos(): DemoDefinitions {
       restingLeg: { raise: 80, bend: 90 },
       machine: { x: -80, y: 24 },
     },
-    'glute-bridge': { ...loadOnHips, poses: [BRIDGE_BOTTOM, BRIDGE_TOP], overrides: { none: unloaded } },
+    'glute-bridge': {
+      ...loadOnHips,
+      poses: [BRIDGE_BOTTOM, BRIDGE_TOP],
+      overrides: {
+        none: unloaded,
+        alternating: {
+          playback: 'loop',
+          poses: alternateSides(BRIDGE_TOP, { ...BRIDGE_TOP, legs: { raise: 75, bend: 90 }, leftLeg: BRIDGE_TOP.legs }),
+        },
+      },
+    },
     'elevated-glute-bridge': {
       ...loadOnHips,
       poses: elevatedBridge,
@@ -114,7 +125,7 @@ export function createHipDemos(): DemoDefinitions {
     },
     'fire-hydrant': {
       ...bandAtKnees,
-      view: 'rear',
+      view: 'diagonal',
       poses: varyLegs(onLeftKnee, QUADRUPED_LEG, { ...QUADRUPED_LEG, spread: 72 }),
     },
     'standing-hip-abduction': {
@@ -167,6 +178,7 @@ export function createHipDemos(): DemoDefinitions {
       })),
     },
     clamshell: {
+      view: 'above',
       ...bandAtKnees,
       isOneSided: true,
       poses: varyLegs(

@@ -10,7 +10,7 @@ import {
 import type { Pose } from '../../src/training/demos/figure/pose';
 import { FRONT_RACK, HANDS_ON_CHEST } from './parts/armPoses';
 import { BRIDGE_TOP, HIP_WIDTH, KNEELING, KNEELING_LEG, SEATED, STANDING, varyLegs } from './parts/basePoses';
-import { CARRY_OVERRIDES, createFootplate, createLeverPad, FEET_IN_STRAPS } from './parts/loads';
+import { CARRY_OVERRIDES, createFootplate, createLeverPad, createSlider, FEET_IN_STRAPS } from './parts/loads';
 import { createBackedSeat, createBench, createBox, createSeat, createWall } from './parts/stations';
 
 const ON_LEG_PRESS: Pose = {
@@ -128,6 +128,27 @@ export function createLegIsolationDemos(): DemoDefinitions {
         { x: 35, y: 71, out: 14, heel: -128, pole: 'open' },
       ),
     },
+    'horizontal-leg-press': {
+      poses: varyLegs(
+        onMachineSeat,
+        { x: 83, y: 68, out: 14, heel: -80 },
+        { x: 52, y: 68, out: 14, heel: -80, pole: 'open' },
+      ),
+      machine: 'scenery',
+      scenery: [
+        ...machineSeat,
+        createTubing(
+          [
+            { x: 20, y: 48 },
+            { x: 104, y: 48 },
+          ],
+          3,
+        ),
+        createPost({ x: 104, y: 48 }),
+      ],
+      attachments: [createFootplate({ x: 5, y: 27 })],
+      restingLeg: { x: 42, out: 26 },
+    },
     'leg-extension': {
       poses: seatedKneeRange,
       scenery: [createBackedSeat(onMachineSeat)],
@@ -211,7 +232,7 @@ export function createLegIsolationDemos(): DemoDefinitions {
     },
     'bridge-leg-curl': {
       poses: createBridgeCurl(1, -95, -116),
-      attachments: [createDisc({ mount: 'ankles', side: 'right', offset: { y: -6 } }, 'vertical', 10)],
+      attachments: [createSlider(7)],
       restingLeg: { raise: 65, bend: 60 },
       overrides: { straps: { ...FEET_IN_STRAPS, poses: createBridgeCurl(28, -100, -124) } },
     },

@@ -19,8 +19,11 @@ interface Gait {
   phases: GaitPhase[];
   lean: number;
   armSwing: number;
+  /** The phase at which the stance side's arm is farthest back. */
+  armPeakIndex: number;
   elbowBend: number;
   durationMs: number;
+  stillIndex: number;
 }
 
 /** The surface's height at x = 0, and its rise per centimeter. */
@@ -42,8 +45,10 @@ const WALK: Gait = {
   ],
   lean: 3,
   armSwing: 22,
+  armPeakIndex: 0,
   elbowBend: 18,
   durationMs: 1250,
+  stillIndex: 0,
 };
 
 const RUN: Gait = {
@@ -55,8 +60,10 @@ const RUN: Gait = {
   ],
   lean: 8,
   armSwing: 36,
+  armPeakIndex: -1.5,
   elbowBend: 88,
   durationMs: 800,
+  stillIndex: 2,
 };
 
 const SPRINT: Gait = {
@@ -68,11 +75,14 @@ const SPRINT: Gait = {
   ],
   lean: 15,
   armSwing: 62,
+  armPeakIndex: -1.5,
   elbowBend: 85,
   durationMs: 620,
+  stillIndex: 2,
 };
 
-function createGaitDemo({ phases, lean, armSwing, elbowBend, durationMs }: Gait, ground = FLOOR): DemoDefinition {
+function createGaitDemo(gait: Gait, ground = FLOOR): DemoDefinition {
+  const { phases, lean, armSwing, armPeakIndex, elbowBend, durationMs, stillIndex } = gait;
   const placeFoot = ({ x, y = 0, heel = 0 }: FootPosition): WorldTarget => ({
     x,
     y: y + ground.height + ground.slope * x,
@@ -80,7 +90,7 @@ function createGaitDemo({ phases, lean, armSwing, elbowBend, durationMs }: Gait,
     out: 8,
   });
   const step = phases.map(({ hipY, stanceFoot, swingFoot }, index): Pose => {
-    const swing = armSwing * Math.cos((Math.PI * (index + 0.5)) / phases.length);
+    const swing = armSwing * Math.cos((Math.PI * (index - armPeakIndex)) / phases.length);
     const neutralRaise = -elbowBend / 8;
     return {
       x: 0,
@@ -96,7 +106,7 @@ function createGaitDemo({ phases, lean, armSwing, elbowBend, durationMs }: Gait,
     playback: 'cycle',
     poses: [...step, ...step.map(mirrorPose)],
     durationMs,
-    stillIndex: elbowBend > 45 ? 2 : 0,
+    stillIndex,
   };
 }
 
@@ -141,7 +151,7 @@ function createDrillDemos(): DemoDefinitions {
       { hipY: 97 + hopHeight, stanceFoot: { x: 0, y: hopHeight, heel: 28 }, swingFoot },
       { hipY: 95, stanceFoot: onBallOfFoot, swingFoot: halfway },
     ];
-    return createGaitDemo({ ...RUN, phases, lean: 2, durationMs });
+    return createGaitDemo({ ...RUN, phases, lean: 2, armPeakIndex: -2, durationMs });
   };
   return {
     'high-knees': createDrill({ x: 28, y: 48, heel: 25 }, 0, 850),
@@ -180,7 +190,8 @@ export function createLocomotionDemos(): DemoDefinitions {
         [
           {
             kind: 'capsule',
-            at: { mount: 'back', side: 'left', offset: { x: -6, z: 18 } },
+            at: { mount: 'back', side: 'center', offset: { x: -6 } },
+            depth: 'far',
             axis: 'vertical',
             start: -12,
             end: 8,
@@ -196,6 +207,7 @@ export function createLocomotionDemos(): DemoDefinitions {
       machine: 'scenery',
     },
     sprint: createGaitDemo(SPRINT),
+    'hill-sprint': { ...createGaitDemo({ ...SPRINT, lean: 22 }, HILL), scenery: [createRamp(HILL)] },
     'stair-climb': {
       ...createGaitDemo({ ...WALK, phases: stairPhases, lean: 10, durationMs: 1500 }),
       scenery: [20, 40, 60].map((height, index) => createBox({ from: -20 + 32 * index, to: 12 + 32 * index, height })),
@@ -212,8 +224,8 @@ export function createLocomotionDemos(): DemoDefinitions {
     'yoke-carry': { ...walk, arms: BACK_RACK },
     'sled-push': {
       ...createGaitDemo({ ...WALK, phases: shiftFeet(-34, 14, 42), lean: 58 }),
-      arms: { x: 94, y: 96, out: 22 },
-      scenery: createSled(94),
+      arms: { x: 100, y: 96, out: 22 },
+      scenery: createSled(100),
       machine: 'scenery',
     },
     'sled-drag': {

@@ -1,8 +1,8 @@
 import type { DemoDefinitions } from '../../src/training/demos/demoDefinition';
 import type { Pose } from '../../src/training/demos/figure/pose';
-import { FRONT_RACK, GOBLET, HANDS_ON_HIPS, hangArms, OVERHEAD } from './parts/armPoses';
-import { HIP_WIDTH, LUNGE_BOTTOM, LUNGE_FRONT_FOOT, LUNGE_REAR_FOOT, mirrorPose, STANDING } from './parts/basePoses';
-import { CARRIED_LOAD, CARRY_OVERRIDES, FEET_IN_STRAPS } from './parts/loads';
+import { FRONT_RACK, GOBLET, hangArms, OVERHEAD } from './parts/armPoses';
+import { HIP_WIDTH, LUNGE_BOTTOM, LUNGE_FRONT_FOOT, LUNGE_REAR_FOOT, STANDING } from './parts/basePoses';
+import { CARRIED_LOAD, CARRY_OVERRIDES } from './parts/loads';
 import { createBench, createBox } from './parts/stations';
 
 export function createLungeDemos(): DemoDefinitions {
@@ -29,6 +29,13 @@ export function createLungeDemos(): DemoDefinitions {
   ];
   const footOnStep = { ...LUNGE_FRONT_FOOT, y: 12 };
   const footOnBox = { x: 38, y: 38, out: 10 };
+  const stepUp: Pose[] = [
+    { ...STANDING, x: 4, lean: 12, arms: hangArms(12), legs: footOnBox, leftLeg: { x: -6, out: 10 } },
+    { x: 18, y: 106, lean: 18, arms: hangArms(18), legs: footOnBox, leftLeg: { x: -6, y: 10, out: 10, heel: 45 } },
+    { x: 33, y: 126, lean: 6, arms: hangArms(6), legs: footOnBox, leftLeg: { x: 8, y: 44, out: 10, heel: 25 } },
+  ];
+  const standingOnBox: Pose = { ...STANDING, x: 39, y: 130.8, legs: footOnBox };
+  const onBox = { ...CARRIED_LOAD, scenery: [createBox({ from: 24, to: 68, height: 38 })], cable: { x: 105, y: 12 } };
   const footOnSideBox = { x: 0, y: 32, out: 34 };
   const trailingFoot = { x: 0, out: 45, toeOut: 8 };
   return {
@@ -68,15 +75,7 @@ export function createLungeDemos(): DemoDefinitions {
       handle: 'neutral',
       cable: { x: 100, y: 12 },
       band: { x: 44, y: 2, z: 10 },
-      overrides: {
-        ...CARRY_OVERRIDES,
-        straps: {
-          ...FEET_IN_STRAPS,
-          poses: bulgarianSplitSquat.map(mirrorPose),
-          arms: HANDS_ON_HIPS,
-          isOneSided: true,
-        },
-      },
+      overrides: CARRY_OVERRIDES,
     },
     'front-foot-elevated-split-squat': {
       ...CARRIED_LOAD,
@@ -86,17 +85,22 @@ export function createLungeDemos(): DemoDefinitions {
       ],
       scenery: [createBox({ from: 26, to: 64, height: 12 })],
     },
-    'step-up': {
+    'step-up': { ...onBox, poses: [...stepUp, { ...standingOnBox, leftLeg: footOnBox }], stillIndex: 0 },
+    'step-up-knee-raise': {
+      ...onBox,
+      poses: [...stepUp, { ...standingOnBox, leftLeg: { raise: 95, bend: 95 } }],
+      stillIndex: 3,
+    },
+    'deficit-reverse-lunge': {
       ...CARRIED_LOAD,
       poses: [
-        { ...STANDING, x: 4, lean: 12, arms: hangArms(12), legs: footOnBox, leftLeg: { x: -6, out: 10 } },
-        { x: 18, y: 106, lean: 18, arms: hangArms(18), legs: footOnBox, leftLeg: { x: -6, y: 10, out: 10, heel: 45 } },
-        { x: 33, y: 126, lean: 6, arms: hangArms(6), legs: footOnBox, leftLeg: { x: 8, y: 44, out: 10, heel: 25 } },
-        { ...STANDING, x: 39, y: 130.8, legs: footOnBox, leftLeg: footOnBox },
+        { ...standingAtFront, y: 104.8, legs: footOnStep, leftLeg: footOnStep },
+        { ...rearFootInAir, y: 97, legs: footOnStep, leftLeg: { x: -18, y: 16, out: 10, heel: 35 } },
+        { ...splitTop, x: 5, y: 76, legs: footOnStep },
+        { ...LUNGE_BOTTOM, x: 5, legs: footOnStep },
       ],
-      stillIndex: 0,
-      scenery: [createBox({ from: 24, to: 68, height: 38 })],
-      cable: { x: 105, y: 12 },
+      stillIndex: 3,
+      scenery: [createBox({ from: 26, to: 64, height: 12 })],
     },
     'lateral-step-up': {
       ...CARRIED_LOAD,

@@ -1,6 +1,6 @@
 import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/demoDefinition';
 import type { Pose } from '../../src/training/demos/figure/pose';
-import { FRONT_RACK, OVERHEAD } from './parts/armPoses';
+import { BACK_RACK, FRONT_RACK, OVERHEAD } from './parts/armPoses';
 import {
   DEADLIFT_AT_KNEES,
   DEADLIFT_START,
@@ -11,6 +11,7 @@ import {
   SQUAT_TOP,
   UPRIGHT_SQUAT,
 } from './parts/basePoses';
+import { createBox } from './parts/stations';
 
 function createLift(poses: Pose[], stillPose: Pose): DemoDefinition {
   return { playback: 'restart', poses, stillIndex: poses.indexOf(stillPose), durationMs: 1200 + 450 * poses.length };
@@ -56,11 +57,14 @@ export function createOlympicLiftDemos(): DemoDefinitions {
   const snatchHighCatch: Pose = { ...QUARTER_SQUAT, arms: { raise: 194, spread: 24 } };
   const snatchDeepCatch: Pose = { ...UPRIGHT_SQUAT, lean: 26, arms: { raise: 206, spread: 24 } };
   const snatchFinish: Pose = { ...SQUAT_TOP, arms: { raise: 180, spread: 24 } };
+  const blocks = [-66, 66].map((z) => createBox({ from: -12, to: 38, height: 30, z, width: 30 }));
   return {
     clean: createLift([...fromFloor, deepCatch, racked], deepCatch),
     'power-clean': createLift([...fromFloor, highCatch, racked], highCatch),
     'hang-clean': createLift([...fromHang, deepCatch, racked], deepCatch),
     'hang-power-clean': createLift([...fromHang, highCatch, racked], highCatch),
+    'block-clean': { ...createLift([...fromFloor.slice(1), highCatch, racked], DEADLIFT_AT_KNEES), scenery: blocks },
+    'muscle-clean': createLift([...fromFloor, racked], racked),
     'clean-pull': createLift([DEADLIFT_START, DEADLIFT_AT_KNEES, extension], extension),
     'high-pull': createLift(fromFloor, highPull),
     'clean-and-press': createLift([...fromFloor, highCatch, racked, racked, lockedOut], lockedOut),
@@ -69,6 +73,18 @@ export function createOlympicLiftDemos(): DemoDefinitions {
     'push-jerk': createLift([racked, dip, drive, quarterSquatLockout, lockedOut], quarterSquatLockout),
     snatch: createLift([snatchStart, ...snatchPull, snatchDeepCatch, snatchFinish], snatchDeepCatch),
     'power-snatch': createLift([snatchStart, ...snatchPull, snatchHighCatch, snatchFinish], snatchHighCatch),
+    'block-snatch': { ...createLift([...snatchPull, snatchHighCatch, snatchFinish], snatchAtKnees), scenery: blocks },
+    'muscle-snatch': createLift([snatchStart, ...snatchPull.slice(0, -1), snatchFinish], snatchFinish),
+    'snatch-balance': createLift(
+      [
+        { ...racked, arms: BACK_RACK },
+        { ...dip, arms: BACK_RACK },
+        { ...racked, arms: BACK_RACK },
+        snatchDeepCatch,
+        snatchFinish,
+      ],
+      snatchDeepCatch,
+    ),
     'hang-snatch': createLift([snatchHang, ...snatchPull, snatchDeepCatch, snatchFinish], snatchDeepCatch),
     'hang-power-snatch': createLift([snatchHang, ...snatchPull, snatchHighCatch, snatchFinish], snatchHighCatch),
   };

@@ -18,8 +18,9 @@ import {
   QUADRUPED,
   QUADRUPED_LEG,
   STANDING,
+  varyLegs,
 } from './parts/basePoses';
-import { FEET_IN_STRAPS } from './parts/loads';
+import { createSlider, FEET_IN_STRAPS } from './parts/loads';
 import { createBench } from './parts/stations';
 
 function createSidePlankDemos(): DemoDefinitions {
@@ -82,13 +83,13 @@ function createRolloutDemos(): DemoDefinitions {
       {
         ...KNEELING,
         lean: 68 - leanReduction,
-        arms: { x: 52, y: handY, out: 12 },
+        arms: { x: 52 + leanReduction * 0.5, y: handY, out: 12 },
         legs: { ...KNEELING_LEG, raise: 64 - leanReduction, bend: 86 },
       },
       {
         ...KNEELING,
         lean: extendedLean,
-        arms: { x: 142 - leanReduction * 0.25, y: handY, out: 12 },
+        arms: { x: 142 - leanReduction * 0.1, y: handY, out: 12 },
         legs: { ...KNEELING_LEG, raise: extendedLean - 64, bend: 26 },
       },
     ];
@@ -108,37 +109,49 @@ function createRolloutDemos(): DemoDefinitions {
       straps: { poses: createPoses(36), attachments: [], straps: { x: 60, y: 190 } },
     },
   });
-  const createKneeTuck = (y: number, hipY: number): Pose[] => {
-    const start: Pose = {
+  const createSupportedPlank = (footY: number): Pose => ({
+    ...HIGH_PLANK,
+    x: 2,
+    y: 47 + footY * 0.36,
+    lean: 70.5 + footY * 0.43,
+    legs: { x: -99 - footY * 0.14, y: footY, out: 7, heel: 95 },
+  });
+  const createKneeTuck = (y: number): Pose[] => [
+    createSupportedPlank(y),
+    { ...HIGH_PLANK, x: 2, y: 59 + y * 0.66, lean: 85 + y * 0.8, legs: { x: -36, y, out: 7, heel: 95 } },
+  ];
+  const createPike = (y: number): Pose[] => [
+    createSupportedPlank(y),
+    { ...HIGH_PLANK, x: 4, y: 78 + y * 0.25, lean: 107 + y * 0.3, legs: { x: -77 - y * 0.5, y, out: 7, heel: 95 } },
+    {
       ...HIGH_PLANK,
-      x: 1,
-      y: 46 + y * 0.4,
-      lean: 70 + y * 0.45,
-      legs: { x: -94, y, out: 7, heel: 95 },
-    };
-    return [start, { ...start, x: 2, y: hipY, lean: 90 + (hipY - 63) * 1.2, legs: { x: -32, y, out: 7, heel: 95 } }];
-  };
-  const slider = [createDisc({ mount: 'ankles', side: 'center', offset: { x: -5, y: -14 } }, 'vertical', 14)];
-  const ball = [createSphere({ mount: 'ankles', side: 'left', offset: { x: -4, y: -37, z: 7 } }, 22)];
+      x: 10 + y * 0.25,
+      y: 98 + y * 0.22,
+      lean: 134 + y * 0.4,
+      legs: { x: -42 - y * 0.65, y, out: 7, heel: 95 },
+    },
+  ];
+  const slider = [createSlider(17)];
+  const ball = [createSphere({ mount: 'ankles', side: 'center', offset: { x: -4, y: -37 } }, 22)];
   return {
     rollout: createRollout(createKneelingRollout),
     'standing-rollout': createRollout(createStandingRollout),
     'ball-rollout': {
       poses: createKneelingRollout(52),
-      attachments: [createSphere({ mount: 'hands', side: 'left', offset: { y: -27, z: 12 } }, 25)],
+      attachments: [createSphere({ mount: 'hands', side: 'center', offset: { y: -27 } }, 25)],
     },
     'plank-knee-tuck': {
-      poses: createKneeTuck(2, 60),
+      poses: createKneeTuck(2),
       attachments: slider,
-      overrides: { straps: { ...FEET_IN_STRAPS, poses: createKneeTuck(24, 76) } },
+      overrides: { straps: { ...FEET_IN_STRAPS, poses: createKneeTuck(24) } },
     },
     'plank-pike': {
-      poses: createKneeTuck(2, 103),
+      poses: createPike(2),
       attachments: slider,
-      overrides: { straps: { ...FEET_IN_STRAPS, poses: createKneeTuck(14, 108) } },
+      overrides: { straps: { ...FEET_IN_STRAPS, poses: createPike(24) } },
     },
-    'ball-knee-tuck': { poses: createKneeTuck(43, 88), attachments: ball },
-    'ball-pike': { poses: createKneeTuck(43, 110), attachments: ball },
+    'ball-knee-tuck': { poses: createKneeTuck(43), attachments: ball },
+    'ball-pike': { poses: createPike(43), attachments: ball },
   };
 }
 
@@ -205,6 +218,13 @@ export function createPlankDemos(): DemoDefinitions {
     createPlank({ arms, toeY, shoulderY: shoulderY - 2.5 }),
     createPlank({ arms, toeY, shoulderY }),
   ];
+  const kneePlank: Pose = {
+    ...KNEELING,
+    x: -27,
+    lean: 72,
+    arms: PLANK_FOREARMS,
+    legs: { raise: 0, bend: 30, flex: 55 },
+  };
   const reversePlank: Pose = {
     x: 0,
     y: 42,
@@ -219,7 +239,8 @@ export function createPlankDemos(): DemoDefinitions {
     ...createCrawlDemos(),
     plank: {
       playback: 'hold',
-      poses: [{ ...FOREARM_PLANK, x: 10.5, y: 24, lean: 77 }, FOREARM_PLANK],
+      poses: [{ ...FOREARM_PLANK, x: 5.5, y: 27, lean: 82 }, FOREARM_PLANK],
+      restingLeg: { raise: -22 },
       mount: 'back',
       overrides: { straps: { ...FEET_IN_STRAPS, poses: createHold({ ...PLANK_FOREARMS, x: 96 }, 36, 24) } },
     },
@@ -230,6 +251,16 @@ export function createPlankDemos(): DemoDefinitions {
         straps: { ...FEET_IN_STRAPS, poses: createHold({ ...PLANK_HANDS, x: 60 }, 64, 30) },
         medicine_ball: { poses: createHold({ ...PLANK_HANDS, x: 42, y: 22 }, 81), mountOffset: { y: -9 } },
       },
+    },
+    'knee-plank': {
+      playback: 'hold',
+      poses: [{ ...kneePlank, lean: 64, legs: { raise: -17, bend: 22, flex: 55 } }, kneePlank],
+    },
+    'plank-jack': {
+      view: 'above',
+      poses: varyLegs(HIGH_PLANK, PLANK_FEET, { ...PLANK_FEET, y: 8, out: 24 }, { ...PLANK_FEET, x: -83, out: 40 }),
+      durationMs: 1100,
+      stillIndex: 2,
     },
     'ball-plank': {
       playback: 'hold',

@@ -207,8 +207,17 @@ function createJumpDemos(): DemoDefinitions {
 function createThrowDemos(): DemoDefinitions {
   const ballOverhead: ArmPose = { raise: 172, bend: 18 };
   const onToes: Pose = { ...SQUAT_TOP, x: 5, y: 98, arms: ballOverhead, legs: { ...SHOULDER_WIDTH, heel: 30 } };
-  const throwAtWall: Partial<DemoDefinition> = { durationMs: 1800, scenery: [createWall(115, 200)] };
+  const throwAtWall: Partial<DemoDefinition> = { durationMs: 1800, scenery: [createWall(140, 200)] };
   const wideFeet = { ...SHOULDER_WIDTH, out: 28 };
+  const sideRelease: Pose = {
+    ...SQUAT_TOP,
+    y: 87,
+    z: -8,
+    roll: -26,
+    twist: -46,
+    arms: { forward: 57, up: -12, out: 14 },
+    legs: wideFeet,
+  };
   return {
     slam: {
       poses: [
@@ -224,16 +233,18 @@ function createThrowDemos(): DemoDefinitions {
         { ...UPRIGHT_SQUAT, arms: GOBLET },
         { ...SQUAT_TOP, y: 88, arms: { ...GOBLET, up: 4 } },
         { ...onToes, arms: { raise: 156 } },
+        { ...onToes, arms: { raise: 156 }, throwDistance: 42 },
       ],
       durationMs: 2400,
-      stillIndex: 2,
-      scenery: [createWall(78, 225)],
+      stillIndex: 3,
+      scenery: [createWall(62, 255)],
     },
     'chest-pass': {
       ...throwAtWall,
       poses: [
         { ...SPLIT_STANCE, x: -6, lean: 2, arms: { ...GOBLET, pole: 'flared' } },
         { ...SPLIT_STANCE, x: 6, lean: 14, arms: { raise: 104 } },
+        { ...SPLIT_STANCE, x: 6, lean: 14, arms: { raise: 104 }, throwDistance: 48 },
       ],
     },
     'overhead-throw': {
@@ -242,23 +253,27 @@ function createThrowDemos(): DemoDefinitions {
       poses: [
         { ...SPLIT_STANCE, lean: -4, curl: -12, arms: { raise: 170, bend: 70 } },
         { ...SPLIT_STANCE, x: 6, lean: 18, curl: 10, arms: { raise: 135, bend: 6 } },
+        { ...SPLIT_STANCE, x: 6, lean: 20, curl: 12, arms: { raise: 126, bend: 6 }, throwDistance: 40 },
       ],
     },
     'scoop-toss': {
       poses: [
         { ...SQUAT_BOTTOM, y: 58, lean: 50, arms: { raise: 48 } },
         { ...onToes, lean: -5, arms: { raise: 135, bend: 8 } },
+        { ...onToes, lean: -5, arms: { raise: 146 }, throwDistance: 45 },
       ],
+      playback: 'restart',
       durationMs: 2000,
     },
     'rotational-throw': {
       view: 'front',
       poses: [
         { ...QUARTER_SQUAT, z: 8, roll: 22, twist: 42, arms: { forward: 34, up: -40, out: 14 }, legs: wideFeet },
-        { ...SQUAT_TOP, y: 87, z: -8, roll: -26, twist: -46, arms: { forward: 57, up: -12, out: 14 }, legs: wideFeet },
+        sideRelease,
+        { ...sideRelease, throwDistance: 36 },
       ],
       durationMs: 1900,
-      scenery: [createBox({ from: -30, to: 40, height: 185, z: -105, width: 6 })],
+      scenery: [createBox({ from: -30, to: 40, height: 185, z: -115, width: 6 })],
     },
   };
 }

@@ -39,7 +39,7 @@ function createDipDemos(): DemoDefinitions {
     y: 88,
     lean: 8,
     arms: { ...hands, y: 28 },
-    legs: { raise: 110, bend: 100, flex: 30 },
+    legs: { raise: 128, bend: 100, flex: 30 },
   };
   return {
     dip: {
@@ -162,6 +162,7 @@ export function createPushUpDemos(): DemoDefinitions {
       poses: floorPushUp,
       stillIndex: 0,
       band: 'back',
+      restingLeg: { raise: -24 },
       overrides: {
         plate: { mount: 'back' },
         dumbbells: { poses: createPushUp({ ...PLANK_HANDS, y: 8 }, 67, 25), handle: 'forward' },

@@ -8,10 +8,12 @@ import {
   KNEELING,
   KNEELING_LEG,
   mirrorPose,
+  SEATED,
   STANDING,
   SUPINE,
   varyArms,
 } from './parts/basePoses';
+import { createSeat } from './parts/stations';
 
 const BRACED: Pose = { ...STANDING, x: -3, y: 88, legs: { x: 0, out: 27, toeOut: 14, pole: 'open' } };
 const HANDS_EXTENDED: ChestTarget = { forward: 56, up: -10, out: 5, pole: 'flared' };
@@ -105,13 +107,13 @@ export function createRotationDemos(): DemoDefinitions {
     curl: 10,
     twist: 52,
     arms: { forward: 34, up: -22, out: 6, pole: 'open' },
-    legs: { raise: 92, bend: 72, flex: 20 },
+    legs: { raise: 96, bend: 54, flex: 20 },
   };
   const wiper: Pose = {
     ...SUPINE,
     y: 15,
-    roll: 58,
-    twist: -58,
+    roll: 50,
+    twist: -50,
     arms: { x: -50, y: 4, out: 77 },
     legs: { raise: 88, bend: 6, flex: 20 },
   };
@@ -157,13 +159,20 @@ export function createRotationDemos(): DemoDefinitions {
       landmine: { x: 150 },
       overrides: { landmine: { view: 'diagonal' }, barbell: { arms: BACK_RACK }, dowel: { arms: BACK_RACK } },
     },
+    'seated-twist': {
+      view: 'front',
+      poses: [48, -48].map((twist) => ({ ...SEATED, twist, arms: BACK_RACK })),
+      scenery: [createSeat()],
+      hasSmallPlates: true,
+      overrides: { machine: { arms: { forward: 26, up: -4, out: 18 }, machine: { y: 152, z: 4 } } },
+    },
     'russian-twist': {
       view: 'diagonal',
       playback: 'loop',
       poses: [mirrorPose(seatedTwist), seatedTwist],
       cable: { x: 115, y: 30 },
     },
-    'windshield-wiper': { view: 'diagonal', poses: [mirrorPose(wiper), wiper], durationMs: 3800 },
+    'windshield-wiper': { view: 'front', poses: [mirrorPose(wiper), wiper], durationMs: 3800 },
     'pallof-press': {
       ...pallofPress,
       poses: varyArms(BRACED, { ...GOBLET, up: -14 }, HANDS_EXTENDED),

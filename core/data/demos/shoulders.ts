@@ -1,4 +1,5 @@
 import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/demoDefinition';
+import { createPost } from '../../src/training/demos/equipment/scenery';
 import type { ArmPose, Pose } from '../../src/training/demos/figure/pose';
 import { ARMS_AT_THIGHS, ARMS_DOWN, ARMS_OUT, OVERHEAD, PRESS_START } from './parts/armPoses';
 import {
@@ -6,6 +7,7 @@ import {
   HINGED,
   KNEELING,
   LONG_SITTING,
+  ON_INCLINE_BENCH,
   PRONE_ON_INCLINE,
   SEATED,
   SIDE_LYING,
@@ -64,6 +66,14 @@ function createRaiseDemos(): DemoDefinitions {
     hasTwoPulleys: true,
     band: 'soles',
   };
+  const leaningAway: Pose = {
+    ...STANDING,
+    y: 89,
+    z: 23,
+    tilt: 15,
+    legs: { x: 0, out: 8 },
+    leftArm: { x: 4, y: 138, out: 42 },
+  };
   const frontRaiseTop: ArmPose = { raise: 90, bend: 6 };
   return {
     'lateral-raise': {
@@ -77,8 +87,20 @@ function createRaiseDemos(): DemoDefinitions {
       scenery: [createSeat()],
       machine: { x: -16, y: 102, z: 14 },
     },
+    'leaning-lateral-raise': {
+      ...lateralRaise,
+      poses: varyArms(leaningAway, { raise: 4, spread: 17 }, { ...ARMS_OUT, spread: 104 }),
+      isOneSided: true,
+      scenery: [createPost({ x: 4, y: 180, z: -42 })],
+      cable: { x: 14, y: 12, z: -48 },
+    },
+    'incline-front-raise': {
+      poses: varyArms(ON_INCLINE_BENCH, { raise: 14, spread: 6 }, { raise: 92, bend: 6 }),
+      scenery: [createBackedSeat(ON_INCLINE_BENCH)],
+    },
     'standing-y-raise': { ...lateralRaise, poses: varyArms(STANDING, { raise: 14 }, { raise: 165, spread: 36 }) },
     'front-raise': {
+      hasSmallPlates: true,
       poses: varyArms(STANDING, ARMS_AT_THIGHS, frontRaiseTop),
       cable: { x: -55, y: 12 },
       band: 'soles',
@@ -94,6 +116,7 @@ function createRaiseDemos(): DemoDefinitions {
       handle: 'neutral',
     },
     'upright-row': {
+      hasSmallPlates: true,
       view: 'front',
       poses: varyArms(
         STANDING,
@@ -128,6 +151,10 @@ function createRearShoulderDemos(): DemoDefinitions {
     hasTwoPulleys: true,
     band: 'soles',
   };
+  const facePullArms: ArmPose[] = [
+    { forward: 58, up: 10, out: 7, pole: 'out' },
+    { forward: 6, up: 22, out: 30, pole: 'out' },
+  ];
   const proneBench = [createChestPad(PRONE_ON_INCLINE)];
   return {
     'bent-over-reverse-fly': { ...reverseFly, poses: createReverseFly({ ...HINGED, lean: 70 }, 72) },
@@ -152,19 +179,22 @@ function createRearShoulderDemos(): DemoDefinitions {
       overrides: { band: { view: 'diagonal' } },
     },
     'prone-y-raise': {
-      view: 'diagonal',
+      hasSmallPlates: true,
+      view: 'rear',
       poses: varyArms(PRONE_ON_INCLINE, { raise: 55, spread: 4 }, { raise: 170, spread: 32 }),
       scenery: proneBench,
       handle: 'neutral',
     },
     'face-pull': {
-      poses: varyArms(
-        { ...SPLIT_STANCE, lean: -4 },
-        { forward: 58, up: 10, out: 7, pole: 'out' },
-        { forward: 6, up: 22, out: 30, pole: 'out' },
-      ),
+      poses: varyArms({ ...SPLIT_STANCE, lean: -4 }, ...facePullArms),
       view: 'rear',
       cable: { x: 105, y: 165 },
+    },
+    'seated-face-pull': {
+      poses: varyArms(SEATED, ...facePullArms),
+      view: 'rear',
+      scenery: [createSeat()],
+      cable: { x: 105, y: 128 },
     },
   };
 }
@@ -196,7 +226,20 @@ function createRotatorDemos(): DemoDefinitions {
       ),
       handle: 'hinge',
     },
+    'cuban-press': {
+      view: 'front',
+      poses: varyArms(
+        STANDING,
+        { raise: 22, plane: 60, bend: 12, rotation: -70 },
+        { ...elbowsOut, rotation: -65 },
+        { ...elbowsOut, rotation: 85 },
+        { raise: 162, plane: 86, bend: 8, rotation: 85 },
+      ),
+      stillIndex: 2,
+      hasSmallPlates: true,
+    },
     'cuban-rotation': {
+      hasSmallPlates: true,
       view: 'diagonal',
       poses: varyArms(STANDING, { ...elbowsOut, rotation: -55 }, { ...elbowsOut, rotation: 85 }),
       cable: { x: 100, y: 60 },

@@ -60,7 +60,7 @@ export function createSquatDemos(): DemoDefinitions {
       overrides: chestLoads,
     },
     'sumo-squat': {
-      view: 'diagonal',
+      view: 'front',
       poses: [
         { ...STANDING, legs: WIDE_STANCE, arms: { raise: 14, spread: -10 } },
         { x: -14, y: 50, lean: 20, legs: WIDE_STANCE, arms: { raise: 26, spread: -10 } },
@@ -105,14 +105,36 @@ export function createSquatDemos(): DemoDefinitions {
         [
           {
             kind: 'platform',
-            at: { mount: 'back', side: 'left', offset: { z: 18 } },
+            at: { mount: 'back', side: 'center' },
             extent: { x: -20, y: 35 },
             halfWidth: 16,
+            depth: 'far',
           },
         ],
         createSphere({ mount: 'shoulders', side: 'right', offset: { x: -5, y: 9, z: -4 } }, 6.5),
       ],
       restingLeg: { raise: 70, bend: 70 },
+    },
+    'pendulum-squat': {
+      poses: [
+        { ...hackSquatTop, x: 10, y: 98, lean: -12 },
+        { ...hackSquatTop, x: 10, y: 44, lean: -34 },
+      ],
+      machine: { x: -105, y: 112, z: 14 },
+      mount: 'shoulders',
+      mountOffset: { x: -3, y: 8 },
+      scenery: [createSlab({ x: 26, y: 9 }, { x: 68, y: 24 }, 56), createPost({ x: 62, y: 16 })],
+      attachments: [
+        [
+          {
+            kind: 'platform',
+            at: { mount: 'back', side: 'center' },
+            extent: { x: -13, y: 32 },
+            halfWidth: 16,
+            depth: 'far',
+          },
+        ],
+      ],
     },
     'belt-squat': {
       poses: [SQUAT_TOP, { ...SQUAT_BOTTOM, y: 48, lean: 28 }],

@@ -88,10 +88,10 @@ export function createStandingMobilityDemos(): DemoDefinitions {
     'standing-forward-fold': createStretch(STANDING, {
       x: -14,
       y: 91.5,
-      lean: 118,
+      lean: 108,
       curl: 36,
       nod: 10,
-      arms: { raise: 140, bend: 30 },
+      arms: { raise: 126, bend: 12 },
     }),
     'standing-hamstring-stretch': {
       ...createStretch(

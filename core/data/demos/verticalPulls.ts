@@ -1,5 +1,5 @@
 import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/demoDefinition';
-import { createRoller, createTubing } from '../../src/training/demos/equipment/scenery';
+import { accentuateParts, createRoller, createTubing } from '../../src/training/demos/equipment/scenery';
 import type { ChestTarget, Pose } from '../../src/training/demos/figure/pose';
 import { HANGING, HINGED, KNEELING, PULL_UP_BAR_HEIGHT, SEATED, varyArms } from './parts/basePoses';
 import { BODYWEIGHT_LOADS } from './parts/loads';
@@ -56,7 +56,7 @@ export function createVerticalPullDemos(): DemoDefinitions {
         { ...standingOnRope, leftArm: { x: 0, y: 244, out: 2, pole: 'open' }, legs: { x: -2, y: 104, out: 4 } },
       ],
       stillIndex: 0,
-      scenery: [createTubing([{ y: 14 }, { y: 262 }], 2)],
+      scenery: [accentuateParts(createTubing([{ y: 14 }, { y: 262 }], 2))],
     },
     'lat-pulldown': {
       poses: [

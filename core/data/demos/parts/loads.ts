@@ -1,5 +1,5 @@
 import type { DemoDefinition } from '../../../src/training/demos/demoDefinition';
-import type { Attachment, MountName } from '../../../src/training/demos/equipment/attachments';
+import type { Attachment, MountName, MountPoint } from '../../../src/training/demos/equipment/attachments';
 import type { Point } from '../../../src/training/demos/equipment/scenery';
 import { BACK_RACK, FRONT_RACK, GOBLET, HANDS_ON_HIPS } from './armPoses';
 
@@ -17,7 +17,7 @@ export const CARRY_OVERRIDES: Overrides = {
   barbell: { arms: BACK_RACK },
   smith_bar: { arms: BACK_RACK },
   dowel: { arms: BACK_RACK },
-  sandbag: { arms: GOBLET },
+  sandbag: { arms: BACK_RACK },
   dumbbell: { arms: GOBLET },
   kettlebell: { arms: GOBLET },
   plate: { arms: GOBLET },
@@ -32,6 +32,7 @@ export const CARRIED_LOAD: Partial<DemoDefinition> = { handle: 'neutral', overri
 /** The straps hold the feet, in place of any scenery. */
 export const FEET_IN_STRAPS: Partial<DemoDefinition> = { mount: 'ankles', scenery: [], attachments: [] };
 
+const UNDER_FEET: MountPoint = { mount: 'soles', side: 'center', offset: { y: -4 } };
 const HUNG_FROM_BELT: Partial<DemoDefinition> = {
   mount: 'hips',
   mountOffset: { x: 14, y: -32 },
@@ -61,11 +62,12 @@ export const BODYWEIGHT_LOADS: Overrides = {
       [
         {
           kind: 'platform',
-          at: { mount: 'soles', side: 'left', offset: { y: -4, z: 8 } },
+          at: UNDER_FEET,
           extent: { x: 18 },
           halfWidth: 20,
+          depth: 'far',
         },
-        { kind: 'link', at: { mount: 'soles', side: 'left', offset: { y: -4, z: 8 } }, to: { x: 56, y: 4 }, radius: 2 },
+        { kind: 'link', at: UNDER_FEET, to: { x: 56, y: 4 }, radius: 2, depth: 'far' },
       ],
     ],
   },
@@ -74,12 +76,39 @@ export const BODYWEIGHT_LOADS: Overrides = {
 /** A machine's padded roller, on a lever that turns about `pivot`. */
 export function createLeverPad(mount: MountName, pivot: Point): Attachment[] {
   return [
-    { kind: 'link', at: { mount, side: 'right', offset: { z: -26 } }, to: { ...pivot, z: -18 }, radius: 2 },
+    {
+      kind: 'link',
+      at: { mount, side: 'right', offset: { z: -26 } },
+      to: { ...pivot, z: -18 },
+      radius: 2,
+      depth: 'far',
+    },
     { kind: 'cylinder', at: { mount, side: 'right' }, axis: 'lateral', start: -24, end: 8, radius: 6 },
+  ];
+}
+
+/** A slider on the floor, `depth` centimeters under the right ankle and as wide as both feet. */
+export function createSlider(depth: number): Attachment[] {
+  return [
+    {
+      kind: 'platform',
+      at: { mount: 'ankles', side: 'right', offset: { y: -depth, z: -8 } },
+      extent: { x: 10 },
+      halfWidth: 15,
+      depth: 'far',
+    },
   ];
 }
 
 /** A plate that follows the right foot and spans both. */
 export function createFootplate(extent: Point): Attachment[] {
-  return [{ kind: 'platform', at: { mount: 'soles', side: 'right', offset: { z: -14 } }, extent, halfWidth: 28 }];
+  return [
+    {
+      kind: 'platform',
+      at: { mount: 'soles', side: 'right', offset: { z: -14 } },
+      extent,
+      halfWidth: 28,
+      depth: 'far',
+    },
+  ];
 }

@@ -1,4 +1,10 @@
-import { createPost, createRoller, createSlab, createTubing } from '../../../src/training/demos/equipment/scenery';
+import {
+  accentuateParts,
+  createPost,
+  createRoller,
+  createSlab,
+  createTubing,
+} from '../../../src/training/demos/equipment/scenery';
 import type { Point, SceneryPart } from '../../../src/training/demos/equipment/scenery';
 import type { TrunkPose } from '../../../src/training/demos/figure/pose';
 import { rotateBasis, translateInBasis, WORLD_BASIS } from '../../../src/training/demos/geometry/vectors';
@@ -50,14 +56,14 @@ export function createBackedSeat(pose: TrunkPose): SceneryPart[] {
   return [
     ...createBench({ from: pose.x - 10, to: pose.x + 26, height: pose.y - 10, width: 36 }),
     ...createPost(locateOnTrunk(pose, -TRUNK_HALF_DEPTH - 5, 42)),
-    ...createSlab(locateOnTrunk(pose, -TRUNK_HALF_DEPTH, 76), locateOnTrunk(pose, -TRUNK_HALF_DEPTH, 0)),
+    ...createSlab(locateOnTrunk(pose, -TRUNK_HALF_DEPTH, 76), locateOnTrunk(pose, -TRUNK_HALF_DEPTH, 0), 32, 7),
   ];
 }
 
 export function createChestPad(pose: TrunkPose): SceneryPart[] {
   return [
     ...createPost(locateOnTrunk(pose, TRUNK_HALF_DEPTH + 5, 18)),
-    ...createSlab(locateOnTrunk(pose, TRUNK_HALF_DEPTH, -4), locateOnTrunk(pose, TRUNK_HALF_DEPTH, 52), 26),
+    ...createSlab(locateOnTrunk(pose, TRUNK_HALF_DEPTH, -12), locateOnTrunk(pose, TRUNK_HALF_DEPTH, 56), 28, 10),
   ];
 }
 
@@ -79,7 +85,7 @@ export function createFixedBar({ x, y }: Point = { y: PULL_UP_BAR_HEIGHT }): Sce
     { x, y, z: -56 },
     { x, y, z: 56 },
   ];
-  return [...ends.flatMap(createPost), ...createTubing(ends, 1.8)];
+  return [...ends.flatMap(createPost), ...accentuateParts(createTubing(ends, 2))];
 }
 
 export function createParallelBars(height: number): SceneryPart[] {

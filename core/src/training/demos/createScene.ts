@@ -2,10 +2,13 @@ import type { Exercise } from '../exerciseOptions';
 import { createTimeline } from './createTimeline';
 import type { DemoDefinition, Playback, ViewName } from './demoDefinition';
 import type { DemoImplement, DemoReference } from './demoReference';
-import type { MountPoint } from './equipment/attachments';
+import { locateMount } from './equipment/attachments';
+import type { Attachment, MountPoint } from './equipment/attachments';
 import { createEquipment } from './equipment/createEquipment';
 import type { SceneryPart } from './equipment/scenery';
+import type { Skeleton } from './figure/skeleton';
 import { createCamera } from './geometry/solids';
+import { computeDotProduct, subtractVectors } from './geometry/vectors';
 import type { Rig } from './renderFrame';
 import { sampleTimeline } from './timeline';
 
@@ -19,11 +22,11 @@ export interface Scene {
   stillIndex: number;
 }
 
-/** The side view is turned slightly, so that the far limbs and the length of a bar are visible. */
+/** The side and front views are turned slightly, so that limbs and bars that point at the viewer are visible. */
 const CAMERA_ANGLES: Record<ViewName, { yaw: number; pitch: number }> = {
-  side: { yaw: 22, pitch: 7 },
-  diagonal: { yaw: 52, pitch: 14 },
-  front: { yaw: 90, pitch: 7 },
+  side: { yaw: 27, pitch: 5 },
+  diagonal: { yaw: 52, pitch: 11 },
+  front: { yaw: 78, pitch: 8 },
   rear: { yaw: -52, pitch: 12 },
   above: { yaw: 32, pitch: 36 },
 };
@@ -36,21 +39,42 @@ const DEFAULT_DURATIONS_MS: Record<Playback, { base: number; perTransition: numb
   cycle: { base: 1100, perTransition: 0 },
 };
 
+const BACK_SURFACE_OFFSET = -5;
+
 /** A weight in one hand is carried like one of a pair. */
 const PAIRED_IMPLEMENTS: Partial<Record<DemoImplement, DemoImplement>> = {
   dumbbell: 'dumbbells',
   kettlebell: 'kettlebells',
 };
 
-function applyOverrides(definition: DemoDefinition, { implement, singleArm }: DemoReference): DemoDefinition {
-  const overrideKey = singleArm ? (PAIRED_IMPLEMENTS[implement] ?? implement) : implement;
-  return { ...definition, ...definition.overrides?.[overrideKey] };
+function applyOverrides(definition: DemoDefinition, reference: DemoReference): DemoDefinition {
+  const { implement, singleArm, singleLeg, alternating } = reference;
+  const { overrides = {} } = definition;
+  return {
+    ...definition,
+    ...overrides[singleArm ? (PAIRED_IMPLEMENTS[implement] ?? implement) : implement],
+    ...(singleArm && overrides.singleArm),
+    ...(singleLeg && overrides.singleLeg),
+    ...(alternating && overrides.alternating),
+  };
+}
+
+/** Draws `part` behind the figure if both hands hold it behind the back, as in a back squat. */
+function moveBehindTrunk(part: Attachment, skeleton: Skeleton): Attachment {
+  if (part.depth || part.at.mount !== 'hands' || part.at.side !== 'center') return part;
+  const { shoulder, chestBasis } = skeleton.trunk;
+  const forwardOffset = computeDotProduct(
+    subtractVectors(locateMount(skeleton, part.at), shoulder),
+    chestBasis.forward,
+  );
+  return forwardOffset < BACK_SURFACE_OFFSET ? { ...part, depth: 'far' } : part;
 }
 
 export function createScene(baseDefinition: DemoDefinition, reference: DemoReference, muscles: WorkingMuscles): Scene {
   const definition = applyOverrides(baseDefinition, reference);
   const { view = 'side', mount = 'hands', mountOffset: offset, scenery = [], attachments = [] } = definition;
   const timeline = createTimeline(definition, reference);
+  const firstSkeleton = sampleTimeline(timeline, 0);
   const lastPoseIndex = definition.poses.length - 1;
 
   const rightPoint: MountPoint = { mount, offset, side: 'right' };
@@ -58,7 +82,7 @@ export function createScene(baseDefinition: DemoDefinition, reference: DemoRefer
   const equipment = createEquipment(reference.implement, definition, {
     points: isOneSided ? [rightPoint] : [rightPoint, { ...rightPoint, side: 'left' }],
     center: isOneSided ? rightPoint : { ...rightPoint, side: 'center' },
-    firstSkeleton: sampleTimeline(timeline, 0),
+    firstSkeleton,
     lastSkeleton: sampleTimeline(timeline, lastPoseIndex),
   });
 
@@ -67,8 +91,12 @@ export function createScene(baseDefinition: DemoDefinition, reference: DemoRefer
     rig: {
       timeline,
       camera: createCamera(CAMERA_ANGLES[view].yaw, CAMERA_ANGLES[view].pitch),
-      hasFarSide: view !== 'front',
-      attachments: [...attachments.flat(), ...equipment.attachments],
+      view,
+      isLeftResting: { arms: reference.singleArm, legs: reference.singleLeg },
+      attachments: [
+        ...attachments.flat(),
+        ...equipment.attachments.map((part) => moveBehindTrunk(part, firstSkeleton)),
+      ],
       primaryMuscle: muscles.primaryMuscle,
       secondaryMuscles: [...muscles.secondaryMuscles],
     },

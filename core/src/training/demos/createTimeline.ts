@@ -2,13 +2,14 @@ import type { DemoDefinition } from './demoDefinition';
 import type { DemoImplement, DemoReference } from './demoReference';
 import { createKeyframe } from './figure/createKeyframe';
 import type { ArmPose, LegPose, Pose } from './figure/pose';
+import { solveSkeleton } from './figure/skeleton';
 import { computeDistance } from './geometry/vectors';
-import { sampleTimeline } from './timeline';
+
 import type { Timeline } from './timeline';
 
-const HAND_ON_HIP: ArmPose = { forward: 4, up: -40, out: 17, pole: 'back' };
+const HAND_ON_HIP: ArmPose = { forward: 4, up: -40, out: 17, pole: 'out' };
 const LIFTED_LEG: LegPose = { raise: 10, bend: 85, flex: 20 };
-const BARS: DemoImplement[] = ['barbell', 'ez_bar', 'smith_bar', 'dowel'];
+const BARS: DemoImplement[] = ['barbell', 'ez_bar', 'smith_bar', 'dowel', 'sandbag'];
 const CLOSE_GRIP_WIDTH = 22;
 const WIDE_GRIP_INCREASE = 24;
 /** The distance between two hands that share one implement. */
@@ -18,30 +19,48 @@ const SHARED_GRIP_WIDTHS: Partial<Record<DemoImplement, number>> = {
   landmine: 7,
   plate: 32,
   medicine_ball: 28,
-  sandbag: 36,
+
   trap_bar: 56,
 };
 
-/** Plays the movement once for each arm, while the other arm holds its first pose. */
-function alternateArms(poses: Pose[], firstPose: Pose): Pose[] {
-  return [
-    ...poses.map((pose) => ({ ...pose, leftArm: firstPose.arms })),
-    ...poses.map((pose) => ({ ...pose, arms: firstPose.arms, leftArm: pose.arms })),
-  ];
+/** Returns the legs of `rest`, turned so that they keep their direction in the scene when the pelvis is that of `pose`. */
+function holdLegs(rest: Pose, pose: Pose): LegPose {
+  if ('x' in rest.legs) return rest.legs;
+  return { ...rest.legs, raise: rest.legs.raise + (pose.lean ?? 0) - (rest.lean ?? 0) };
 }
 
-function computeGripWidth(definition: DemoDefinition, reference: DemoReference, timeline: Timeline): number | null {
+/** Moves planted hands apart, so that each keyframe is fitted to the wider contact. */
+function widenPlantedHands(pose: Pose): Pose {
+  return 'x' in pose.arms ? { ...pose, arms: { ...pose.arms, out: pose.arms.out + WIDE_GRIP_INCREASE / 2 } } : pose;
+}
+
+/** Plays the movement once for each side, while the other side holds its first pose. */
+function alternateLimbs(poses: Pose[], rest: Pose, limbs: DemoDefinition['alternatingLimbs'] = 'arms'): Pose[] {
+  const isolateSide = (pose: Pose, isRight: boolean): Pose => {
+    const isRightLeg = limbs === 'opposite' ? !isRight : isRight;
+    const heldLeg = holdLegs(rest, pose);
+    return {
+      ...pose,
+      ...(limbs !== 'legs' && { arms: (isRight ? pose : rest).arms, leftArm: (isRight ? rest : pose).arms }),
+      ...(limbs !== 'arms' && { legs: isRightLeg ? pose.legs : heldLeg, leftLeg: isRightLeg ? heldLeg : pose.legs }),
+    };
+  };
+  return [true, false].flatMap((isRight) => poses.map((pose) => isolateSide(pose, isRight)));
+}
+
+function computeGripWidth(definition: DemoDefinition, reference: DemoReference, firstPose: Pose): number | null {
   const isHeldInHands = (definition.mount ?? 'hands') === 'hands';
   const sharedWidth = isHeldInHands ? SHARED_GRIP_WIDTHS[reference.implement] : undefined;
-  if (sharedWidth !== undefined) return sharedWidth;
+  if (sharedWidth !== undefined && reference.grip !== 'wide') return sharedWidth;
   if (reference.grip === 'close') return CLOSE_GRIP_WIDTH;
-  const { arms } = sampleTimeline(timeline, 0);
+  const keyframe = createKeyframe(firstPose);
+  const { arms } = solveSkeleton(keyframe, keyframe, 0, null);
   const initialWidth = computeDistance(arms.left.end, arms.right.end);
   if (reference.grip === 'wide') return initialWidth + WIDE_GRIP_INCREASE;
   return isHeldInHands && BARS.includes(reference.implement) ? initialWidth : null;
 }
 
-/** Applies the options of `reference`. An option is ignored for limbs that the definition already poses separately. */
+/** Applies the options of `reference`. The arm options leave alone a definition that poses each arm separately. */
 export function createTimeline(definition: DemoDefinition, reference: DemoReference): Timeline {
   let { poses, playback = 'reverse' } = definition;
   const { arms } = definition;
@@ -50,26 +69,27 @@ export function createTimeline(definition: DemoDefinition, reference: DemoRefere
   if (!firstPose) throw new RangeError(`demo "${reference.id}" has no poses`);
   const hasSymmetricArms = poses.every((pose) => !pose.leftArm);
 
-  if (reference.singleLeg && poses.every((pose) => !pose.leftLeg)) {
-    const leftLeg = definition.restingLeg ?? ('raise' in firstPose.legs ? firstPose.legs : LIFTED_LEG);
-    poses = poses.map((pose) => ({ ...pose, leftLeg }));
+  if (reference.singleLeg) {
+    const getRestingLeg = (pose: Pose): LegPose => ('raise' in firstPose.legs ? holdLegs(firstPose, pose) : LIFTED_LEG);
+    poses = poses.map((pose) => ({ ...pose, leftLeg: definition.restingLeg ?? getRestingLeg(pose) }));
   }
   if (reference.singleArm && hasSymmetricArms) {
     poses = poses.map((pose) => ({ ...pose, leftArm: definition.restingArm ?? HAND_ON_HIP }));
   }
   const isAlternating = reference.alternating && !reference.singleArm && hasSymmetricArms && playback === 'reverse';
   if (isAlternating) {
-    poses = alternateArms([...poses, ...poses.slice(1, -1).reverse()], firstPose);
+    poses = alternateLimbs([...poses, ...poses.slice(1, -1).reverse()], firstPose, definition.alternatingLimbs);
     playback = 'loop';
   }
 
+  if (reference.grip === 'wide') poses = poses.map(widenPlantedHands);
+
   const keyframes = poses.map(createKeyframe);
   const isClosed = playback === 'loop' || playback === 'cycle';
-  const timeline = {
+  const hasIndependentHands = reference.singleArm || isAlternating || definition.isOneSided;
+  return {
     keyframes: isClosed ? [...keyframes, ...keyframes.slice(0, 1)] : keyframes,
     playback,
-    gripWidth: null,
+    gripWidth: hasIndependentHands ? null : computeGripWidth(definition, reference, firstPose),
   };
-  const hasIndependentHands = reference.singleArm || isAlternating || definition.isOneSided;
-  return hasIndependentHands ? timeline : { ...timeline, gripWidth: computeGripWidth(definition, reference, timeline) };
 }

@@ -35,8 +35,10 @@ export interface DemoDefinition {
   mountOffset?: Point;
   /** Only the right side holds the implement, and the poses already position the left. */
   isOneSided?: boolean;
-  /** The axis of a dumbbell's handle; the default is `lateral`. With `limb`, a weight swings in line with the arm. */
+  /** The axis of a dumbbell's handle; the default is `oblique`. With `limb`, a weight swings in line with the arm. */
   handle?: AxisName;
+  /** A barbell carries small plates, which leave the working joint visible. */
+  hasSmallPlates?: boolean;
   /** The pulley; the default is low and in front. */
   cable?: Point;
   /** The x of the cable tower, when the pulley hangs from an arm that extends from it. */
@@ -56,8 +58,10 @@ export interface DemoDefinition {
   restingArm?: ArmPose;
   /** The left leg's pose under `singleLeg`. */
   restingLeg?: LegPose;
-  /** Fields that differ for one implement. */
-  overrides?: Partial<Record<DemoImplement, Partial<DemoDefinition>>>;
+  /** The limbs that take turns under `alternating`; the default is `arms`. `opposite` pairs an arm with the other leg. */
+  alternatingLimbs?: 'arms' | 'legs' | 'opposite';
+  /** Fields that differ for one implement or option. */
+  overrides?: Partial<Record<DemoImplement | 'singleArm' | 'singleLeg' | 'alternating', Partial<DemoDefinition>>>;
 }
 
 export type DemoDefinitions = Record<string, DemoDefinition>;

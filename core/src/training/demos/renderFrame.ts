@@ -1,4 +1,5 @@
 import type { Muscle } from '../exerciseOptions';
+import type { ViewName } from './demoDefinition';
 import { createAttachmentSolids } from './equipment/attachments';
 import type { Attachment } from './equipment/attachments';
 import { createArmSolids, createLegSolids, createTrunkSolids } from './figure/bodySolids';
@@ -16,6 +17,7 @@ export const LAYER_NAMES = [
   'floor',
   'frame',
   'pad',
+  'accent',
   'farEquipment',
   'farLimbs',
   'farMuscle',
@@ -26,8 +28,8 @@ export const LAYER_NAMES = [
   'arms',
   'armSecondaryMuscle',
   'armPrimaryMuscle',
-  'nearEquipment',
   'translucentEquipment',
+  'nearEquipment',
 ] as const;
 export type LayerName = (typeof LAYER_NAMES)[number];
 
@@ -43,8 +45,9 @@ export interface LayeredSolid {
 export interface Rig {
   timeline: Timeline;
   camera: Basis;
-  /** Whether the left limbs are behind the trunk. */
-  hasFarSide: boolean;
+  view: ViewName;
+  /** The regions whose left limb does no work, and so has no colored muscles. */
+  isLeftResting: Partial<Record<BodyRegion, boolean>>;
   attachments: Attachment[];
   primaryMuscle: Muscle;
   secondaryMuscles: Muscle[];
@@ -57,10 +60,11 @@ interface RegionLayers {
 }
 
 const SIDES: Side[] = ['left', 'right'];
+const DEPTH_LAYERS = { far: 'farEquipment', near: 'nearEquipment', translucent: 'translucentEquipment' } as const;
 
 function getRegionLayers(rig: Rig, region: BodyRegion, side: Side): RegionLayers {
   'worklet';
-  if (region !== 'trunk' && side === 'left' && rig.hasFarSide) {
+  if (region !== 'trunk' && side === 'left' && rig.view !== 'front') {
     return { base: 'farLimbs', primary: 'farMuscle', secondary: null };
   }
   return region === 'arms'
@@ -70,11 +74,10 @@ function getRegionLayers(rig: Rig, region: BodyRegion, side: Side): RegionLayers
 
 function getAttachmentLayer(rig: Rig, attachment: Attachment): LayerName {
   'worklet';
-  if (!rig.hasFarSide) return 'equipment';
-  if (attachment.overlay) return attachment.overlay === 'opaque' ? 'nearEquipment' : 'translucentEquipment';
-  const isFarHalf = 'axis' in attachment && attachment.axis === 'across' && attachment.end <= 0;
-  const isFar = isFarHalf || attachment.at.side === 'left' || (attachment.at.offset?.z ?? 0) < 0;
-  return isFar ? 'farEquipment' : 'equipment';
+  const { at, depth } = attachment;
+  if (depth) return DEPTH_LAYERS[depth];
+  if (rig.view === 'front') return 'equipment';
+  return at.side === 'left' || (at.side === 'center' && rig.view === 'rear') ? 'farEquipment' : 'equipment';
 }
 
 /** `position` is a fractional keyframe index; `progress` through the cycle drives the ropes. */
@@ -85,10 +88,11 @@ export function createRigSolids(rig: Rig, position: number, progress: number): L
   const addSolids = (layer: LayerName | null, solids: Solid[]): void => {
     if (layer) solids.forEach((solid) => layeredSolids.push({ layer, solid }));
   };
-  const addMuscle = (muscle: Muscle, role: 'primary' | 'secondary', side: Side): void =>
-    addSolids(getRegionLayers(rig, MUSCLE_PATCHES[muscle].region, side)[role], [
-      createMuscleSolid(skeleton, muscle, side),
-    ]);
+  const addMuscle = (muscle: Muscle, role: 'primary' | 'secondary', side: Side): void => {
+    const { region } = MUSCLE_PATCHES[muscle];
+    if (side === 'left' && rig.isLeftResting[region]) return;
+    addSolids(getRegionLayers(rig, region, side)[role], [createMuscleSolid(skeleton, muscle, side, rig.camera.right)]);
+  };
 
   addSolids('body', createTrunkSolids(skeleton));
   for (const side of SIDES) {

@@ -2,6 +2,7 @@ import type { Side, Skeleton } from '../figure/skeleton';
 import { createCapsule, createCylinder } from '../geometry/solids';
 import type { Solid } from '../geometry/solids';
 import {
+  computeCrossProduct,
   computeDirection,
   createVector,
   interpolateVector,
@@ -25,13 +26,16 @@ export interface MountPoint {
 
 /**
  * `across` joins the mount's two points, and `lateral` is the chest's own axis. `limb` continues the forearm or shin;
- * `neutral` (a hammer grip) and `hinge` are perpendicular to it.
+ * `neutral` (a hammer grip) and `hinge` are perpendicular to it. `oblique` is turned from the z axis, so that a side
+ * view shows both heads of a dumbbell.
  */
-export type AxisName = 'across' | 'lateral' | 'vertical' | 'forward' | 'limb' | 'neutral' | 'hinge' | 'chest';
+export type AxisName =
+  'across' | 'lateral' | 'vertical' | 'oblique' | 'forward' | 'limb' | 'neutral' | 'hinge' | 'chest';
 
 /** A rigid part that extends from `start` to `end` centimeters along `axis`, measured from `at`. */
 interface RigidPart {
-  kind: 'cylinder' | 'capsule';
+  /** A kettlebell has its handle at `start` and the center of its bell at `end`. */
+  kind: 'cylinder' | 'capsule' | 'kettlebell';
   at: MountPoint;
   axis: AxisName;
   start: number;
@@ -58,11 +62,19 @@ interface Platform {
 }
 
 /** A rope from hand to hand that turns once a cycle, or one from a hand to `to` that carries a wave. */
-type Rope = { kind: 'jumpRope'; at: MountPoint } | { kind: 'waveRope'; at: MountPoint; to: Partial<Vector> };
+type Rope =
+  { kind: 'jumpRope'; at: MountPoint } | { kind: 'waveRope'; at: MountPoint; to: Partial<Vector>; phase: number };
 
-/** Equipment that moves with the figure. In a side view, `overlay` draws it over the near arm. */
-export type Attachment = (RigidPart | Link | Platform | Rope) & { overlay?: 'opaque' | 'translucent' };
+/**
+ * Equipment that moves with the figure. `depth` overrides the layer that its side implies: `far` is behind the figure,
+ * `near` is over the arms, and `translucent` is over the arms and lets them show.
+ */
+export type Attachment = (RigidPart | Link | Platform | Rope) & { depth?: 'far' | 'near' | 'translucent' };
 
+const OBLIQUE_DEGREES = 24;
+/** Between the side and front cameras, so that both see through the handle. */
+const KETTLEBELL_FACING: Vector = { x: 0.6, y: 0, z: 0.8 };
+const KETTLEBELL_HANDLE_HALF_WIDTH = 7;
 const PLATFORM_EDGE_RADIUS = 2;
 const ROPE_SEGMENT_COUNT = 16;
 const JUMP_ROPE_RADIUS = 96;
@@ -74,7 +86,7 @@ function locateMountSide(skeleton: Skeleton, mount: MountName, side: Side): Vect
   const leg = skeleton.legs[side];
   switch (mount) {
     case 'hands':
-      return arm.end;
+      return translatePoint(arm.end, computeDirection(arm.root, arm.end), skeleton.throwDistance);
     case 'elbows':
       return translatePoint(translatePoint(arm.middle, arm.lowerFront, 5), arm.upperFront, 5);
     case 'shoulders':
@@ -116,6 +128,8 @@ function computeAxis(skeleton: Skeleton, { at, axis }: RigidPart): Vector {
       );
     case 'lateral':
       return skeleton.trunk.chestBasis.right;
+    case 'oblique':
+      return rotateVector(WORLD_BASIS.right, WORLD_BASIS.up, -OBLIQUE_DEGREES);
     case 'forward':
       return WORLD_BASIS.forward;
     case 'chest':
@@ -151,6 +165,21 @@ function createPlatformSolids(center: Vector, { extent, halfWidth }: Platform): 
   ];
 }
 
+function createKettlebellSolids(grip: Vector, center: Vector, radius: number): Solid[] {
+  'worklet';
+  // The floor stops the bell when the hand is at the height of a barbell.
+  const bell = { ...center, y: Math.max(center.y, radius) };
+  const handleAxis = computeCrossProduct(computeDirection(grip, bell), KETTLEBELL_FACING);
+  const firstCorner = translatePoint(grip, handleAxis, KETTLEBELL_HANDLE_HALF_WIDTH);
+  const secondCorner = translatePoint(grip, handleAxis, -KETTLEBELL_HANDLE_HALF_WIDTH);
+  return [
+    createCapsule(bell, bell, radius),
+    createCapsule(firstCorner, secondCorner, 1.7),
+    createCapsule(firstCorner, translatePoint(bell, handleAxis, radius / 2), 1.7),
+    createCapsule(secondCorner, translatePoint(bell, handleAxis, -radius / 2), 1.7),
+  ];
+}
+
 export function createAttachmentSolids(attachment: Attachment, skeleton: Skeleton, progress: number): Solid[] {
   'worklet';
   const point = locateMount(skeleton, attachment.at);
@@ -175,7 +204,7 @@ export function createAttachmentSolids(attachment: Attachment, skeleton: Skeleto
     }
     case 'waveRope': {
       const end = createVector(attachment.to);
-      const phase = progress + (attachment.at.side === 'left' ? 0.5 : 0);
+      const phase = progress + attachment.phase;
       return createCurve((fraction) => {
         const height = WAVE_AMPLITUDE * Math.sin(Math.PI * fraction) * Math.sin(2 * Math.PI * (1.5 * fraction - phase));
         return translatePoint(interpolateVector(point, end, fraction), WORLD_BASIS.up, height);
@@ -185,6 +214,7 @@ export function createAttachmentSolids(attachment: Attachment, skeleton: Skeleto
       const axis = computeAxis(skeleton, attachment);
       const from = translatePoint(point, axis, attachment.start);
       const to = translatePoint(point, axis, attachment.end);
+      if (attachment.kind === 'kettlebell') return createKettlebellSolids(from, to, attachment.radius);
       const createSolid = attachment.kind === 'cylinder' ? createCylinder : createCapsule;
       return [createSolid(from, to, attachment.radius)];
     }

@@ -173,12 +173,12 @@ function createLandmine(definition: DemoDefinition, hold: Hold): Equipment {
 export function createEquipment(implement: DemoImplement, definition: DemoDefinition, hold: Hold): Equipment {
   const { center, points } = hold;
   const isSwung = definition.handle === 'limb';
-  const dumbbellAxis = isSwung ? 'lateral' : (definition.handle ?? 'lateral');
+  const dumbbellAxis = isSwung ? 'oblique' : (definition.handle ?? 'oblique');
   switch (implement) {
     case 'none':
       return { attachments: [] };
     case 'barbell':
-      return { attachments: createBarbell(center, 78, 21) };
+      return { attachments: createBarbell(center, 78, definition.hasSmallPlates ? 13 : 21) };
     case 'ez_bar':
       return { attachments: createBarbell(center, 56, 13) };
     case 'trap_bar':
@@ -186,7 +186,7 @@ export function createEquipment(implement: DemoImplement, definition: DemoDefini
     case 'dowel':
       return { attachments: createBar(center, 68) };
     case 'sandbag':
-      return { attachments: createBar(center, 20, 12) };
+      return { attachments: createBar(center, 25, 11) };
     case 'dumbbell': {
       const sharedAxis = isSwung || definition.handle === 'across' ? definition.handle : undefined;
       return {
@@ -200,7 +200,7 @@ export function createEquipment(implement: DemoImplement, definition: DemoDefini
     case 'kettlebells':
       return { attachments: points.flatMap((at) => createKettlebell(at, isSwung)) };
     case 'plate':
-      return { attachments: createDisc(center, 'chest', 17) };
+      return { attachments: createDisc(center, center.side === 'center' ? 'chest' : 'oblique', 17) };
     case 'medicine_ball':
       return { attachments: createSphere(center, 13) };
     case 'smith_bar':

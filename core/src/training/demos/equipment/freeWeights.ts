@@ -6,11 +6,7 @@ const SLEEVE_LENGTH = 13;
 
 export function createBar(at: MountPoint, halfLength: number, radius = BAR_RADIUS): Attachment[] {
   const axis = at.side === 'center' ? 'across' : 'lateral';
-  // Two halves, because the far one is drawn behind the trunk.
-  return [
-    { kind: 'capsule', at, axis, start: -halfLength, end: 0, radius },
-    { kind: 'capsule', at, axis, start: 0, end: halfLength, radius },
-  ];
+  return [{ kind: 'capsule', at, axis, start: -halfLength, end: halfLength, radius }];
 }
 
 export function createBarbell(at: MountPoint, halfLength: number, plateRadius: number): Attachment[] {
@@ -22,9 +18,10 @@ export function createBarbell(at: MountPoint, halfLength: number, plateRadius: n
   } as const;
   const collar = halfLength - SLEEVE_LENGTH;
   return [
+    { ...plate, start: -collar - PLATE_THICKNESS, end: -collar, depth: 'far' },
     ...createBar(at, halfLength),
-    { ...plate, start: -collar - PLATE_THICKNESS, end: -collar },
-    { ...plate, start: collar, end: collar + PLATE_THICKNESS, overlay: 'translucent' },
+    { ...plate, start: collar, end: collar + PLATE_THICKNESS, depth: 'translucent' },
+    { ...plate, start: collar + PLATE_THICKNESS, end: halfLength, radius: 3.4, depth: 'near' },
   ];
 }
 
@@ -34,12 +31,13 @@ export function createTrapBar(at: MountPoint): Attachment[] {
     at: { ...at, offset: from },
     to: { ...at, offset: to },
     radius: BAR_RADIUS,
+    depth: (from?.z ?? 0) < 0 || (from?.x ?? 0) < 0 ? 'far' : undefined,
   });
   const frame = [1, -1].flatMap((sign) => [
     createTube({ z: sign * 66 }, { z: sign * 42 }),
     createTube({ z: sign * 42 }, { x: 27, z: sign * 20 }),
     createTube({ z: sign * 42 }, { x: -27, z: sign * 20 }),
-    createTube({ x: sign * 27, z: sign * 20 }, { x: sign * 27, z: -sign * 20 }),
+    createTube({ x: sign * 27, z: 20 }, { x: sign * 27, z: -20 }),
   ]);
   return [...frame, ...createBarbell(at, 66, 21).filter((part) => part.kind === 'cylinder')];
 }
@@ -47,19 +45,24 @@ export function createTrapBar(at: MountPoint): Attachment[] {
 export function createDumbbell(at: MountPoint, axis: AxisName): Attachment[] {
   return [
     { kind: 'capsule', at, axis, start: -8, end: 8, radius: BAR_RADIUS },
-    { kind: 'cylinder', at, axis, start: -14, end: -7, radius: 7 },
-    { kind: 'cylinder', at, axis, start: 7, end: 14, radius: 7, overlay: at.side === 'right' ? 'opaque' : undefined },
+    { kind: 'cylinder', at, axis, start: -15, end: -8, radius: 7 },
+    { kind: 'cylinder', at, axis, start: 8, end: 15, radius: 7, depth: at.side === 'right' ? 'near' : undefined },
   ];
 }
 
 /** The bell continues the forearm when `isSwung`; otherwise it hangs. */
 export function createKettlebell(at: MountPoint, isSwung: boolean): Attachment[] {
-  const axis = isSwung ? 'limb' : 'vertical';
-  const distance = isSwung ? 14 : -14;
-  const overlay = at.side === 'left' ? undefined : 'opaque';
+  const depth = at.side === 'left' ? undefined : 'near';
   return [
-    { kind: 'capsule', at, axis, start: 0, end: distance, radius: 5.4 },
-    { kind: 'capsule', at, axis, start: distance, end: distance, radius: 9.5, overlay },
+    {
+      kind: 'kettlebell',
+      at,
+      axis: isSwung ? 'limb' : 'vertical',
+      start: 0,
+      end: isSwung ? 17 : -17,
+      radius: 9.5,
+      depth,
+    },
   ];
 }
 

@@ -5,7 +5,7 @@ import type { Vector } from '../geometry/vectors';
 
 /** Equipment that does not move. */
 export interface SceneryPart {
-  layer: 'frame' | 'pad';
+  layer: 'frame' | 'pad' | 'accent';
   solid: Solid;
 }
 
@@ -20,6 +20,11 @@ export function createTubing(points: Point[], radius = 2.2): SceneryPart[] {
     if (!nextPoint) return [];
     return { layer: 'frame', solid: createCapsule(createVector(point), createVector(nextPoint), radius) };
   });
+}
+
+/** Draws `parts` in the equipment color, as for a bar that the figure grips. */
+export function accentuateParts(parts: SceneryPart[]): SceneryPart[] {
+  return parts.map(({ solid }) => ({ layer: 'accent', solid }));
 }
 
 /** A vertical tube from `top` to a foot on the floor. */
@@ -94,7 +99,7 @@ export function createWeightStack(top: Point): SceneryPart[] {
   );
   const plates = [22, 30, 38, 46, 54].map((height): SceneryPart => ({
     layer: 'pad',
-    solid: createCapsule({ x: x - 7, y: height, z: z + 7 }, { x: x + 7, y: height, z: z - 7 }, 3),
+    solid: createCylinder({ x, y: height, z }, { x, y: height + 4, z }, 13),
   }));
   return [...rods, ...plates];
 }

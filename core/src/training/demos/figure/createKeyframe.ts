@@ -1,6 +1,8 @@
 import {
   computeDirection,
   computeDistance,
+  computeDotProduct,
+  createVector,
   interpolateVector,
   ORIGIN,
   scaleVector,
@@ -33,18 +35,32 @@ function computeSideError(trunk: Trunk, sideSign: SideSign, arm: ArmPose, leg: L
   return translatePoint(armError, legError, 1);
 }
 
-/** Positions the hip, then moves it toward any `WorldTarget` that is out of reach, so that every contact holds. */
-export function createKeyframe(pose: Pose): Keyframe {
-  let hip = computeAnchoredHip(pose, pose, 0);
-  if ((pose.anchor ?? 'hip') !== 'hip') return { pose, hip };
+function computeContactError(trunk: Trunk, pose: Pose): Vector {
+  const rightError = computeSideError(trunk, 1, pose.arms, pose.legs);
+  const leftError = computeSideError(trunk, -1, pose.leftArm ?? pose.arms, pose.leftLeg ?? pose.legs);
+  return interpolateVector(rightError, leftError, 0.5);
+}
 
+/** Reduces `error` by turning the body about an anchor on the leg, or else by translating it. */
+function correctKeyframe({ pose, hip }: Keyframe, trunk: Trunk, error: Vector): Keyframe {
+  if (!pose.anchor) return { pose, hip: translatePoint(hip, error, 1) };
+  const radians =
+    computeDotProduct(error, trunk.pelvisBasis.forward) / computeDistance(createVector(pose), trunk.shoulder);
+  const correctedPose =
+    pose.anchor === 'shoulder'
+      ? { ...pose, x: pose.x + error.x, y: pose.y + error.y }
+      : { ...pose, lean: (pose.lean ?? 0) + (radians * 180) / Math.PI };
+  return { pose: correctedPose, hip: computeAnchoredHip(correctedPose, correctedPose, 0) };
+}
+
+/** Positions the body, then moves it toward any `WorldTarget` that is out of reach, so that every contact holds. */
+export function createKeyframe(pose: Pose): Keyframe {
+  let keyframe = { pose, hip: computeAnchoredHip(pose, pose, 0) };
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
-    const trunk = solveTrunk(hip, pose, pose, 0);
-    const rightError = computeSideError(trunk, 1, pose.arms, pose.legs);
-    const leftError = computeSideError(trunk, -1, pose.leftArm ?? pose.arms, pose.leftLeg ?? pose.legs);
-    const meanError = interpolateVector(rightError, leftError, 0.5);
-    if (computeDistance(ORIGIN, meanError) < REACH_TOLERANCE) break;
-    hip = translatePoint(hip, meanError, 1);
+    const trunk = solveTrunk(keyframe.hip, keyframe.pose, keyframe.pose, 0);
+    const error = computeContactError(trunk, keyframe.pose);
+    if (computeDistance(ORIGIN, error) < REACH_TOLERANCE) break;
+    keyframe = correctKeyframe(keyframe, trunk, error);
   }
-  return { pose, hip };
+  return keyframe;
 }

@@ -1,7 +1,7 @@
 import type { Muscle } from '../../exerciseOptions';
 import { createCapsule } from '../geometry/solids';
 import type { Solid } from '../geometry/solids';
-import { interpolateVector, translatePoint } from '../geometry/vectors';
+import { computeDotProduct, interpolateVector, translatePoint } from '../geometry/vectors';
 import type { Vector } from '../geometry/vectors';
 import type { Side, Skeleton } from './skeleton';
 
@@ -110,6 +110,9 @@ export const MUSCLE_PATCHES: Record<Muscle, MusclePatch> = {
   },
 };
 
+/** How far a patch moves toward the flank for each centimeter of radius that it loses. */
+const FLANK_SHIFT_RATIO = 1.35;
+
 interface Bone {
   start: Vector;
   end: Vector;
@@ -131,16 +134,28 @@ function getBone(skeleton: Skeleton, patch: MusclePatch, side: Side): Bone {
     : { start: limb.middle, end: limb.end, front: limb.lowerFront, right: limb.hinge };
 }
 
-function locatePatchEnd(bone: Bone, patchEnd: PatchEnd, side: Side): Vector {
+/**
+ * Returns the fraction of a trunk patch that shows around the flank when its surface is turned away from the viewer.
+ * Drawn whole, the glutes would appear on the front of the pelvis, and the upper back on the chest.
+ */
+function computeVisibleFraction(bone: Bone, patch: MusclePatch, sideSign: number, towardViewer: Vector): number {
   'worklet';
-  const center = translatePoint(interpolateVector(bone.start, bone.end, patchEnd.along), bone.front, patchEnd.front);
-  return translatePoint(center, bone.right, side === 'right' ? patchEnd.out : -patchEnd.out);
+  if (patch.region !== 'trunk') return 1;
+  const surfaceOcclusion = Math.max(0, -Math.sign(patch.from.front) * computeDotProduct(bone.front, towardViewer)) ** 2;
+  const flankOcclusion = Math.max(0, -sideSign * computeDotProduct(bone.right, towardViewer)) ** 2;
+  return Math.max(0, 1 - surfaceOcclusion * (0.45 + 3 * flankOcclusion));
 }
 
-export function createMuscleSolid(skeleton: Skeleton, muscle: Muscle, side: Side): Solid {
+export function createMuscleSolid(skeleton: Skeleton, muscle: Muscle, side: Side, towardViewer: Vector): Solid {
   'worklet';
   const patch = MUSCLE_PATCHES[muscle];
   const bone = getBone(skeleton, patch, side);
+  const sideSign = side === 'right' ? 1 : -1;
+  const visibleFraction = computeVisibleFraction(bone, patch, sideSign, towardViewer);
+  const locateEnd = ({ along, front, out, radius }: PatchEnd): Vector => {
+    const center = translatePoint(interpolateVector(bone.start, bone.end, along), bone.front, front);
+    return translatePoint(center, bone.right, sideSign * (out + FLANK_SHIFT_RATIO * radius * (1 - visibleFraction)));
+  };
   const { from, to } = patch;
-  return createCapsule(locatePatchEnd(bone, from, side), locatePatchEnd(bone, to, side), from.radius, to.radius);
+  return createCapsule(locateEnd(from), locateEnd(to), from.radius * visibleFraction, to.radius * visibleFraction);
 }

@@ -42,11 +42,11 @@ export interface ChestTarget {
 export type ArmPose = LimbAngles | WorldTarget | ChestTarget;
 export type LegPose = LimbAngles | WorldTarget;
 
-/** A limb joint is that of the right limb, which must then be posed with `LimbAngles`. */
-export type AnchorJoint = 'hip' | 'shoulder' | 'hand' | 'knee' | 'ankle' | 'toe';
+/** A leg joint is that of the right leg, which must then be posed with `LimbAngles`. */
+type AnchorJoint = 'shoulder' | 'knee' | 'ankle' | 'toe';
 
 export interface TrunkPose {
-  /** The joint that `x` and `y` position; the default is `hip`. */
+  /** The joint that `x` and `y` position; the default is the hip. */
   anchor?: AnchorJoint;
   x: number;
   y: number;
@@ -78,4 +78,6 @@ export interface Pose extends TrunkPose {
   legs: LegPose;
   leftArm?: ArmPose;
   leftLeg?: LegPose;
+  /** How far the implement has traveled from the hands, in line with the arms. */
+  throwDistance?: number;
 }

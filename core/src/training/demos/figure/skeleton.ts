@@ -14,6 +14,7 @@ export interface Skeleton {
   trunk: Trunk;
   arms: Record<Side, Arm>;
   legs: Record<Side, Leg>;
+  throwDistance: number;
 }
 
 /** A pose and the hip position that satisfies its anchor and its contacts. */
@@ -25,10 +26,10 @@ export interface Keyframe {
 /** Returns the position of `from.anchor` relative to the hip. */
 function computeAnchorOffset(from: Pose, to: Pose, fraction: number): Vector {
   'worklet';
-  const anchor = from.anchor ?? 'hip';
+  const { anchor } = from;
+  if (!anchor) return ORIGIN;
   const trunk = solveTrunk(ORIGIN, from, to, fraction);
-  if (anchor === 'hip' || anchor === 'shoulder') return trunk[anchor];
-  if (anchor === 'hand') return solveArms(trunk, from, to, fraction, null).right.end;
+  if (anchor === 'shoulder') return trunk.shoulder;
   const leg = solveLeg(trunk, 1, from.legs, to.legs, fraction);
   return { knee: leg.middle, ankle: leg.end, toe: leg.toe }[anchor];
 }
@@ -46,7 +47,7 @@ export function computeAnchoredHip(from: Pose, to: Pose, fraction: number): Vect
 /** The body pivots about an anchor that both keyframes share; otherwise the hip moves in a straight line. */
 export function solveSkeleton(from: Keyframe, to: Keyframe, fraction: number, gripWidth: number | null): Skeleton {
   'worklet';
-  const hasPivot = from.pose.anchor === to.pose.anchor && (from.pose.anchor ?? 'hip') !== 'hip';
+  const hasPivot = from.pose.anchor !== undefined && from.pose.anchor === to.pose.anchor;
   const hip = hasPivot
     ? computeAnchoredHip(from.pose, to.pose, fraction)
     : interpolateVector(from.hip, to.hip, fraction);
@@ -58,5 +59,6 @@ export function solveSkeleton(from: Keyframe, to: Keyframe, fraction: number, gr
       right: solveLeg(trunk, 1, from.pose.legs, to.pose.legs, fraction),
       left: solveLeg(trunk, -1, from.pose.leftLeg ?? from.pose.legs, to.pose.leftLeg ?? to.pose.legs, fraction),
     },
+    throwDistance: interpolateNumber(from.pose.throwDistance, to.pose.throwDistance, fraction),
   };
 }
