@@ -1,0 +1,1 @@
+export { GoalChatScreen as default } from '@/components/plan/GoalChatScreen';

@@ -1,0 +1,3 @@
+export default function OnboardingRoute(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { HealthStore } from '@/lib/adapters/healthStore';
+
+export function createFakeHealthStore(): HealthStore {
+  return { displayName: 'Apple Health' };
+}

@@ -1,0 +1,5 @@
+import type { LocationTracker } from '@/lib/adapters/locationTracker';
+
+export function createFakeLocationTracker(): LocationTracker {
+  return { discardTrack: async () => undefined };
+}

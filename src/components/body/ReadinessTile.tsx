@@ -1,0 +1,3 @@
+export function ReadinessTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FoodTrends(): null {
+  return null;
+}

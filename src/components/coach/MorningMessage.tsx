@@ -1,0 +1,3 @@
+export function MorningMessage(): null {
+  return null;
+}

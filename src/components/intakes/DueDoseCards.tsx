@@ -1,0 +1,3 @@
+export function DueDoseCards(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MedsSegment(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MealsSegment(): null {
+  return null;
+}

@@ -1,0 +1,17 @@
+import { useHealthImport } from '@/hooks/body/useHealthImport';
+import { useScheduledMessages } from '@/hooks/coach/useScheduledMessages';
+import { useCommonFoodsRefresh } from '@/hooks/food/useCommonFoodsRefresh';
+import { useDoseReminders } from '@/hooks/intakes/useDoseReminders';
+import { useSessionExpiry } from '@/hooks/training/useSessionExpiry';
+import { useNotificationRouting } from '@/hooks/useNotificationRouting';
+
+/** Runs the effects that belong to no screen. It renders nothing, so their updates rerender no screen. */
+export function BackgroundTasks(): null {
+  useNotificationRouting();
+  useDoseReminders();
+  useCommonFoodsRefresh();
+  useHealthImport();
+  useSessionExpiry();
+  useScheduledMessages();
+  return null;
+}

@@ -1,0 +1,21 @@
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useAccountManager } from '@/hooks/useAccountManager';
+import { MemberContext } from '@/hooks/useMember';
+import type { Member } from '@/lib/auth/member';
+import { startAutomaticSync } from '@/lib/sync/startAutomaticSync';
+
+import { FirstSyncScreen } from './FirstSyncScreen';
+
+function SyncedMember({ member, children }: PropsWithChildren<{ member: Member }>): ReactElement {
+  const hasSynced = useStore(member.syncEngine.state, (state) => state.lastSyncedAt !== null);
+  useEffect(() => startAutomaticSync(member), [member]);
+  return <MemberContext value={member}>{hasSynced ? children : <FirstSyncScreen />}</MemberContext>;
+}
+
+/** Provides the signed-in member. Children wait for this phone's first sync, which tells whether a profile exists. */
+export function MemberProvider({ children }: PropsWithChildren): ReactElement | null {
+  const member = useStore(useAccountManager().state, (state) => state.member);
+  return member && <SyncedMember member={member}>{children}</SyncedMember>;
+}

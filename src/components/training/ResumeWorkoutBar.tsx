@@ -1,0 +1,3 @@
+export function ResumeWorkoutBar(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WorkoutTile(): null {
+  return null;
+}

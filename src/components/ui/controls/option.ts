@@ -1,0 +1,13 @@
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+/** Pairs each of `values`, in order, with its label. */
+export function createOptions<Value extends string>(
+  values: readonly Value[],
+  labels: Record<Value, string>,
+): Option<Value>[] {
+  return values.map((value) => ({ value, label: labels[value] }));
+}

@@ -1,0 +1,4 @@
+export interface HealthStore {
+  /** "Apple Health" or "Health Connect". */
+  displayName: string;
+}

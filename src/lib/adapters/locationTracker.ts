@@ -1,0 +1,4 @@
+export interface LocationTracker {
+  /** Stops any tracking and removes the recorded fixes. */
+  discardTrack: () => Promise<void>;
+}

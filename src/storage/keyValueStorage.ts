@@ -1,0 +1,7 @@
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiSet: (entries: [string, string][]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
+}

@@ -1,0 +1,55 @@
+import type { EntityName, EntityRecord } from '@core/records/entities';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { RecordCache } from './recordCache';
+import { createRecordIndex } from './recordIndex';
+import type { QueuedWrite, WriteQueue } from './writeQueue';
+
+/** Undeleted records by partition name, in no particular order. An unchanged partition keeps its array identity. */
+export type EntityTable<Name extends EntityName> = Record<string, readonly EntityRecord<Name>[]>;
+
+export interface RecordState {
+  tables: { [Name in EntityName]?: EntityTable<Name> };
+  queuedWrites: QueuedWrite[];
+  /** False until the older months of the large entities are in `tables`. */
+  isHistoryLoaded: boolean;
+}
+
+/** What screens see: the confirmed records, overlaid with the queued writes. */
+export interface RecordView {
+  state: StoreApi<RecordState>;
+  /** Returns the latest version, even a deleted one. */
+  getRecord: <Name extends EntityName>(entity: Name, id: string) => EntityRecord<Name> | null;
+  /** Updates `state` after these records changed in the cache or the queue. */
+  publishChanges: (changes: readonly { entity: EntityName; record: EntityRecord }[]) => void;
+}
+
+export function createRecordView(cache: RecordCache, queue: WriteQueue): RecordView {
+  const visibleRecords = createRecordIndex();
+  const state = createStore<RecordState>(() => ({ tables: {}, queuedWrites: [], isHistoryLoaded: false }));
+
+  function getRecord<Name extends EntityName>(entity: Name, id: string): EntityRecord<Name> | null {
+    return (queue.getWrite(entity, id)?.record ?? cache.getRecord(entity, id)) as EntityRecord<Name> | null;
+  }
+
+  return {
+    state,
+    getRecord,
+    publishChanges(changes) {
+      for (const {
+        entity,
+        record: { id },
+      } of changes) {
+        const record = getRecord(entity, id);
+        const visibleRecord = record?.deletedAt ? null : record;
+        if (visibleRecord !== visibleRecords.getRecord(entity, id)) visibleRecords.setRecord(entity, id, visibleRecord);
+      }
+      let { tables } = state.getState();
+      for (const { entity, name, recordsById } of visibleRecords.changedPartitions) {
+        tables = { ...tables, [entity]: { ...tables[entity], [name]: [...recordsById.values()] } };
+      }
+      visibleRecords.changedPartitions.clear();
+      state.setState({ tables, queuedWrites: queue.listWrites() });
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { createRecord, expect, test } from '../e2e/support/fixtures';
+import { captureScreen } from './captureScreen';
+
+test('setting a goal', async ({ app, page }) => {
+  await app.openAsMember({ metrics: [createRecord('metrics')] });
+  await expect(app.getHeading('Set your goal')).toBeVisible();
+  await captureScreen(page, 'home-new-account');
+  await app.tapButton('Talk to your coach');
+  await captureScreen(page, 'goal-empty');
+  await app.tapButton('Lose 5 kg, lift 3× a week');
+  await expect(page.getByTestId('goal-draft')).toBeVisible();
+  await captureScreen(page, 'goal-draft');
+  await app.tapButton('Edit the draft');
+  await app.getField('Calories').fill('900');
+  await captureScreen(page, 'goal-edit');
+  await app.tapButton('Close');
+  await app.tapButton('Approve plan');
+  await expect(app.getText('So far today')).toBeVisible();
+  await captureScreen(page, 'home-first-day');
+});
