@@ -11,6 +11,8 @@ export interface BuiltInExercise extends Exercise {
   steps: string[];
   cues: string[];
   demo: DemoReference;
+  /** How a variation differs from the movement that its demo shows. */
+  variationNote: string | null;
 }
 
 /** One exercise in a data file. An omitted field is inherited from the enclosing variant or family. */

@@ -28,10 +28,11 @@ function createExercise(
   family: ExerciseFamily,
   variant: ExerciseVariant,
   entry: ExerciseEntry,
-  setupSteps: string[],
+  variationNote: string | null,
 ): BuiltInExercise {
   const fields = { ...family, ...variant, ...entry };
   const { primaryMuscle, implement, singleArm, singleLeg, alternating, grip } = fields;
+  const setupSteps = variationNote ? [variant.setup, variationNote] : [variant.setup];
   const isUnilateral = family.isUnilateral || singleArm || singleLeg;
 
   return {
@@ -48,6 +49,7 @@ function createExercise(
     steps: [...setupSteps, ...family.steps, ...(isUnilateral ? [OTHER_SIDE_STEP] : [])],
     cues: family.cues,
     demo: { id: fields.demoId, implement, singleArm, singleLeg, alternating, grip },
+    variationNote,
     demoUrl: null,
     custom: false,
   };
@@ -56,9 +58,7 @@ function createExercise(
 /** Returns one exercise for each variant and each variation that `family` lists. */
 export function expandFamily(family: ExerciseFamily): BuiltInExercise[] {
   return family.variants.flatMap((variant) => [
-    createExercise(family, variant, variant, [variant.setup]),
-    ...(variant.variations ?? []).map((variation) =>
-      createExercise(family, variant, variation, [variant.setup, variation.note]),
-    ),
+    createExercise(family, variant, variant, null),
+    ...(variant.variations ?? []).map((variation) => createExercise(family, variant, variation, variation.note)),
   ]);
 }

@@ -5,7 +5,7 @@ import { getBuiltInExercises } from './builtInExercises';
 import { correctSpelling, isWithinEditLimit } from './correctSpelling';
 import { getExerciseIndex, indexName, type IndexedExercise, type IndexedName } from './exerciseIndex';
 import { splitWords, tokenizeWords } from './tokenizeName';
-import { MUSCLE_WORDS } from './vocabulary';
+import { MUSCLE_WORDS, REGION_WORDS } from './vocabulary';
 
 export interface ExerciseSearch {
   query: string;
@@ -43,13 +43,14 @@ function getNameWords({ primaryMuscle, equipment }: Exercise, { words, tokens }:
 
 function createBuiltInDocument({ exercise, name, aliases }: IndexedExercise): SearchDocument {
   const nameWords = getNameWords(exercise, name);
+  const regionWords = REGION_WORDS[exercise.primaryMuscle] ?? [];
   const aliasWords = [...nameWords, ...aliases.flatMap(({ words, tokens }) => [...words, ...tokens])];
   return {
     exercise,
     popularity: exercise.popularity,
     nameText: joinWords(nameWords),
     aliasText: joinWords(aliasWords),
-    keywordText: joinWords([...aliasWords, ...exercise.keywords, ...exercise.pattern.split('_')]),
+    keywordText: joinWords([...aliasWords, ...exercise.keywords, ...regionWords, ...exercise.pattern.split('_')]),
   };
 }
 

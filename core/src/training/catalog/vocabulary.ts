@@ -150,6 +150,18 @@ export const MUSCLE_WORDS: Record<Muscle, string[]> = {
   calves: ['calf'],
 };
 
+/** Search words for an exercise with this primary muscle. Matching ignores them: "leg" changes what a name means. */
+export const REGION_WORDS: Partial<Record<Muscle, string[]>> = {
+  biceps: ['arm'],
+  triceps: ['arm'],
+  forearms: ['arm'],
+  glutes: ['leg'],
+  quads: ['leg'],
+  hamstrings: ['leg'],
+  adductors: ['leg'],
+  calves: ['leg'],
+};
+
 /** Tokens that a name may add for an exercise with this implement, besides its equipment type. */
 export const IMPLEMENT_TOKENS: Partial<Record<DemoImplement, string[]>> = {
   ez_bar: ['ezbar'],

@@ -6,6 +6,7 @@ import { Divider } from '@/components/ui/layout/Card';
 import { ScreenInsetsContext } from '@/components/ui/layout/Screen';
 import { Text } from '@/components/ui/Text';
 import type { ExerciseListItem } from '@/hooks/training/library/useExerciseListItems';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { createThemedStyles } from '@/theme/themeContext';
 import { CARD_PADDING, GUTTER, RADII } from '@/theme/tokens';
 import type { Exercise } from '@core/training/exerciseOptions';
@@ -21,6 +22,7 @@ interface ExerciseListProps {
 
 export function ExerciseList({ items, emptyState, onSelect, ref }: ExerciseListProps): ReactElement {
   const styles = useStyles();
+  const refreshProps = usePullToRefresh();
   const { contentInset } = use(ScreenInsetsContext);
 
   function renderItem({ item }: { item: ExerciseListItem }): ReactElement {
@@ -42,6 +44,7 @@ export function ExerciseList({ items, emptyState, onSelect, ref }: ExerciseListP
   return (
     <FlashList
       ref={ref}
+      {...refreshProps}
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}

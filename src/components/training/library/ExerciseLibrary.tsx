@@ -1,8 +1,0 @@
-import type { ReactElement } from 'react';
-
-import { ExerciseBrowser } from './ExerciseBrowser';
-import { openExercise } from './openExercise';
-
-export function ExerciseLibrary(): ReactElement {
-  return <ExerciseBrowser onSelect={openExercise} />;
-}
