@@ -11,6 +11,8 @@ CREATE TABLE workout_plan_days (
   items jsonb NOT NULL,
   cardio jsonb,
   lighter_of uuid,
+  is_deload boolean NOT NULL,
+  is_skipped boolean NOT NULL,
   PRIMARY KEY (user_id, id),
   FOREIGN KEY (user_id, goal_id) REFERENCES goals DEFERRABLE INITIALLY DEFERRED
 );
@@ -32,10 +34,14 @@ CREATE TABLE workout_sessions (
   status text NOT NULL CHECK (status IN ('in_progress', 'done', 'abandoned')),
   source text NOT NULL,
   items jsonb NOT NULL,
+  is_lighter boolean NOT NULL,
+  is_deload boolean NOT NULL,
   cardio_activity text,
+  cardio_target jsonb,
   duration_seconds integer,
   distance_meters double precision,
   gps_track jsonb,
+  splits jsonb NOT NULL,
   note text,
   PRIMARY KEY (user_id, id),
   FOREIGN KEY (user_id, plan_day_id) REFERENCES workout_plan_days DEFERRABLE INITIALLY DEFERRED
