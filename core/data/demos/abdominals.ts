@@ -14,6 +14,7 @@ import {
   ON_FLAT_BENCH,
   SEATED,
   SIDE_LYING,
+  SOLES_TOGETHER,
   STANDING,
   SUPINE,
   varyLegs,
@@ -32,6 +33,7 @@ function createCrunchDemos(): DemoDefinitions {
   };
   const lyingBack: Pose = { ...HOOK_LYING, curl: 4, nod: 6 };
   const crunched: Pose = { ...HOOK_LYING, lean: -84, curl: 34, nod: 10 };
+  const sitUp = [lyingBack, { ...crunched, lean: -62, curl: 28 }, { ...crunched, lean: -16, curl: 18 }];
   const bicycle: Pose = {
     ...crunched,
     twist: 32,
@@ -58,12 +60,13 @@ function createCrunchDemos(): DemoDefinitions {
   const onBall: Pose = { x: 0, y: 56, lean: -66, curl: -22, arms: HANDS_ON_CHEST, legs: { x: 46, out: 16 } };
   return {
     crunch: { ...loadAtChest, poses: [lyingBack, crunched] },
-    'sit-up': {
-      poses: [lyingBack, { ...crunched, lean: -62, curl: 28 }, { ...crunched, lean: -16, curl: 18 }],
-      arms: HANDS_ON_CHEST,
-      handle: 'across',
+    'sit-up': { poses: sitUp, arms: HANDS_ON_CHEST, handle: 'across', stillIndex: 2 },
+    'butterfly-sit-up': {
+      view: 'above',
+      poses: sitUp.map((pose, index) => ({ ...pose, arms: { raise: 165 - 60 * index }, legs: SOLES_TOGETHER })),
       stillIndex: 2,
     },
+    'long-arm-crunch': { poses: [lyingBack, crunched], arms: { raise: 168, spread: -8 } },
     'decline-crunch': {
       ...loadAtChest,
       poses: [ON_DECLINE_BENCH, { ...ON_DECLINE_BENCH, lean: -100, curl: 36, nod: 10 }],
@@ -176,7 +179,7 @@ function createLegRaiseDemos(): DemoDefinitions {
     createSlab({ x: -14, y: 126, z: -25 }, { x: 32, y: 126, z: -25 }, 12),
     createSlab({ x: -14, y: 126, z: 25 }, { x: 32, y: 126, z: 25 }, 12),
   ];
-  const stretchedOut: Pose = { ...SUPINE, arms: { raise: 176, spread: 4 } };
+  const stretchedOut: Pose = { ...SUPINE, arms: { raise: 174, spread: 4 } };
   const hollow: Pose = { ...SUPINE, lean: -86, curl: 20, nod: 10, arms: { raise: 172 }, legs: { raise: 22, flex: 40 } };
   const deadBug: Pose = { ...SUPINE, arms: { raise: 90 }, legs: TABLETOP };
   const flutter: Pose = {
@@ -243,6 +246,7 @@ function createLegRaiseDemos(): DemoDefinitions {
       poses: [HANGING, { ...HANGING, x: 14, y: 167, lean: -90, legs: { raise: 0, flex: 40 } }],
     },
     'v-up': {
+      handle: 'across',
       alternatingLimbs: 'opposite',
       poses: [stretchedOut, { ...SUPINE, lean: -50, curl: 18, arms: { raise: 92 }, legs: { raise: 98, flex: 30 } }],
     },

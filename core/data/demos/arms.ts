@@ -3,7 +3,7 @@ import { createBar } from '../../src/training/demos/equipment/freeWeights';
 import { createPost, createSlab } from '../../src/training/demos/equipment/scenery';
 import type { SceneryPart } from '../../src/training/demos/equipment/scenery';
 import type { LimbAngles, Pose } from '../../src/training/demos/figure/pose';
-import { ARMS_AT_THIGHS } from './parts/armPoses';
+import { ARMS_AT_THIGHS, hangArms } from './parts/armPoses';
 import {
   HINGED,
   HOOK_LYING,
@@ -33,7 +33,7 @@ function createPreacherBench(): SceneryPart[][] {
 function createCurlDemos(): DemoDefinitions {
   const curlArms: LimbAngles[] = [
     { raise: 4, spread: 6, bend: 12 },
-    { raise: 14, spread: 6, bend: 122 },
+    { raise: 14, spread: 6, bend: 122, rotation: 10 },
   ];
   const reclined: Pose = { ...SEATED, lean: -35 };
   const elbowOnThigh: Pose = {
@@ -47,6 +47,11 @@ function createCurlDemos(): DemoDefinitions {
     curl: { hasSmallPlates: true, poses: varyArms(STANDING, ...curlArms), band: 'soles' },
     'hammer-curl': {
       poses: varyArms(STANDING, { raise: 0, spread: 7, bend: 8 }, { raise: 10, spread: 4, bend: 116, rotation: -12 }),
+      handle: 'neutral',
+    },
+    'cross-body-hammer-curl': {
+      view: 'front',
+      poses: varyArms(STANDING, { raise: 0, spread: 7, bend: 8 }, { raise: 30, bend: 116, rotation: -58 }),
       handle: 'neutral',
     },
     'seated-curl': {
@@ -192,6 +197,11 @@ function createForearmDemos(): DemoDefinitions {
       hasSmallPlates: true,
       poses: flexWrists(STANDING, { raise: 12, spread: 6, bend: 4 }, -15),
       durationMs: 1900,
+    },
+    'behind-back-wrist-curl': {
+      poses: varyArms(STANDING, { ...hangArms(-15), flex: 15 }, { ...hangArms(-15), flex: -65 }),
+      durationMs: 1900,
+      hasSmallPlates: true,
     },
     'wrist-roller': {
       poses: [50, -50].map((flex) => ({

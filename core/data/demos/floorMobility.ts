@@ -119,10 +119,13 @@ function createLyingDemos(): DemoDefinitions {
       { ...DOWNWARD_DOG, x: 4, y: 52, lean: 78, legs: { x: -76, out: 9, heel: 66 } },
       DOWNWARD_DOG,
     ),
-    'supine-hamstring-stretch': createStretch(
-      { ...SUPINE, arms: { raise: 35, bend: 20 }, legs: { raise: 40, bend: 20 }, leftLeg: SUPINE.legs },
-      { arms: { raise: 36, bend: 14, spread: -6 }, legs: { raise: 96, flex: -10 } },
-    ),
+    'supine-hamstring-stretch': {
+      isOneSided: true,
+      ...createStretch(
+        { ...SUPINE, arms: { raise: 35, bend: 20 }, legs: { raise: 40, bend: 20 }, leftLeg: SUPINE.legs },
+        { arms: { raise: 36, bend: 14, spread: -6 }, legs: { raise: 96, flex: -10 } },
+      ),
+    },
     'knees-to-chest': {
       ...createStretch(HOOK_LYING, {
         lean: -102,

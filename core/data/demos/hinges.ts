@@ -56,7 +56,7 @@ export function createHingeDemos(): DemoDefinitions {
   return {
     deadlift: { poses: [DEADLIFT_START, DEADLIFT_AT_KNEES, LOCKOUT], stillIndex: 0 },
     'sumo-deadlift': {
-      view: 'front',
+      view: 'diagonal',
       poses: [
         { x: -26, y: 50, lean: 50, nod: -20, legs: WIDE_STANCE, arms: { raise: 50, spread: -2 } },
         { ...LOCKOUT, legs: WIDE_STANCE, arms: { raise: 12, spread: -2 } },
@@ -149,6 +149,7 @@ export function createHingeDemos(): DemoDefinitions {
         { ...LOCKOUT, x: -14, y: 121.8, lean: 112, curl: 46, nod: 20, arms: hangArms(162), legs: footOnBox },
       ],
       durationMs: 6000,
+      stillIndex: 2,
       hasSmallPlates: true,
       scenery: [createBox({ from: -26, to: 18, height: 30 })],
     },

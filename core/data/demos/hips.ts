@@ -13,6 +13,7 @@ import {
   QUARTER_SQUAT,
   SEATED,
   SIDE_LYING,
+  SOLES_TOGETHER,
   STANDING,
   varyLegs,
 } from './parts/basePoses';
@@ -28,6 +29,7 @@ function createBridgeDemos(): DemoDefinitions {
     restingLeg: { raise: 40, bend: 8 },
   };
   const unloaded = { arms: undefined };
+  const bellOnHips = { arms: { ...handsOnLoad, forward: 34, up: -44 } };
   const thrustTop: Pose = {
     anchor: 'shoulder',
     x: -48,
@@ -37,24 +39,40 @@ function createBridgeDemos(): DemoDefinitions {
     arms: handsOnLoad,
     legs: { x: 44, out: 15 },
   };
+  const hipThrust: DemoDefinition = {
+    ...loadOnHips,
+    poses: [{ ...thrustTop, x: -42, y: 54, lean: -48, nod: 8 }, thrustTop],
+    scenery: [createBench({ from: -78, to: -46, height: 40, width: 80 })],
+    restingLeg: { raise: 80, bend: 90 },
+    machine: { x: -80, y: 24 },
+    overrides: { kettlebell: bellOnHips },
+  };
   const raisedFeet = { x: 52, y: 43, out: 10, heel: -65 };
   const elevatedBridge = [
     { ...BRIDGE_BOTTOM, legs: raisedFeet },
     { ...BRIDGE_TOP, lean: -128, nod: 44, legs: raisedFeet },
   ];
   return {
-    'hip-thrust': {
+    'hip-thrust': hipThrust,
+    'b-stance-hip-thrust': {
+      ...hipThrust,
+      poses: hipThrust.poses.map((pose) => ({ ...pose, leftLeg: { x: 66, y: 1, out: 15, heel: -40 } })),
+    },
+    'frog-pump': {
       ...loadOnHips,
-      poses: [{ ...thrustTop, x: -42, y: 54, lean: -48, nod: 8 }, thrustTop],
-      scenery: [createBench({ from: -78, to: -46, height: 40, width: 80 })],
-      restingLeg: { raise: 80, bend: 90 },
-      machine: { x: -80, y: 24 },
+      view: 'above',
+      poses: [
+        { ...BRIDGE_BOTTOM, legs: SOLES_TOGETHER },
+        { ...BRIDGE_TOP, lean: -110, nod: 26, legs: SOLES_TOGETHER },
+      ],
+      overrides: { none: unloaded },
     },
     'glute-bridge': {
       ...loadOnHips,
       poses: [BRIDGE_BOTTOM, BRIDGE_TOP],
       overrides: {
         none: unloaded,
+        kettlebell: bellOnHips,
         alternating: {
           playback: 'loop',
           poses: alternateSides(BRIDGE_TOP, { ...BRIDGE_TOP, legs: { raise: 75, bend: 90 }, leftLeg: BRIDGE_TOP.legs }),
@@ -109,7 +127,8 @@ export function createHipDemos(): DemoDefinitions {
       poses: varyLegs(holdingPost, { raise: 42, bend: 32 }, { raise: -18, bend: 6, flex: 10 }),
       scenery: [createPost({ x: 62, y: 135 })],
       cable: { x: 62, y: 12 },
-      machine: { x: 62, y: 80, z: 10 },
+      machine: { x: -2, y: 92, z: 24 },
+      towerX: 62,
     },
     'quadruped-kickback': {
       ...atRightAnkle,

@@ -114,19 +114,20 @@ function createRamp({ height, slope }: Ground): SceneryPart[] {
   return createSlab({ x: -72, y: height - 72 * slope }, { x: 68, y: height + 68 * slope }, 54, 7);
 }
 
-function createTreadmill(ground: Ground): SceneryPart[][] {
+/** The rails and console of a machine whose deck is at `deckHeight`. */
+function createHandrails(deckHeight: number): SceneryPart[][] {
   const rails = [-27, 27].map((z) =>
     createTubing([
       { x: 68, y: 3, z },
-      { x: 58, y: ground.height + 108, z },
-      { x: 28, y: ground.height + 100, z },
+      { x: 58, y: deckHeight + 108, z },
+      { x: 28, y: deckHeight + 100, z },
     ]),
   );
-  return [
-    createRamp(ground),
-    ...rails,
-    createSlab({ x: 52, y: ground.height + 108 }, { x: 68, y: ground.height + 128 }, 54, 5),
-  ];
+  return [...rails, createSlab({ x: 52, y: deckHeight + 108 }, { x: 68, y: deckHeight + 128 }, 54, 5)];
+}
+
+function createTreadmill(ground: Ground): SceneryPart[][] {
+  return [createRamp(ground), ...createHandrails(ground.height)];
 }
 
 function createSled(x: number): SceneryPart[][] {
@@ -170,6 +171,7 @@ export function createLocomotionDemos(): DemoDefinitions {
       swingFoot: { ...swingFoot, x: swingFoot.x * 0.8 + distance, heel },
     }));
   const backwardWalk = createGaitDemo({ ...WALK, phases: shiftFeet(28, 18, 0), lean: -16 });
+  const steps = [20, 40, 60].map((height, index) => createBox({ from: -20 + 32 * index, to: 12 + 32 * index, height }));
   const stairPhases: GaitPhase[] = [
     { hipY: 112, stanceFoot: { x: 22, y: 40 }, swingFoot: { x: -8, y: 20, heel: 20 } },
     { hipY: 116, stanceFoot: { x: 7, y: 30 }, swingFoot: { x: -4, y: 42, heel: 20 } },
@@ -210,7 +212,8 @@ export function createLocomotionDemos(): DemoDefinitions {
     'hill-sprint': { ...createGaitDemo({ ...SPRINT, lean: 22 }, HILL), scenery: [createRamp(HILL)] },
     'stair-climb': {
       ...createGaitDemo({ ...WALK, phases: stairPhases, lean: 10, durationMs: 1500 }),
-      scenery: [20, 40, 60].map((height, index) => createBox({ from: -20 + 32 * index, to: 12 + 32 * index, height })),
+      scenery: steps,
+      overrides: { machine: { scenery: [...steps, ...createHandrails(36)] } },
       machine: 'scenery',
     },
     'farmers-carry': { ...walk, arms: { ...ARMS_DOWN, raise: 3, spread: 11 }, handle: 'neutral' },

@@ -1,8 +1,8 @@
 import type { DemoDefinitions } from '../../src/training/demos/demoDefinition';
 import type { Pose } from '../../src/training/demos/figure/pose';
 import { FRONT_RACK, GOBLET, hangArms, OVERHEAD } from './parts/armPoses';
-import { HIP_WIDTH, LUNGE_BOTTOM, LUNGE_FRONT_FOOT, LUNGE_REAR_FOOT, STANDING } from './parts/basePoses';
-import { CARRIED_LOAD, CARRY_OVERRIDES } from './parts/loads';
+import { HIP_WIDTH, LUNGE_BOTTOM, LUNGE_FRONT_FOOT, LUNGE_REAR_FOOT, mirrorPose, STANDING } from './parts/basePoses';
+import { CARRIED_LOAD, CARRY_OVERRIDES, createStrapAssist } from './parts/loads';
 import { createBench, createBox } from './parts/stations';
 
 export function createLungeDemos(): DemoDefinitions {
@@ -37,6 +37,16 @@ export function createLungeDemos(): DemoDefinitions {
   const standingOnBox: Pose = { ...STANDING, x: 39, y: 130.8, legs: footOnBox };
   const onBox = { ...CARRIED_LOAD, scenery: [createBox({ from: 24, to: 68, height: 38 })], cable: { x: 105, y: 12 } };
   const footOnSideBox = { x: 0, y: 32, out: 34 };
+  const cossackSquat: Pose = {
+    x: -20,
+    y: 36,
+    z: 36,
+    lean: 30,
+    nod: -16,
+    arms: GOBLET,
+    legs: { x: 0, out: 50, toeOut: 25, pole: 'open' },
+    leftLeg: { x: 0, out: 50, toeOut: 25, pole: 'open' },
+  };
   const trailingFoot = { x: 0, out: 45, toeOut: 8 };
   return {
     'forward-lunge': { ...CARRIED_LOAD, poses: forwardLunge, stillIndex: 3 },
@@ -45,6 +55,7 @@ export function createLungeDemos(): DemoDefinitions {
       poses: reverseLunge,
       stillIndex: 3,
       cable: { x: 110, y: 12 },
+      overrides: { ...CARRY_OVERRIDES, straps: createStrapAssist(62) },
       band: { x: 44, y: 2, z: 10 },
     },
     'walking-lunge': {
@@ -157,6 +168,13 @@ export function createLungeDemos(): DemoDefinitions {
       handle: 'neutral',
       cable: { x: 20, y: 12, z: 90 },
       overrides: { ...CARRY_OVERRIDES, none: { arms: GOBLET } },
+    },
+    'cossack-squat': {
+      view: 'front',
+      poses: [cossackSquat, { ...STANDING, x: -4, y: 78, lean: 8, legs: cossackSquat.legs }, mirrorPose(cossackSquat)],
+      durationMs: 5200,
+      stillIndex: 0,
+      overrides: { ...CARRY_OVERRIDES, none: {} },
     },
     'curtsy-lunge': {
       ...CARRIED_LOAD,

@@ -47,11 +47,12 @@ export function createOlympicLiftDemos(): DemoDefinitions {
 
   const snatchStart: Pose = { ...DEADLIFT_START, y: 53, arms: { raise: 62, spread: 24 } };
   const snatchAtKnees: Pose = { ...DEADLIFT_AT_KNEES, arms: { raise: 50, spread: 24 } };
+  const barAtForehead = { forward: 18, up: 36, out: 42, pole: 'out' } as const;
   const snatchPull: Pose[] = [
     snatchAtKnees,
     { ...extension, arms: { raise: 12, spread: 24 } },
     { ...extension, arms: { forward: 20, up: -4, out: 42, pole: 'up' } },
-    { ...SQUAT_TOP, x: -4, y: 86, lean: 4, arms: { forward: 18, up: 36, out: 42, pole: 'out' } },
+    { ...SQUAT_TOP, x: -4, y: 86, lean: 4, arms: barAtForehead },
   ];
   const snatchHang: Pose = { ...LOCKOUT, arms: { raise: 14, spread: 24 } };
   const snatchHighCatch: Pose = { ...QUARTER_SQUAT, arms: { raise: 194, spread: 24 } };
@@ -70,11 +71,25 @@ export function createOlympicLiftDemos(): DemoDefinitions {
     'clean-and-press': createLift([...fromFloor, highCatch, racked, racked, lockedOut], lockedOut),
     'clean-and-jerk': createLift([...fromFloor, deepCatch, racked, dip, drive, split, split, lockedOut], split),
     'split-jerk': createLift([racked, dip, drive, split, split, lockedOut], split),
+    'behind-neck-split-jerk': createLift(
+      [
+        { ...racked, arms: BACK_RACK },
+        { ...dip, arms: BACK_RACK },
+        { ...drive, arms: { ...BACK_RACK, up: 30 } },
+        split,
+        split,
+        lockedOut,
+      ],
+      split,
+    ),
     'push-jerk': createLift([racked, dip, drive, quarterSquatLockout, lockedOut], quarterSquatLockout),
     snatch: createLift([snatchStart, ...snatchPull, snatchDeepCatch, snatchFinish], snatchDeepCatch),
     'power-snatch': createLift([snatchStart, ...snatchPull, snatchHighCatch, snatchFinish], snatchHighCatch),
     'block-snatch': { ...createLift([...snatchPull, snatchHighCatch, snatchFinish], snatchAtKnees), scenery: blocks },
-    'muscle-snatch': createLift([snatchStart, ...snatchPull.slice(0, -1), snatchFinish], snatchFinish),
+    'muscle-snatch': createLift(
+      [snatchStart, ...snatchPull.slice(0, -1), { ...SQUAT_TOP, arms: barAtForehead }, snatchFinish],
+      snatchFinish,
+    ),
     'snatch-balance': createLift(
       [
         { ...racked, arms: BACK_RACK },

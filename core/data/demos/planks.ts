@@ -146,18 +146,19 @@ function createRolloutDemos(): DemoDefinitions {
       overrides: { straps: { ...FEET_IN_STRAPS, poses: createKneeTuck(24) } },
     },
     'plank-pike': {
+      stillIndex: 2,
       poses: createPike(2),
       attachments: slider,
       overrides: { straps: { ...FEET_IN_STRAPS, poses: createPike(24) } },
     },
     'ball-knee-tuck': { poses: createKneeTuck(43), attachments: ball },
-    'ball-pike': { poses: createPike(43), attachments: ball },
+    'ball-pike': { stillIndex: 2, poses: createPike(43), attachments: ball },
   };
 }
 
 function createCrawlDemos(): DemoDefinitions {
   const tuckedToes: WorldTarget = { x: -52, out: 11, heel: 72 };
-  const bear: Pose = { ...QUADRUPED, y: 58, lean: 85, legs: tuckedToes };
+  const bear: Pose = { ...QUADRUPED, y: 61, lean: 88, legs: tuckedToes };
   const crab: Pose = { x: 0, y: 36, lean: -60, nod: 25, arms: { x: -48, y: 4, out: 21 }, legs: { x: 42, out: 13 } };
   const createCrawl = (pose: Pose, hand: WorldTarget, foot: WorldTarget): DemoDefinition => {
     const createStep = (advance: number, lift: number): Pose => ({
@@ -214,6 +215,7 @@ export function createPlankDemos(): DemoDefinitions {
     legs: { x: -34, y: 5, out: 9, heel: 75 },
     leftLeg: PLANK_FEET,
   };
+  const kneeCrossed: Pose = { ...kneeDriven, roll: -24, twist: 24, legs: { x: -30, y: 8, out: -14, heel: 75 } };
   const createHold = (arms: WorldTarget, shoulderY: number, toeY?: number): Pose[] => [
     createPlank({ arms, toeY, shoulderY: shoulderY - 2.5 }),
     createPlank({ arms, toeY, shoulderY }),
@@ -258,7 +260,12 @@ export function createPlankDemos(): DemoDefinitions {
     },
     'plank-jack': {
       view: 'above',
-      poses: varyLegs(HIGH_PLANK, PLANK_FEET, { ...PLANK_FEET, y: 8, out: 24 }, { ...PLANK_FEET, x: -83, out: 40 }),
+      poses: varyLegs(
+        HIGH_PLANK,
+        PLANK_FEET,
+        { ...PLANK_FEET, x: -90, y: 8, out: 24 },
+        { ...PLANK_FEET, x: -85, out: 38 },
+      ),
       durationMs: 1100,
       stillIndex: 2,
     },
@@ -283,6 +290,12 @@ export function createPlankDemos(): DemoDefinitions {
       poses: [mirrorPose(kneeDriven), kneeDriven],
       overrides: { straps: FEET_IN_STRAPS, medicine_ball: { arms: { ...PLANK_HANDS, y: 22 }, mountOffset: { y: -9 } } },
     },
+    'cross-body-mountain-climber': {
+      view: 'diagonal',
+      playback: 'loop',
+      durationMs: 1300,
+      poses: [kneeCrossed, mirrorPose(kneeCrossed)],
+    },
     'plank-leg-lift': {
       playback: 'loop',
       poses: alternateSides(FOREARM_PLANK, { ...FOREARM_PLANK, legs: { raise: -22 }, leftLeg: FOREARM_PLANK.legs }),
@@ -298,6 +311,8 @@ export function createPlankDemos(): DemoDefinitions {
     },
     'reverse-plank': { playback: 'hold', poses: [{ ...reversePlank, x: -7, y: 13, lean: -32 }, reversePlank] },
     'bird-dog': {
+      mount: 'knees',
+      band: 'between',
       playback: 'loop',
       durationMs: 5000,
       poses: alternateSides(QUADRUPED, {

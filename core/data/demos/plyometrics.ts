@@ -197,7 +197,7 @@ function createJumpDemos(): DemoDefinitions {
         chestDown,
       ],
       durationMs: 4000,
-      stillIndex: 3,
+      stillIndex: 2,
       handle: 'forward',
     },
     'squat-thrust': { poses: [STANDING, handsPlanted, kickingBack, HIGH_PLANK], durationMs: 3200 },

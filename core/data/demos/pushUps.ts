@@ -44,7 +44,14 @@ function createDipDemos(): DemoDefinitions {
   return {
     dip: {
       ...onBars,
-      poses: [support, { ...support, x: 20, y: 143, lean: 28, legs: { raise: 26, bend: 70, flex: 30 } }],
+      poses: [support, { ...support, x: 17, y: 144, lean: 18, legs: { raise: 20, bend: 66, flex: 30 } }],
+    },
+    'chest-dip': {
+      ...onBars,
+      poses: [
+        { ...support, x: 12, y: 174, lean: 26, legs: { raise: 34, bend: 60, flex: 30 } },
+        { ...support, x: 24, y: 140, lean: 46, legs: { raise: 52, bend: 66, flex: 30 } },
+      ],
     },
     'support-hold': {
       ...onBars,

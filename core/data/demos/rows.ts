@@ -1,5 +1,5 @@
 import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/demoDefinition';
-import { createRoller, createSlab } from '../../src/training/demos/equipment/scenery';
+import { createRoller, createSlab, createTubing } from '../../src/training/demos/equipment/scenery';
 import type { ArmPose, ChestTarget, Pose } from '../../src/training/demos/figure/pose';
 import { ARMS_AT_THIGHS, hangArms, ROW_FINISH } from './parts/armPoses';
 import {
@@ -31,6 +31,7 @@ function createBodyweightRowDemos(): DemoDefinitions {
   });
   const handsOnBar = { x: -36, y: 92, out: 27, pole: 'open' } as const;
   const handsOnHighBar = { ...handsOnBar, x: -50, y: 100 };
+  const handsOnTable = { ...handsOnBar, x: -48, y: 77 };
   const straps = { x: 105, y: 215 };
   const hangingBack = leanBack(-42, { forward: 60, up: 0, out: 16 });
   const underBar: DemoDefinition['overrides'] = { straps: { scenery: [] }, smith_bar: { scenery: [] } };
@@ -39,6 +40,20 @@ function createBodyweightRowDemos(): DemoDefinitions {
       poses: [leanBack(-76.5, handsOnBar), leanBack(-59, handsOnBar)],
       scenery: [createFixedBar(handsOnBar)],
       overrides: underBar,
+    },
+    'table-row': {
+      poses: [leanBack(-84, handsOnTable), leanBack(-67, handsOnTable)],
+      scenery: [
+        ...[-44, 50].flatMap((x) =>
+          [-38, 38].map((z) =>
+            createTubing([
+              { x, y: 2, z },
+              { x, y: 72, z },
+            ]),
+          ),
+        ),
+        createSlab({ x: -48, y: 76 }, { x: 56, y: 76 }, 86, 4),
+      ],
     },
     'feet-elevated-row': {
       poses: [leanBack(-93.5, handsOnHighBar, 51), leanBack(-76, handsOnHighBar, 51)],
@@ -60,7 +75,7 @@ function createBodyweightRowDemos(): DemoDefinitions {
 
 function createShrugDemos(): DemoDefinitions {
   const createShrug = (pose: Pose): DemoDefinition => ({
-    view: 'diagonal',
+    view: 'rear',
     poses: [
       { ...pose, shrug: -2 },
       { ...pose, shrug: 8 },
@@ -75,6 +90,7 @@ function createShrugDemos(): DemoDefinitions {
       machine: { x: -55, y: 70 },
       overrides: { barbell: inFront, smith_bar: inFront, cable: inFront, plate: inFront },
     },
+    'behind-back-shrug': { ...createShrug({ ...STANDING, arms: hangArms(-15) }), view: 'side', hasSmallPlates: true },
     'seated-shrug': { ...createShrug(SEATED), scenery: [createSeat()], machine: { x: -55, y: 36 } },
     'prone-shrug': {
       poses: [
@@ -122,6 +138,15 @@ export function createRowDemos(): DemoDefinitions {
       landmine: { x: -125 },
       cable: { x: 95, y: 12 },
       band: 'soles',
+    },
+    'rear-delt-row': {
+      view: 'diagonal',
+      poses: varyArms(
+        { ...HINGED, lean: 70 },
+        { raise: 70, spread: 16, rotation: -80 },
+        { forward: 20, up: -4, out: 42, pole: 'back' },
+      ),
+      hasSmallPlates: true,
     },
     'pendlay-row': {
       poses: varyArms({ ...HINGED, x: -30, y: 76, lean: 83 }, hangArms(80), { ...ROW_FINISH, up: -16, out: 26 }),

@@ -1,13 +1,16 @@
 import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/demoDefinition';
-import { createPost } from '../../src/training/demos/equipment/scenery';
+import type { Attachment } from '../../src/training/demos/equipment/attachments';
+import { createPost, createTubing, createWeightStack } from '../../src/training/demos/equipment/scenery';
+import type { SceneryPart } from '../../src/training/demos/equipment/scenery';
 import type { ArmPose, Pose } from '../../src/training/demos/figure/pose';
-import { ARMS_AT_THIGHS, ARMS_DOWN, ARMS_OUT, OVERHEAD, PRESS_START } from './parts/armPoses';
+import { ARMS_AT_THIGHS, ARMS_DOWN, ARMS_OUT, BACK_RACK, OVERHEAD, PRESS_START } from './parts/armPoses';
 import {
   HALF_KNEELING,
   HINGED,
   KNEELING,
   LONG_SITTING,
   ON_INCLINE_BENCH,
+  PRONE,
   PRONE_ON_INCLINE,
   SEATED,
   SIDE_LYING,
@@ -33,6 +36,17 @@ function createPressDemos(): DemoDefinitions {
       landmine: { poses: varyArms(pose, ...landmineArms) },
     },
   });
+  const behindNeck: ArmPose = { ...BACK_RACK, forward: -11, up: 7, out: 34 };
+  const createPushPress = (rack: ArmPose): DemoDefinition => ({
+    playback: 'loop',
+    poses: [
+      { ...STANDING, arms: rack },
+      { ...STANDING, x: -3, y: 80, arms: rack },
+      ...varyArms(STANDING, OVERHEAD, OVERHEAD),
+    ],
+    durationMs: 2600,
+    stillIndex: 2,
+  });
   return {
     'overhead-press': createPress(STANDING),
     'seated-overhead-press': { ...createPress(SEATED), scenery: [createBackedSeat(SEATED)], band: 'hips' },
@@ -45,16 +59,41 @@ function createPressDemos(): DemoDefinitions {
       poses: varyArms(SEATED, { forward: 24, up: 6, out: 15 }, { ...besideShoulders, up: 24, out: 44 }, OVERHEAD),
       scenery: [createBackedSeat(SEATED)],
     },
-    'push-press': {
-      playback: 'loop',
-      poses: [
-        { ...STANDING, arms: PRESS_START },
-        { ...STANDING, x: -3, y: 80, arms: PRESS_START },
-        ...varyArms(STANDING, OVERHEAD, OVERHEAD),
-      ],
-      durationMs: 2600,
-      stillIndex: 2,
+    'behind-neck-press': { view: 'diagonal', poses: varyArms(STANDING, behindNeck, OVERHEAD), stillIndex: 0 },
+    'seated-behind-neck-press': {
+      view: 'diagonal',
+      poses: varyArms(SEATED, behindNeck, OVERHEAD),
+      stillIndex: 0,
+      scenery: [createSeat()],
     },
+    'push-press': createPushPress(PRESS_START),
+    'behind-neck-push-press': createPushPress(behindNeck),
+  };
+}
+
+/** Pads that rest on the outside of the arms. */
+function createRaiseMachine(height: number, seat: SceneryPart[] = []): Partial<DemoDefinition> {
+  const createPad = (side: 'right' | 'left'): Attachment[] => [
+    {
+      kind: 'capsule',
+      at: { mount: 'elbows', side, offset: { y: 6 } },
+      axis: 'forward',
+      start: -16,
+      end: 4,
+      radius: 6,
+      depth: 'near',
+    },
+  ];
+  const stackTop = { x: -24, y: height, z: -58 };
+  return {
+    machine: 'scenery',
+    scenery: [
+      seat,
+      createWeightStack(stackTop),
+      createTubing([stackTop, { ...stackTop, z: 0 }]),
+      createPost({ ...stackTop, z: 0 }),
+    ],
+    attachments: [createPad('right'), createPad('left')],
   };
 }
 
@@ -79,13 +118,13 @@ function createRaiseDemos(): DemoDefinitions {
     'lateral-raise': {
       ...lateralRaise,
       poses: varyArms(STANDING, ARMS_DOWN, ARMS_OUT),
-      machine: { x: -16, y: 140, z: 14 },
+      overrides: { machine: createRaiseMachine(170) },
     },
     'seated-lateral-raise': {
       ...lateralRaise,
       poses: varyArms(SEATED, { ...ARMS_DOWN, spread: 12 }, ARMS_OUT),
       scenery: [createSeat()],
-      machine: { x: -16, y: 102, z: 14 },
+      overrides: { machine: createRaiseMachine(132, createBackedSeat(SEATED)) },
     },
     'leaning-lateral-raise': {
       ...lateralRaise,
@@ -168,7 +207,8 @@ function createRearShoulderDemos(): DemoDefinitions {
       view: 'rear',
       poses: createReverseFly(SEATED, 88),
       scenery: [createSeat(), createChestPad(SEATED)],
-      machine: { x: 62, y: 156, z: 12 },
+      machine: { x: 8, y: 156, z: 18 },
+      towerX: 72,
     },
     'standing-reverse-fly': {
       ...reverseFly,
@@ -184,6 +224,13 @@ function createRearShoulderDemos(): DemoDefinitions {
       poses: varyArms(PRONE_ON_INCLINE, { raise: 55, spread: 4 }, { raise: 170, spread: 32 }),
       scenery: proneBench,
       handle: 'neutral',
+    },
+    'floor-y-raise': {
+      view: 'rear',
+      poses: [
+        { ...PRONE, nod: 0, arms: { raise: 173, spread: 34 } },
+        { ...PRONE, curl: -8, nod: 0, arms: { raise: 196, spread: 34 } },
+      ],
     },
     'face-pull': {
       poses: varyArms({ ...SPLIT_STANCE, lean: -4 }, ...facePullArms),

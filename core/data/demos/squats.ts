@@ -12,7 +12,7 @@ import {
   UPRIGHT_SQUAT,
   WIDE_STANCE,
 } from './parts/basePoses';
-import { CARRY_OVERRIDES, STRAP_ASSIST } from './parts/loads';
+import { CARRY_OVERRIDES, createStrapAssist } from './parts/loads';
 import { createBox, createWall } from './parts/stations';
 
 export function createSquatDemos(): DemoDefinitions {
@@ -20,6 +20,7 @@ export function createSquatDemos(): DemoDefinitions {
   const chestLoads = {
     ...CARRY_OVERRIDES,
     none: {},
+    straps: createStrapAssist(44),
     dumbbells: { arms: FRONT_RACK },
     kettlebells: { arms: FRONT_RACK },
   };
@@ -37,7 +38,7 @@ export function createSquatDemos(): DemoDefinitions {
     'goblet-squat': { poses: [SQUAT_TOP, UPRIGHT_SQUAT], arms: GOBLET },
     'bodyweight-squat': {
       poses: [{ ...SQUAT_TOP, arms: hangArms(14) }, reachingSquat],
-      overrides: { straps: STRAP_ASSIST },
+      overrides: { straps: createStrapAssist(44) },
     },
     'suitcase-squat': {
       poses: [SQUAT_TOP, { ...SQUAT_BOTTOM, y: 48, lean: 32, arms: { raise: 32, spread: 14 } }],
@@ -85,6 +86,16 @@ export function createSquatDemos(): DemoDefinitions {
         { ...SQUAT_TOP, arms: OVERHEAD },
       ],
       stillIndex: 0,
+      overrides: {
+        landmine: {
+          landmine: { x: 190 },
+          poses: [
+            { ...UPRIGHT_SQUAT, arms: GOBLET },
+            { ...SQUAT_TOP, x: 8, y: 88, lean: 10, arms: GOBLET },
+            { ...SQUAT_TOP, x: 18, y: 90, lean: 14, arms: { raise: 146 } },
+          ],
+        },
+      },
     },
     'hack-squat': {
       poses: [hackSquatTop, { ...hackSquatTop, x: 12, y: 55 }],

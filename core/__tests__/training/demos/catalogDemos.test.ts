@@ -162,7 +162,7 @@ describe('the demo of every built-in exercise', () => {
     expect(invalidDemos.map(({ exercise }) => exercise.id)).toEqual([]);
   });
 
-  it.each(['singleLeg', 'alternating', 'grip'] as const)('changes its motion for the %s option', (option) => {
+  it.each(['singleLeg', 'alternating', 'grip', 'stance'] as const)('changes its motion for the %s option', (option) => {
     const unchangedDemos = demos
       .filter(({ exercise }) => exercise.demo[option])
       .filter(({ exercise, scene }) => {

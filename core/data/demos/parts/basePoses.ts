@@ -6,6 +6,7 @@ export const PULL_UP_BAR_HEIGHT = 215;
 export const HIP_WIDTH: WorldTarget = { x: 0, out: 11, toeOut: 6 };
 export const SHOULDER_WIDTH: WorldTarget = { x: 0, out: 18, toeOut: 16, pole: 'open' };
 export const WIDE_STANCE: WorldTarget = { x: 0, out: 38, toeOut: 38, pole: 'flared' };
+export const SOLES_TOGETHER: WorldTarget = { x: 36, out: 4, pole: 'splayed' };
 export const STRAIGHT_LEG: LimbAngles = { raise: 0 };
 export const KNEELING_LEG: LimbAngles = { raise: 0, bend: 90, flex: 68 };
 export const LUNGE_FRONT_FOOT: WorldTarget = { x: 38, out: 10 };

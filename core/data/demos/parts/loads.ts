@@ -5,11 +5,10 @@ import { BACK_RACK, FRONT_RACK, GOBLET, HANDS_ON_HIPS } from './armPoses';
 
 type Overrides = NonNullable<DemoDefinition['overrides']>;
 
-/** The hands hold straps that are anchored in front, for balance. */
-export const STRAP_ASSIST: Partial<DemoDefinition> = {
-  arms: { forward: 38, up: -4, out: 15 },
-  straps: { x: 105, y: 205 },
-};
+/** The hands hold straps for balance, at a fixed `x`. */
+export function createStrapAssist(x: number): Partial<DemoDefinition> {
+  return { arms: { x, y: 112, out: 16 }, straps: { x: x + 62, y: 205 } };
+}
 
 /** How each implement is carried in a leg exercise whose poses have the arms hanging. */
 export const CARRY_OVERRIDES: Overrides = {
@@ -24,7 +23,7 @@ export const CARRY_OVERRIDES: Overrides = {
   medicine_ball: { arms: GOBLET },
   landmine: { arms: GOBLET },
   band: { arms: FRONT_RACK },
-  straps: STRAP_ASSIST,
+  straps: { arms: { forward: 38, up: -4, out: 15 }, straps: { x: 140, y: 180 } },
 };
 
 export const CARRIED_LOAD: Partial<DemoDefinition> = { handle: 'neutral', overrides: CARRY_OVERRIDES };
@@ -34,6 +33,7 @@ export const FEET_IN_STRAPS: Partial<DemoDefinition> = { mount: 'ankles', scener
 
 const UNDER_FEET: MountPoint = { mount: 'soles', side: 'center', offset: { y: -4 } };
 const HUNG_FROM_BELT: Partial<DemoDefinition> = {
+  view: 'diagonal',
   mount: 'hips',
   mountOffset: { x: 14, y: -32 },
   attachments: [

@@ -87,6 +87,7 @@ export function createScene(baseDefinition: DemoDefinition, reference: DemoRefer
   });
 
   const { base, perTransition } = DEFAULT_DURATIONS_MS[timeline.playback];
+  const defaultDurationMs = base + perTransition * (timeline.keyframes.length - 1);
   return {
     rig: {
       timeline,
@@ -101,7 +102,7 @@ export function createScene(baseDefinition: DemoDefinition, reference: DemoRefer
       secondaryMuscles: [...muscles.secondaryMuscles],
     },
     scenery: [...scenery.flat(), ...(equipment.scenery ?? [])],
-    durationMs: definition.durationMs ?? base + perTransition * (timeline.keyframes.length - 1),
-    stillIndex: definition.stillIndex ?? Math.min(1, lastPoseIndex),
+    durationMs: reference.isHeld ? defaultDurationMs : (definition.durationMs ?? defaultDurationMs),
+    stillIndex: reference.isHeld ? lastPoseIndex : (definition.stillIndex ?? Math.min(1, lastPoseIndex)),
   };
 }

@@ -41,7 +41,7 @@ export interface DemoDefinition {
   hasSmallPlates?: boolean;
   /** The pulley; the default is low and in front. */
   cable?: Point;
-  /** The x of the cable tower, when the pulley hangs from an arm that extends from it. */
+  /** The x of the weight stack, when the pulley or the lever's pivot hangs from a beam that extends from it. */
   towerX?: number;
   /** The left side has its own pulley or band anchor, mirrored in z. */
   hasTwoPulleys?: boolean;

@@ -33,4 +33,8 @@ export interface DemoReference {
   alternating?: boolean;
   /** Hand spacing, relative to the animation's own. */
   grip?: 'close' | 'wide';
+  /** Spacing of planted feet, relative to the animation's own. */
+  stance?: 'narrow' | 'wide';
+  /** The figure eases into the last pose and stays there, in place of repeating the movement. */
+  isHeld?: boolean;
 }

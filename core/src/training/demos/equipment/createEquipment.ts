@@ -42,7 +42,7 @@ export interface Hold {
 
 const LOW_PULLEY = { x: 80, y: 12 };
 const MIN_TOWER_HEIGHT = 120;
-const CABLE_RADIUS = 0.8;
+const CABLE_RADIUS = 1;
 const BAND_RADIUS = 1.3;
 /** A band that is anchored above this height needs a post. */
 const FLOOR_ANCHOR_HEIGHT = 4;
@@ -62,7 +62,7 @@ function measureHoldWidth(skeleton: Skeleton, { mount }: MountPoint): number {
 
 /** A line from `at` to `to`, with a handle or cuff at the figure's end. */
 function createLine(at: MountPoint, to: MountPoint | Point, radius: number): Attachment[] {
-  return [{ kind: 'link', at, to, radius }, ...createSphere(at, 5.2)];
+  return [{ kind: 'link', at, to, radius }, ...createSphere(at, 5.8)];
 }
 
 function createCable(definition: DemoDefinition, hold: Hold): Equipment {
@@ -82,7 +82,10 @@ function createCable(definition: DemoDefinition, hold: Hold): Equipment {
   const hasBar =
     hold.center.side === 'center' && hold.center.mount === 'hands' && hasConstantWidth && !definition.hasTwoPulleys;
   const attachments: Attachment[] = hasBar
-    ? [{ kind: 'link', at: hold.center, to: pulley, radius: CABLE_RADIUS }, ...createBar(hold.center, width / 2 + 10)]
+    ? [
+        { kind: 'link', at: hold.center, to: pulley, radius: CABLE_RADIUS },
+        ...createBar(hold.center, width / 2 + 12, 2),
+      ]
     : hold.points.flatMap((at) => createLine(at, getPulley(at), CABLE_RADIUS));
   return { attachments, scenery };
 }
@@ -110,7 +113,12 @@ function createBand(definition: DemoDefinition, hold: Hold): Equipment {
 }
 
 function createStraps(definition: DemoDefinition, hold: Hold): Equipment {
-  const { x, y } = createVector(definition.straps ?? { x: locateMount(hold.firstSkeleton, hold.center).x, y: 200 });
+  const { x, y } = createVector(
+    definition.straps ?? {
+      x: locateMount(hold.firstSkeleton, hold.center).x,
+      y: hold.center.mount === 'hands' ? 190 : 145,
+    },
+  );
   return {
     attachments: hold.points.flatMap((at) => createLine(at, mirrorPoint({ x, y, z: 14 }, at.side), 1.1)),
     scenery: createTubing([
@@ -133,7 +141,8 @@ function createMachine(definition: DemoDefinition, hold: Hold): Equipment {
   const pivot = { z: 26, ...(definition.machine ?? { ...computeLeverPivot(hold), z: 26 }) };
   const { x, y } = createVector(pivot);
   const { hip, head } = hold.firstSkeleton.trunk;
-  const stackX = x > hip.x + 60 ? x : Math.min(x, hip.x - 42, head.x - 28);
+  const isPivotInFront = x > hip.x + 60;
+  const stackX = definition.towerX ?? (isPivotInFront ? x : Math.min(x, hip.x - 42, head.x - 28));
   return {
     attachments: hold.points.flatMap((at) => createLine(at, mirrorPoint(pivot, at.side), 2)),
     scenery: [
@@ -163,7 +172,7 @@ function createSmithMachine(hold: Hold): Equipment {
 }
 
 function createLandmine(definition: DemoDefinition, hold: Hold): Equipment {
-  const pivot = { y: 4, ...(definition.landmine ?? { x: locateMount(hold.firstSkeleton, hold.center).x + 125 }) };
+  const pivot = { y: 4, ...(definition.landmine ?? { x: locateMount(hold.firstSkeleton, hold.center).x + 140 }) };
   return {
     attachments: [{ kind: 'link', at: hold.center, to: pivot, radius: 1.8, plateRadius: 15 }],
     scenery: createBall(pivot, 5),

@@ -49,6 +49,7 @@ const POLE_WEIGHTS: Record<PoleName, { sagittal: number; forward: number; up: nu
   natural: { sagittal: 1, forward: 0, up: 0, out: 0.12 },
   open: { sagittal: 1, forward: 0, up: 0, out: 0.35 },
   flared: { sagittal: 1, forward: 0, up: 0, out: 0.8 },
+  splayed: { sagittal: 0.45, forward: 0, up: 0, out: 1 },
   out: { sagittal: 0.15, forward: 0, up: 0, out: 1 },
   down: { sagittal: 0, forward: 0, up: -1, out: 0.5 },
   back: { sagittal: 0, forward: -1, up: 0, out: 0.5 },

@@ -1,7 +1,7 @@
 // Lengths are centimeters and angles are degrees. An omitted number is 0.
 
 /** The direction in which an elbow or a knee points, relative to the trunk. */
-export type PoleName = 'natural' | 'open' | 'flared' | 'out' | 'down' | 'back' | 'forward' | 'up';
+export type PoleName = 'natural' | 'open' | 'flared' | 'splayed' | 'out' | 'down' | 'back' | 'forward' | 'up';
 
 /** Forward kinematics, relative to the trunk. All zeros is a straight limb that hangs along the trunk. */
 export interface LimbAngles {
