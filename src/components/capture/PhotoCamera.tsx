@@ -1,0 +1,119 @@
+import { formatCount } from '@core/units/formatNumber';
+import type { CameraView } from 'expo-camera';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Video from 'lucide-react-native/icons/video';
+import { type ReactElement, useRef, useState } from 'react';
+
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import type { Option } from '@/components/ui/controls/option';
+import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
+import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
+import { Row } from '@/components/ui/layout/Flex';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
+import { useCaptureMethods } from '@/hooks/capture/useCaptureMethods';
+import type { PhotoDraft } from '@/hooks/capture/usePhotoDraft';
+import { type CaptureMode, PAN_FRAME_COUNT, useShutter } from '@/hooks/capture/useShutter';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+
+import { CameraViewfinder } from './CameraViewfinder';
+import { PhotoStrip } from './PhotoStrip';
+import { RoundActionButton } from './RoundActionButton';
+
+const MODE_OPTIONS: Option<CaptureMode>[] = [
+  { value: 'photo', label: 'Photo' },
+  { value: 'pan', label: 'Video scan' },
+];
+
+interface PhotoCameraProps {
+  title: string;
+  hint: string;
+  draft: PhotoDraft;
+  maxPhotoCount: number;
+  canPan: boolean;
+  onSubmit: (mode: CaptureMode) => void;
+  onTypeInstead: () => void;
+}
+
+/** The step of `PhotoCaptureScreen` that fills `draft` from the camera or the library. */
+export function PhotoCamera({
+  title,
+  hint,
+  draft,
+  maxPhotoCount,
+  canPan,
+  onSubmit,
+  onTypeInstead,
+}: PhotoCameraProps): ReactElement {
+  const cameraRef = useRef<CameraView>(null);
+  const { canUseCamera } = useCaptureMethods();
+  const { panFrameCount, captureFrames } = useShutter(cameraRef);
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const [mode, setMode] = useState<CaptureMode>('photo');
+  const remainingCount = maxPhotoCount - draft.photos.length;
+  const hasCollectedPhotos = mode === 'photo' && maxPhotoCount > 1 && draft.photos.length > 0;
+  const panHint = panFrameCount === null ? 'Start, then move slowly around the plate' : 'Keep moving slowly…';
+
+  const capture = useAsyncAction(async () => {
+    const isAdded = await draft.addImages(() => captureFrames(mode));
+    if (isAdded && (mode === 'pan' || maxPhotoCount === 1)) onSubmit(mode);
+  });
+  const isDisabled = capture.isPending || draft.isAdding || remainingCount <= 0;
+
+  async function pickPhotos(): Promise<void> {
+    setMode('photo');
+    if ((await draft.pickPhotos(remainingCount)) && maxPhotoCount === 1) onSubmit('photo');
+  }
+
+  const footer = (
+    <>
+      {panFrameCount !== null && <ProgressBar label="Scanning" fraction={(panFrameCount + 1) / PAN_FRAME_COUNT} />}
+      {canPan && canUseCamera && !hasCollectedPhotos && (
+        <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      )}
+      {hasCollectedPhotos && <PhotoStrip photos={draft.photos} onRemove={draft.removePhoto} />}
+      {canUseCamera ? (
+        <Row justify="space-around">
+          <IconButton icon={Images} label="Choose from library" disabled={isDisabled} onPress={pickPhotos} />
+          <RoundActionButton
+            icon={mode === 'pan' ? Video : Camera}
+            label={mode === 'pan' ? 'Start scan' : 'Take photo'}
+            disabled={isDisabled || !isCameraReady}
+            onPress={capture.run}
+          />
+          <IconButton icon={Keyboard} label="Type it instead" onPress={onTypeInstead} />
+        </Row>
+      ) : (
+        <Button
+          icon={Images}
+          label="Choose from library"
+          variant="secondary"
+          disabled={isDisabled}
+          onPress={pickPhotos}
+        />
+      )}
+      {hasCollectedPhotos && (
+        <Button
+          label={`Use ${formatCount(draft.photos.length, 'photo')}`}
+          isLoading={draft.isAdding}
+          onPress={() => onSubmit('photo')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader isModal title={title} />} footer={footer}>
+      <CameraViewfinder
+        cameraRef={cameraRef}
+        frame="photo"
+        hint={mode === 'pan' ? panHint : hint}
+        onCameraReady={() => setIsCameraReady(true)}
+        onTypeInstead={onTypeInstead}
+      />
+    </Screen>
+  );
+}
