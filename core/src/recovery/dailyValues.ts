@@ -1,0 +1,64 @@
+import { groupItems, sortItems } from '../collections/lists';
+import { type LocalDate, MINUTE_MS } from '../dates/localDate';
+import { computeMedian, sumValues } from '../math/statistics';
+import type { Metric } from '../records/schemas/metric';
+import type { MetricType } from './metricOptions';
+import { computeUnionMinutes, type TimeInterval } from './timeIntervals';
+
+export interface DailyValue {
+  date: LocalDate;
+  value: number;
+}
+
+export function listValues(items: readonly { value: number }[]): number[] {
+  return items.map((item) => item.value);
+}
+
+export function indexByDate(dailyValues: readonly DailyValue[]): Map<LocalDate, number> {
+  return new Map(dailyValues.map(({ date, value }) => [date, value]));
+}
+
+/** Returns the items dated `from` through `to`. */
+export function filterByDate<Item extends { date: LocalDate }>(
+  items: readonly Item[],
+  from: LocalDate,
+  to: LocalDate,
+): Item[] {
+  return items.filter(({ date }) => date >= from && date <= to);
+}
+
+/** A sleep record's `at` is its wake time. */
+function getSleepInterval({ at, value }: Metric): TimeInterval {
+  const endMs = Date.parse(at);
+  return { startMs: endMs - value * MINUTE_MS, endMs };
+}
+
+/** Reduces one day's records of `type` to the day's value, or null if it has none. */
+export function computeDayValue(dayMetrics: readonly Metric[], type: MetricType): number | null {
+  const readings = dayMetrics.filter((metric) => metric.type === type);
+  if (readings.length === 0) return null;
+  switch (type) {
+    case 'weight':
+      return sortItems(readings, (reading) => Date.parse(reading.at))[0]?.value ?? null;
+    case 'water_ml':
+      return sumValues(listValues(readings));
+    case 'sleep_min':
+      return computeUnionMinutes(readings.map(getSleepInterval));
+    case 'cycle_day':
+      return Math.min(...listValues(readings));
+    default:
+      return computeMedian(listValues(readings));
+  }
+}
+
+/** Returns one value for each day that has a record of `type`, oldest first. */
+export function listDailyValues(metrics: readonly Metric[], type: MetricType): DailyValue[] {
+  const metricsByDate = groupItems(
+    metrics.filter((metric) => metric.type === type),
+    (metric) => metric.localDate,
+  );
+  return sortItems(metricsByDate, ([date]) => date).flatMap(([date, dayMetrics]) => {
+    const value = computeDayValue(dayMetrics, type);
+    return value === null ? [] : [{ date, value }];
+  });
+}

@@ -1,0 +1,37 @@
+import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
+import { sumValues } from '../math/statistics';
+import type { Metric } from '../records/schemas/metric';
+import { type DailyValue, filterByDate, listDailyValues } from './dailyValues';
+
+const SMOOTHING_FACTOR = 0.1;
+const MIN_RATE_WEIGHT_COUNT = 3;
+const MIN_RATE_SPAN_DAYS = 6;
+
+/** Returns the exponential moving average after each weighed day, oldest first. Days without a weight do not affect it. */
+export function listTrueWeights(metrics: readonly Metric[]): DailyValue[] {
+  const trueWeights: DailyValue[] = [];
+  for (const { date, value } of listDailyValues(metrics, 'weight')) {
+    const previousValue = trueWeights.at(-1)?.value ?? value;
+    trueWeights.push({ date, value: previousValue + SMOOTHING_FACTOR * (value - previousValue) });
+  }
+  return trueWeights;
+}
+
+/**
+ * Returns the least-squares slope of the raw daily `weights` over the `dayCount` days through `endDate`.
+ * It is null when too few weights, or too short a span, would make the slope mostly water noise.
+ */
+export function computeWeeklyRateKg(weights: readonly DailyValue[], endDate: LocalDate, dayCount = 28): number | null {
+  const points = filterByDate(weights, addDays(endDate, 1 - dayCount), endDate).map(({ date, value }) => ({
+    dayOffset: countDaysBetween(endDate, date),
+    value,
+  }));
+  const dayOffsets = points.map((point) => point.dayOffset);
+  const spanDays = Math.max(...dayOffsets) - Math.min(...dayOffsets);
+  if (points.length < MIN_RATE_WEIGHT_COUNT || spanDays < MIN_RATE_SPAN_DAYS) return null;
+
+  const meanOffset = sumValues(dayOffsets) / points.length;
+  const covariance = sumValues(points.map(({ dayOffset, value }) => (dayOffset - meanOffset) * value));
+  const variance = sumValues(dayOffsets.map((dayOffset) => (dayOffset - meanOffset) ** 2));
+  return (covariance / variance) * 7;
+}
