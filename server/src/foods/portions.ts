@@ -4,7 +4,8 @@ import { GRAMS_RANGE } from '@core/nutrition/foodOptions';
 import { findMeasure } from '@core/nutrition/matching/measures';
 import { expandFractionCharacters, parseNumber } from '@core/units/parseNumber';
 
-const MAX_LABEL_LENGTH = 40;
+/** Up to 40 printable characters, of which the first is a letter. */
+const LABEL_PATTERN = /^\p{L}\P{C}{0,39}$/u;
 const DESCRIPTION_PATTERN = /^(\d+ \d+\/\d+|\d+\/\d+|\d*[.,]?\d+)?\s*([^,(]*)/;
 /** Unit codes of FoodData Central's branded foods. */
 const UNIT_CODES = new Map([
@@ -31,12 +32,12 @@ export function createPortion(description: string, totalGrams: number): Portion 
   const count = parseNumber(countText);
   const unit = unitText.replace(/\s+/g, ' ').trim();
   const measure = findMeasure(UNIT_CODES.get(unit) ?? unit);
-  if (!count || !/^\p{L}/u.test(unit) || measure?.kind === 'weight' || measure?.label === 'ml') return null;
+  if (!count || !LABEL_PATTERN.test(unit) || measure?.kind === 'weight' || measure?.label === 'ml') return null;
 
   const isAbbreviated = measure?.kind === 'volume' || measure?.label === 'leaf';
   const label = isAbbreviated ? measure.label : count > 1 ? singularizeLabel(unit) : unit;
   const grams = roundToDecimals(totalGrams / count, 2);
-  return grams > 0 && grams <= GRAMS_RANGE.max && label.length <= MAX_LABEL_LENGTH ? { label, grams } : null;
+  return grams > 0 && grams <= GRAMS_RANGE.max ? { label, grams } : null;
 }
 
 /** Keeps the first portion of each label. */

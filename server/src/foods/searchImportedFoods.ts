@@ -1,6 +1,6 @@
 import type { Food } from '@core/nutrition/food';
-import { listTranspositions } from '@core/nutrition/matching/foodIndex';
-import { FOOD_SEARCH_LIMIT, getMaxEditDistance } from '@core/nutrition/matching/searchFoods';
+import { getMaxEditDistance, listTranspositions } from '@core/nutrition/matching/foodIndex';
+import { FOOD_SEARCH_LIMIT } from '@core/nutrition/matching/searchFoods';
 
 import type { Database } from '../db/pool';
 import { FOOD_COLUMNS } from './queries';
@@ -11,6 +11,7 @@ const MAX_CANDIDATE_COUNT = 300;
 const MAX_COMPLETION_COUNT = 20;
 const MIN_PREFIX_LENGTH = 3;
 const MAX_CORRECTION_COUNT = 3;
+const MAX_LOOSE_TOKEN_COUNT = 6;
 
 /** Finds foods that match all of `terms`, each a tsquery. The most scanned come first, then the shortest names. */
 async function findByTerms(database: Database, terms: string[]): Promise<Food[]> {
@@ -48,8 +49,8 @@ async function createCorrectedTerm(database: Database, token: string): Promise<s
     `SELECT token FROM (
        SELECT token, food_count, 1 AS distance FROM food_tokens WHERE token = ANY($3)
        UNION ALL
-       SELECT token, food_count, levenshtein_less_equal(left(token, 200), left($1, 200), $2) FROM food_tokens
-       WHERE token LIKE left($1, 1) || '%'
+       SELECT token, food_count, levenshtein_less_equal(token, $1, $2) FROM food_tokens
+       WHERE token LIKE left($1, 1) || '%' AND abs(length(token) - length($1)) <= $2
      ) AS candidates
      WHERE food_count > 10 * coalesce((SELECT food_count FROM food_tokens WHERE token = $1), 0) AND distance <= $2
      ORDER BY distance, food_count DESC LIMIT $4`,
@@ -70,11 +71,16 @@ export async function searchImportedFoods(database: Database, tokens: string[]):
   return [...wholeWordFoods, ...(await findByTerms(database, [...tokens.slice(0, -1), prefixTerm]))];
 }
 
-/** Finds imported foods for `tokens` that hold a typo or an unfinished word before the last. */
+/** Finds imported foods in which each of `tokens` starts a word or, failing that, is a typo for one. */
 export async function searchImportedFoodsLoosely(database: Database, tokens: string[]): Promise<Food[]> {
-  const terms: string[] = [];
-  for (const token of tokens) {
-    terms.push(`${await createCorrectedTerm(database, token)} | ${await createPrefixTerm(database, token)}`);
-  }
-  return terms.length === 0 ? [] : findByTerms(database, terms);
+  if (tokens.length === 0 || tokens.length > MAX_LOOSE_TOKEN_COUNT) return [];
+  const prefixTerms = await Promise.all(tokens.map((token) => createPrefixTerm(database, token)));
+  const prefixFoods = await findByTerms(database, prefixTerms);
+  if (prefixFoods.length > 0) return prefixFoods;
+
+  const correctedTerms = await Promise.all(tokens.map((token) => createCorrectedTerm(database, token)));
+  return findByTerms(
+    database,
+    correctedTerms.map((term, index) => `${term} | ${prefixTerms[index]}`),
+  );
 }

@@ -39,12 +39,14 @@ function findGramsPerMilliliter(food: Food): number | null {
   return null;
 }
 
-/** Finds what "one" of a food is: a portion that `name` mentions ("10 almonds"), or else the first that is a piece. */
+/** Finds what "one" of a food is: the first portion that `name` mentions ("3 egg omelet"), or else any piece. */
 function findPiecePortion(food: Food, name: string): UnitPortion {
-  const nameTokens = tokenizeFoodText(name);
   const pieces = food.portions.filter(({ label }) => !isStandardMeasure(findMeasure(label.replace(/,.*/, ''))));
+  const [mentionedPiece] = tokenizeFoodText(name).flatMap((token) =>
+    pieces.filter(({ label }) => tokenizeFoodText(label).join(' ') === token),
+  );
   const piece =
-    pieces.find(({ label }) => tokenizeFoodText(label).every((token) => nameTokens.includes(token))) ??
+    mentionedPiece ??
     pieces.find(({ label }, index) => !BULK_LABELS.has(label) || (label === 'package' && index === 0));
   return { portion: piece ?? getDefaultPortion(food), isGuessed: !piece };
 }

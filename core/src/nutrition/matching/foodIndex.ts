@@ -7,7 +7,7 @@ export interface IndexedFood {
   food: SearchableFood;
   /** Every token of the name, aliases and brand. */
   tokens: string[];
-  /** The tokens of each way to name the food: its name up to the first comma or bracket, then each alias. */
+  /** The tokens of each way to name the food: its name, its name up to a comma or bracket, then each alias. */
   getPhrases: () => string[][];
 }
 
@@ -29,7 +29,7 @@ function indexFood(food: SearchableFood): IndexedFood {
     food,
     tokens: listIndexTokens([food.name, ...aliases, food.brand ?? ''].join(' ')),
     getPhrases: memoizeResult(() =>
-      [food.name.replace(/[,(].*/, ''), ...aliases].map(tokenizeFoodText).filter((phrase) => phrase.length > 0),
+      [food.name, food.name.replace(/(\w.*?)[,(].*/, '$1'), ...aliases].map(tokenizeFoodText),
     ),
   };
 }
@@ -61,6 +61,12 @@ export function findByToken(index: FoodIndex, token: string): IndexedFood[] {
 /** Lists a food once for each of its tokens that starts with `prefix`. */
 export function findByPrefix(index: FoodIndex, prefix: string): IndexedFood[] {
   return index.getTokenTables().flatMap((table) => [...table.atPrefix(prefix).values()].flat());
+}
+
+/** Returns how many edits may correct `token`: none for a number, or for a string too short or long to be a typo. */
+export function getMaxEditDistance(token: string): number {
+  if (token.length < 4 || token.length > 24 || /\d/.test(token)) return 0;
+  return token.length < 7 ? 1 : 2;
 }
 
 /** Lists the strings that differ from `token` by one swap of adjacent letters. */

@@ -2,7 +2,7 @@ import { normalizeText } from '../../text/normalizeText';
 
 /** Terms of several words or spellings, each rewritten as one token. */
 const COMPOUND_TERMS: [string, string][] = [
-  ['nonfat', 'fat free|non fat|no fat|0pct(?: fat)?'],
+  ['nonfat', 'fat free|non fat|no fat|0pct'],
   ['lowfat', '(?:low|lower|reduced|half) fat|part skim'],
   ['fullfat', 'full (?:fat|cream)'],
   ['sugarfree', 'sugar free|(?:no|zero) sugar|sugarless'],
@@ -72,7 +72,7 @@ function normalizeFoodText(text: string): string {
     text
       .replace(/[®™]/g, ' ')
       .replace(/&/g, ' and ')
-      .replace(/(\d) ?(%|percent\b)/gi, '$1pct '),
+      .replace(/(\d) ?(?:%|percent\b)(?: fat\b(?! free))?/gi, '$1pct '),
   );
 }
 
@@ -80,18 +80,28 @@ function listStems(normalizedText: string): string[] {
   return normalizedText === '' ? [] : normalizedText.split(' ').map(stemWord);
 }
 
-/** Splits `text` into stems that ignore case, accents, apostrophes, plurals and regional spelling. */
-export function tokenizeFoodText(text: string): string[] {
-  const joinedText = normalizeFoodText(text).replace(
+function listCanonicalStems(normalizedText: string): string[] {
+  const joinedText = normalizedText.replace(
     COMPOUND_PATTERN,
     (term: string, ...groups: unknown[]) => COMPOUND_TERMS[groups.indexOf(term)]?.[0] ?? term,
   );
   return listStems(joinedText).map((stem) => CANONICAL_STEMS.get(stem) ?? stem);
 }
 
-/** Lists the tokens to index for `text`: the canonical ones and those as spelled, so that "yogh" finds yoghurt. */
+/** Splits `text` into stems that ignore case, accents, apostrophes, plurals and regional spelling. */
+export function tokenizeFoodText(text: string): string[] {
+  return listCanonicalStems(normalizeFoodText(text));
+}
+
+/** Lists the tokens to index for `text`: the canonical ones and those as spelled, so that "whole wh" finds whole wheat. */
 export function listIndexTokens(text: string): string[] {
-  return [...new Set([...tokenizeFoodText(text), ...listStems(normalizeFoodText(text))])];
+  const normalizedText = normalizeFoodText(text);
+  return [...new Set([...listCanonicalStems(normalizedText), ...listStems(normalizedText)])];
+}
+
+/** Lists the canonical tokens of the variant spellings that start with `prefix`: "yogurt" for "yogh". */
+export function completeVariantSpellings(prefix: string): string[] {
+  return [...CANONICAL_STEMS].filter(([variant]) => variant.startsWith(prefix)).map(([, canonical]) => canonical);
 }
 
 export function createTokenSet(words: string): ReadonlySet<string> {

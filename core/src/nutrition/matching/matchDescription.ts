@@ -12,7 +12,7 @@ interface DescribedFood {
 
 const BRACKET_PATTERN = /[([]([^()[\]]*)[)\]]/g;
 const NOTE_PATTERN =
-  / (?:for|to|plus|such as|like|from|in|into|with|at|about|preferably|cut|as|if|per|mixed with|dissolved|or (?:more|less|so|to|as))\b.*/i;
+  / (?:for|to|plus|such as|like|from|in|into|with|at|after|before|about|preferably|cut|as|if|per|mixed with|dissolved|or (?:more|less|so|to|as))\b.*/i;
 const EXAMPLE_PATTERN = /\b(?:such as|like|preferably|e\.g\.) ([^,()]+)/i;
 const CITRUS_PART_PATTERN = /\b(juice|zest)d?\b/i;
 
@@ -28,6 +28,7 @@ function extractName(clauses: string[]): string {
     .join(' ')
     .replace(/\b(bone|skin|shell|tail|head)[ -](in|on)\b/gi, '')
     .replace(NOTE_PATTERN, '')
+    .replace(/ and$/i, '')
     .replace(/ +/g, ' ')
     .trim();
 }
@@ -35,7 +36,8 @@ function extractName(clauses: string[]): string {
 /** Lists "chicken stock" for "chicken or vegetable stock": the first alternative with each ending of the last. */
 function listSharedHeadNames(alternatives: string[]): string[] {
   const lastWords = alternatives[alternatives.length - 1]?.split(' ') ?? [];
-  if (alternatives.length < 2) return [];
+  // A last alternative with its own amount, as in "or 1 tsp dried", shares no words.
+  if (alternatives.length < 2 || /^\d/.test(lastWords[0] ?? '')) return [];
   return lastWords.slice(1).map((_, index) => `${alternatives[0]} ${lastWords.slice(index + 1).join(' ')}`);
 }
 
@@ -71,6 +73,7 @@ export function matchDescription(
 
   const otherNames = [
     ...(EXAMPLE_PATTERN.exec(description)?.[1]?.split(' or ') ?? []),
+    extractName([clauses.slice(0, 2).join(' ')]),
     ...[...description.matchAll(BRACKET_PATTERN)].map(([, content = '']) => content),
   ];
   const partialNames = [name, ...[...alternatives, ...(context === 'recipe' ? otherNames : [])].filter(namesFood)];

@@ -1,6 +1,6 @@
 import { sortItems } from '../../collections/lists';
 import type { SearchableFood } from './commonFood';
-import { findByToken, listCorrections, type FoodIndex, type IndexedFood } from './foodIndex';
+import { findByToken, getMaxEditDistance, listCorrections, type FoodIndex, type IndexedFood } from './foodIndex';
 import { tokenizeFoodText } from './foodTokens';
 import { sortByCosts } from './sortByCosts';
 import {
@@ -28,7 +28,7 @@ interface Query {
 
 interface Candidate {
   entry: IndexedFood;
-  /** The food's longest name or alias whose tokens are all in the query. */
+  /** The food's longest name or alias whose tokens are all in the query, preferably in order. */
   phrase: string[];
   /** Content tokens of the query that the food lacks. */
   extraTokens: string[];
@@ -43,6 +43,9 @@ export interface FoodMatch {
 
 /** Recipes name more brands and varieties than meals do. */
 const MAX_EXTRA_TOKEN_COUNTS: Record<MatchContext, number> = { meal: 1, recipe: 3 };
+/** The share of a USDA description's content words that a query must hold. */
+const MIN_DESCRIPTION_COVERAGE = 0.5;
+const MAX_NAME_TOKEN_COUNT = 24;
 const MIN_CORRECTED_TOKEN_LENGTH = 5;
 /** A food of this energy density holds little water, so "dried" and "powdered" do not change it. */
 const DRY_FOOD_MIN_KCAL_PER_100G = 230;
@@ -56,52 +59,68 @@ function getHeadToken(tokens: string[]): string {
   return tokens.filter(isContentToken).pop() ?? tokens[tokens.length - 1] ?? '';
 }
 
-/** Tells whether a person named the food, as opposed to a USDA description such as "Soup, onion, dry, mix". */
+/** Tells whether `food` has an everyday name, as opposed to a USDA description such as "Soup, onion, dry, mix". */
 function hasPlainName(food: SearchableFood): boolean {
   return food.rank !== undefined || food.source !== 'db';
 }
 
-function isFoodName(index: FoodIndex, token: string): boolean {
-  return findByToken(index, token).some(
+/** Returns the food that `token` alone names, if any. */
+function findNamedFood(index: FoodIndex, token: string): SearchableFood | undefined {
+  return findByToken(index, token).find(
     ({ food, getPhrases }) => hasPlainName(food) && getPhrases().some((phrase) => phrase.join(' ') === token),
-  );
+  )?.food;
 }
 
 function createCandidate(entry: IndexedFood, query: Query): Candidate | null {
   const phrases = entry.getPhrases().filter((phrase) => phrase.every((token) => query.tokens.includes(token)));
-  const [phrase] = sortByCosts(phrases, (tokens) => [-tokens.filter(isContentToken).length, -tokens.length]);
-  if (!phrase) return null;
+  const [phrase] = sortByCosts(phrases, (tokens) => [
+    -tokens.filter(isContentToken).length,
+    -tokens.length,
+    Number(!query.tokens.join(' ').includes(tokens.join(' '))),
+  ]);
+  if (!phrase?.length) return null;
   return { entry, phrase, extraTokens: query.contentTokens.filter((token) => !entry.tokens.includes(token)) };
 }
 
-function changesFood(index: FoodIndex, token: string, food: SearchableFood, headToken: string): boolean {
+function addsRestriction(flavor: SearchableFood, food: SearchableFood): boolean {
+  const addsAllergen = flavor.allergens?.some((allergen) => !food.allergens?.includes(allergen)) ?? true;
+  return addsAllergen || (flavor.diet !== 'vegan' && flavor.diet !== food.diet && food.diet !== 'omnivore');
+}
+
+/** Tells whether `token`, a word of the query that `food` lacks, may make the query another food. */
+function changesFood(index: FoodIndex, token: string, food: SearchableFood, query: Query): boolean {
   if (token === 'dried' || token === 'powdered') return food.kcalPer100g < DRY_FOOD_MIN_KCAL_PER_100G;
-  return SIGNIFICANT_TOKENS.has(token) || (!FLAVORED_KIND_TOKENS.has(headToken) && isFoodName(index, token));
+  if (SIGNIFICANT_TOKENS.has(token)) return true;
+  const namedFood = findNamedFood(index, token);
+  if (namedFood) return !FLAVORED_KIND_TOKENS.has(query.headToken) || addsRestriction(namedFood, food);
+  // An unknown word is nearly always a brand or variety in a recipe, but often names a dish in a meal.
+  return query.context === 'meal' && findByToken(index, token).length === 0;
 }
 
 function isStrongMatch(index: FoodIndex, { entry, phrase, extraTokens }: Candidate, query: Query): boolean {
-  const nameTokens = tokenizeFoodText(entry.food.name);
+  const [nameTokens = []] = entry.getPhrases();
   if (query.state === 'cooked' && nameTokens[nameTokens.length - 1] === 'dry') return false;
 
   const isGenericKind = GENERIC_KIND_TOKENS.has(query.headToken);
   if (!hasPlainName(entry.food)) {
-    const coversHalfOfName = query.contentTokens.length * 2 >= new Set(nameTokens.filter(isContentToken)).size;
-    return extraTokens.length === 0 && coversHalfOfName && !(isGenericKind && query.contentTokens.length === 1);
+    const nameCoverage = query.contentTokens.length / new Set(nameTokens.filter(isContentToken)).size;
+    return extraTokens.length === 0 && nameCoverage >= (isGenericKind ? 1 : MIN_DESCRIPTION_COVERAGE);
   }
   if (extraTokens.length === 0) return true;
   if (extraTokens.length > MAX_EXTRA_TOKEN_COUNTS[query.context]) return false;
   if (isGenericKind && phrase.filter(isContentToken).length === 1) return false;
-  return !extraTokens.some((token) => changesFood(index, token, entry.food, query.headToken));
+  return !extraTokens.some((token) => changesFood(index, token, entry.food, query));
 }
 
-function computeStateCost(food: SearchableFood, query: Query): number {
-  const foodState = getCookingState(tokenizeFoodText(food.name));
+function computeStateCost(entry: IndexedFood, query: Query): number {
+  const foodState = getCookingState(entry.getPhrases()[0] ?? []);
   if (foodState === null) return query.state === 'cooked' ? 1 : 0;
   const expectedState = query.state ?? (query.context === 'meal' ? 'cooked' : 'uncooked');
   return foodState === expectedState ? 0 : 2;
 }
 
-function computeCosts({ entry: { food, tokens }, phrase, extraTokens }: Candidate, query: Query): number[] {
+function computeCosts({ entry, phrase, extraTokens }: Candidate, query: Query): number[] {
+  const { food, tokens } = entry;
   return [
     -phrase.filter(isContentToken).length,
     Number(!hasPlainName(food)),
@@ -109,11 +128,19 @@ function computeCosts({ entry: { food, tokens }, phrase, extraTokens }: Candidat
     Number(getHeadToken(phrase) !== query.headToken),
     Number(food.source === 'db'),
     -phrase.length,
-    computeStateCost(food, query),
-    food.rank ?? 0,
+    computeStateCost(entry, query),
     query.tokens.filter((token) => !tokens.includes(token)).length,
+    food.rank ?? 0,
     food.name.length,
   ];
+}
+
+function findBestMatch(index: FoodIndex, entries: IndexedFood[], query: Query): FoodMatch | null {
+  const candidates = entries
+    .flatMap((entry) => createCandidate(entry, query) ?? [])
+    .filter((candidate) => isStrongMatch(index, candidate, query));
+  const [best] = sortByCosts(candidates, (candidate) => computeCosts(candidate, query));
+  return best ? { food: best.entry.food, phrase: best.phrase, isComplete: best.extraTokens.length === 0 } : null;
 }
 
 function matchTokens(index: FoodIndex, tokens: string[], context: MatchContext): FoodMatch | null {
@@ -124,16 +151,18 @@ function matchTokens(index: FoodIndex, tokens: string[], context: MatchContext):
     state: getCookingState(tokens),
     context,
   };
-  const candidates = findByToken(index, query.headToken)
-    .flatMap((entry) => createCandidate(entry, query) ?? [])
-    .filter((candidate) => isStrongMatch(index, candidate, query));
-  const [best] = sortByCosts(candidates, (candidate) => computeCosts(candidate, query));
-  return best ? { food: best.entry.food, phrase: best.phrase, isComplete: best.extraTokens.length === 0 } : null;
+  const entries = findByToken(index, query.headToken);
+  const plainMatch = findBestMatch(
+    index,
+    entries.filter(({ food }) => hasPlainName(food)),
+    query,
+  );
+  return plainMatch?.isComplete ? plainMatch : findBestMatch(index, entries, query);
 }
 
 function correctToken(index: FoodIndex, token: string): string {
   const isKnown = !isContentToken(token) || SIGNIFICANT_TOKENS.has(token) || findByToken(index, token).length > 0;
-  if (isKnown || token.length < MIN_CORRECTED_TOKEN_LENGTH) return token;
+  if (isKnown || token.length < MIN_CORRECTED_TOKEN_LENGTH || getMaxEditDistance(token) === 0) return token;
   const corrections = listCorrections(index, token, 1);
   return sortItems(corrections, (correction) => findByToken(index, correction).length, 'descending')[0] ?? token;
 }
@@ -141,6 +170,7 @@ function correctToken(index: FoodIndex, token: string): string {
 /** Like `matchFood`, with the evidence for the match. */
 export function findFoodMatch(index: FoodIndex, name: string, context: MatchContext): FoodMatch | null {
   const tokens = tokenizeFoodText(name);
+  if (tokens.length > MAX_NAME_TOKEN_COUNT) return null;
   const match = matchTokens(index, tokens, context);
   if (match?.isComplete) return match;
 

@@ -18,6 +18,8 @@ export interface ParsedAmount {
   description: string;
   /** The label of the piece or container that was counted, such as "can", also when its weight is given. */
   countLabel: string | null;
+  /** Whether whole items were counted, as in "2 peppers" and "1 (3 lb) chicken". */
+  isItemCount: boolean;
 }
 
 export const NO_AMOUNT: Amount = { quantity: null, measure: null, size: null, isVague: false };
@@ -48,7 +50,7 @@ const TRAILING_AMOUNT_PATTERN = new RegExp(
   'i',
 );
 const MODIFIER_PATTERN =
-  /^(?:(small|little|mini)|(medium|regular)|((?:extra[ -])?large|big|jumbo|huge)|heap(?:ed|ing)|level|rounded|scant|generous|good|thin|thick|packed|full)(?:[ -]sized?)?(?![\w-])/i;
+  /^(?:(small|little|mini)|(medium|regular)|((?:extra[ -])?large|big|jumbo|huge|grande|venti)|heap(?:ed|ing)|level|rounded|scant|generous|good|thin|thick|packed|full)(?:[ -]sized?)?(?![\w-])/i;
 
 const QUANTITY_PHRASES: [pattern: RegExp, quantity: number, isVague: boolean][] = [
   [/^(?:a )?half(?![ -](?:and|&|n|fat)\b)\b(?: of)?(?: an?\b)?/i, 1 / 2, false],
@@ -61,6 +63,11 @@ const QUANTITY_PHRASES: [pattern: RegExp, quantity: number, isVague: boolean][] 
   [/^(?:an?|another)(?= )/i, 1, false],
 ];
 const UNSPECIFIED_QUANTITY_PATTERN = /^(?:some|a (?:little )?bit of|a little|(?:a lot|lots|plenty) of)(?= )/i;
+
+const IMPLIED_MEASURES: [pattern: RegExp, label: string][] = [
+  [/\bto (?:taste|season)\b/i, 'pinch'],
+  [/\b(?:for|to) (?:dust|garnish|greas|sprinkl|drizzl|brush|decorat)/i, 'tbsp'],
+];
 
 /** Consumes a text from the left. */
 class Scanner {
@@ -121,6 +128,7 @@ function parseLeadingAmount(text: string, locale: string): ParsedAmount {
     amount: { quantity: measure || size ? (quantity ?? 1) + addedQuantity : quantity, measure, size, isVague },
     description: scanner.remainder,
     countLabel: measure?.kind === 'count' ? measure.label : null,
+    isItemCount: measure === null && (quantity !== null || size !== null),
   };
 }
 
@@ -154,6 +162,7 @@ function applyEmbeddedAmount(leading: ParsedAmount, locale: string): ParsedAmoun
   return {
     ...(precedesContainer ? parseLeadingAmount(remainder, locale) : { ...leading, description: remainder }),
     amount: { ...NO_AMOUNT, quantity: quantity * (isPerPiece ? (amount.quantity ?? 1) : 1), measure },
+    isItemCount: leading.isItemCount,
   };
 }
 
@@ -162,12 +171,20 @@ function parseTrailingAmount(text: string, locale: string): ParsedAmount | null 
   return match && { ...parseLeadingAmount(match[1] ?? '', locale), description: text.slice(0, match.index) };
 }
 
+/** Reads the small amount that a use implies, as in "salt to taste" and "flour, for dusting". */
+function parseImpliedAmount(leading: ParsedAmount): ParsedAmount | null {
+  const [, label] = IMPLIED_MEASURES.find(([pattern]) => pattern.test(leading.description)) ?? [];
+  return label ? { ...leading, amount: { ...NO_AMOUNT, measure: findMeasure(label), isVague: true } } : null;
+}
+
 /** Separates the amount from the rest of `text`, in which numbers are digits and spaces are single. */
 export function parseAmount(text: string, locale: string): ParsedAmount {
   const leading = parseLeadingAmount(cleanDescription(text.replace(LENGTH_PATTERN, ' ')), locale);
   const parsed =
     applyEmbeddedAmount(leading, locale) ??
-    (leading.amount.quantity === null ? parseTrailingAmount(leading.description, locale) : null) ??
+    (leading.amount.quantity === null
+      ? (parseTrailingAmount(leading.description, locale) ?? parseImpliedAmount(leading))
+      : null) ??
     leading;
   return { ...parsed, description: cleanDescription(parsed.description) };
 }

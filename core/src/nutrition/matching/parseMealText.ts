@@ -4,6 +4,7 @@ import type { FoodIndex } from './foodIndex';
 import { tokenizeFoodText } from './foodTokens';
 import { namesFood } from './matchDescription';
 import { findFoodMatch } from './matchFood';
+import { STANDARD_MEASURE_SOURCE } from './measures';
 import { replaceNumberWords } from './numberWords';
 import { parseAmount } from './parseAmount';
 import { parseQuickAdd, type QuickAdd } from './parseQuickAdd';
@@ -20,6 +21,8 @@ const CLAUSE_SEPARATOR_PATTERN = /[;\n+]|,(?!\d)|[.!](?: |$)/;
 const UNIT_PERIOD_PATTERN = /\b(oz|lbs?|tsp|tbsp|fl|pkg|approx|dr)\./gi;
 const CONNECTOR_PATTERN =
   /( (?:and then|(?:along|topped|served) with|followed by|and|with|w\/|&|on|in|over|plus|then) )/i;
+/** The end of an item when amounts lead ("2 eggs 1 banana"), and when they trail ("rice 200g peas 80g"). */
+const AMOUNT_BOUNDARY_PATTERNS = [/([a-z]{3}) (?=\d)/gi, new RegExp(`(\\d ?${STANDARD_MEASURE_SOURCE}) `, 'gi')];
 const CONNECTOR_TOKENS = new Set(['and', 'with', 'on', 'in', 'over']);
 const MAX_CONNECTORS_IN_NAME = 2;
 const LEADING_FILLER_PATTERN =
@@ -27,15 +30,20 @@ const LEADING_FILLER_PATTERN =
 const TRAILING_FILLER_PATTERN = /(?:^| )(?:please|thanks|too|as well|on the side|on top)$/i;
 const OMISSION_PATTERN = /(?:^| )(?:(?:with|but|and) )?(?:no|without|hold the) [a-z]+(?: or [a-z]+)?(?= and |$)/gi;
 
+/** Lists each connector in `tokens` with the token before it, which tells "salad with chicken" from its reverse. */
+function listConnectorPairs(tokens: string[]): string[] {
+  return tokens.flatMap((token, index) => (CONNECTOR_TOKENS.has(token) ? `${tokens[index - 1]} ${token}` : []));
+}
+
 /** Tells whether `text` is one food whose name holds every connector in it, as "mac and cheese" does. */
 function isCompoundName(index: FoodIndex, text: string, locale: string): boolean {
   const { description } = parseAmount(text, locale);
   const match = findFoodMatch(index, description, 'meal');
-  const connectors = tokenizeFoodText(description).filter((token) => CONNECTOR_TOKENS.has(token));
+  const pairs = listConnectorPairs(tokenizeFoodText(description));
   // In "coffee with 50 ml milk", the second amount belongs to a food of its own.
   const hasInnerAmount = / (?:and|with|&|on|in) (?:[\d¼-¾]|an? |some |half (?=\w))/i.test(text);
-  if (!match?.isComplete || connectors.length === 0 || hasInnerAmount) return false;
-  return connectors.every((connector) => match.phrase.includes(connector));
+  if (!match?.isComplete || pairs.length === 0 || hasInnerAmount) return false;
+  return pairs.every((pair) => listConnectorPairs(match.phrase).includes(pair));
 }
 
 /** Splits `clause` at "and", "with" and the like, except inside a food's name. */
@@ -81,6 +89,26 @@ function splitMealText(index: FoodIndex, text: string, locale: string): string[]
     .filter((phrase) => phrase !== '');
 }
 
+/** Resolves `phrase` as one food or, failing that, as several without separators: "2 eggs 1 banana". */
+function resolvePhrase(index: FoodIndex, phrase: string, locale: string): ResolvedItem[] {
+  const item = resolveIngredientLine(index, phrase, locale, 'meal');
+  if (item.food) return [item];
+  const readings = AMOUNT_BOUNDARY_PATTERNS.map((pattern) =>
+    phrase
+      .replace(pattern, '$1;')
+      .split(';')
+      .map((part) => resolveIngredientLine(index, part, locale, 'meal')),
+  );
+  return readings.find((items) => items.every(({ food }) => food !== null)) ?? [item];
+}
+
+/** Reads milk without an amount after a hot drink, as in "coffee with oat milk", as a splash. */
+function reduceToSplash(item: ResolvedItem, previous: ResolvedItem | undefined): ResolvedItem {
+  const portion = item.food?.portions.find(({ label }) => label === 'splash');
+  const isAddedToDrink = item.text === item.name && previous?.food?.portions.some(({ label }) => label === 'mug');
+  return portion && isAddedToDrink ? { ...item, grams: portion.grams, portion } : item;
+}
+
 /** Raises a trace amount, such as a pinch, to the least that can be logged. */
 function raiseToMinimum(item: ResolvedItem): ResolvedItem {
   const isTrace = item.grams !== null && item.grams > 0 && item.grams < GRAMS_RANGE.min;
@@ -92,6 +120,9 @@ export function parseMealText(index: FoodIndex, text: string, locale = 'en-US'):
   const { remainder, ...mealTime } = extractMealTime(replaceNumberWords(text.replace(/[^\S\n]+/g, ' ')));
   const quickAdd = parseQuickAdd(removeFillers(remainder), locale);
   const phrases = quickAdd ? [] : splitMealText(index, remainder, locale);
-  const items = phrases.map((phrase) => raiseToMinimum(resolveIngredientLine(index, phrase, locale, 'meal')));
+  const items = phrases
+    .flatMap((phrase) => resolvePhrase(index, phrase, locale))
+    .map((item, itemIndex, allItems) => reduceToSplash(item, allItems[itemIndex - 1]))
+    .map(raiseToMinimum);
   return { ...mealTime, items, quickAdd };
 }

@@ -5,6 +5,7 @@ import type { FoodIndex } from './foodIndex';
 import { tokenizeFoodText } from './foodTokens';
 import { matchDescription, namesFood } from './matchDescription';
 import { findFoodMatch, type MatchContext } from './matchFood';
+import { findMeasure, isStandardMeasure } from './measures';
 import { replaceNumberWords } from './numberWords';
 import { NO_AMOUNT, parseAmount, type ParsedAmount } from './parseAmount';
 
@@ -16,38 +17,55 @@ export interface ResolvedItem extends FoodAmount {
   food: SearchableFood | null;
 }
 
+/** Names that mean another food in Britain and Ireland, with the American name of that food. */
+const BRITISH_MEANINGS = new Map([
+  ['chips', 'fries'],
+  ['jelly', 'gelatin dessert'],
+  ['tomato puree', 'tomato paste'],
+  ['tomato purée', 'tomato paste'],
+]);
+
 function normalizeLine(line: string): string {
   const text = expandFractionCharacters(line.replace(/[®™]/g, ''))
     .replace(/[‐-―−]/g, '-')
     .replace(/×/g, 'x')
     .replace(/\s+/g, ' ')
+    .replace(/(\d) ?T\.? (?!bone)/, '$1 tbsp ')
+    .replace(/(\d) ?t\.? (?!bone)/, '$1 tsp ')
     .replace(/^[ •*·▢□-]+|[ .!*]+$/g, '')
     .replace(/^(?:[a-z]+ ){0,3}?(juice|zest|rind)(?: and [a-z ]+?)? (?:of|from) ([^,(]+)/i, '$2 $1 ');
   return replaceNumberWords(text);
 }
 
-/** Reads names that start like an amount, such as "pound cake", "7 Up" and "2 Big Macs", as names. */
-function parseWholeName(index: FoodIndex, text: string, context: MatchContext): ParsedAmount | null {
-  const [, count, countedName = ''] = /^(an?|\d{1,2}) (.+)/i.exec(text) ?? [];
-  const readings: [string, number | null][] = [
-    [text, null],
-    [countedName, Number(count) || 1],
-  ];
-  for (const [description, quantity] of readings) {
-    const tokens = tokenizeFoodText(description);
-    const match = tokens.length > 0 ? findFoodMatch(index, description, context) : null;
-    const isName = match && tokenizeFoodText(match.food.name).join(' ') === tokens.join(' ');
-    const isNumberedAlias = /^\d/.test(description) && match?.phrase.join(' ') === tokens.join(' ');
-    if ((isName || isNumberedAlias) && count !== '0') {
-      return { amount: { ...NO_AMOUNT, quantity }, description, countLabel: null };
-    }
-  }
-  return null;
+function isWholeName(index: FoodIndex, text: string, context: MatchContext): boolean {
+  const match = findFoodMatch(index, text, context);
+  if (!match) return false;
+  // After a measure, an alias is not enough: "cups noodles" is an amount of noodles, not "cup noodles".
+  const startsWithMeasure = isStandardMeasure(findMeasure(text.replace(/ .*/, '')));
+  const nameTokens = startsWithMeasure ? tokenizeFoodText(match.food.name) : match.phrase;
+  return nameTokens.join(' ') === tokenizeFoodText(text).join(' ');
 }
 
-function getHint({ amount, countLabel }: ParsedAmount): string {
-  const isCounted = amount.quantity !== null && amount.measure === null;
-  return countLabel ?? (isCounted ? 'medium' : '');
+/** Reads names that start like an amount, such as "pound cake", "7 Up" and "2 Big Macs", as names. */
+function parseWholeName(index: FoodIndex, text: string, context: MatchContext): ParsedAmount | null {
+  if (isWholeName(index, text, context)) {
+    return { amount: NO_AMOUNT, description: text, countLabel: null, isItemCount: false };
+  }
+  const [, count = '1', description] = /^(?:an?|(\d{1,2})) (.+)/i.exec(text) ?? [];
+  if (description === undefined || !isWholeName(index, description, context)) return null;
+  return { amount: { ...NO_AMOUNT, quantity: Number(count) }, description, countLabel: null, isItemCount: true };
+}
+
+/** A count of a one-word name implies a whole item: "2 peppers" are medium peppers, not black pepper. */
+function getHint({ description, countLabel, isItemCount }: ParsedAmount): string {
+  return countLabel ?? (isItemCount && /^\w+ ?([,(]|$)/.test(description) ? 'medium' : '');
+}
+
+function getDescription({ description, countLabel }: ParsedAmount, locale: string): string {
+  // In "4 cloves", the word that was read as the measure is the food.
+  if (countLabel !== null && !namesFood(description)) return countLabel;
+  const britishMeaning = /-(GB|IE)\b/.test(locale) ? BRITISH_MEANINGS.get(description.toLowerCase()) : undefined;
+  return britishMeaning ?? description;
 }
 
 /** Reads one amount of one food, such as "2½ tbsp olive oil", "1 (14 oz) can tomatoes" or "chicken 150g". */
@@ -59,10 +77,7 @@ export function resolveIngredientLine(
 ): ResolvedItem {
   const text = normalizeLine(line);
   const parsed = parseWholeName(index, text, context) ?? parseAmount(text, locale);
-  // In "4 cloves", the word that was read as the measure is the food.
-  const isMeasureFood = parsed.countLabel !== null && !namesFood(parsed.description);
-  const description = isMeasureFood ? (parsed.countLabel ?? '') : parsed.description;
 
-  const { name, food } = matchDescription(index, description, getHint(parsed), context);
+  const { name, food } = matchDescription(index, getDescription(parsed, locale), getHint(parsed), context);
   return { text: line.trim(), name: name || line.trim(), food, ...convertAmount(parsed.amount, food, name) };
 }

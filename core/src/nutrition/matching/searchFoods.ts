@@ -1,7 +1,7 @@
 import { sortItems } from '../../collections/lists';
 import { LOWEST_FOOD_RANK, type SearchableFood } from './commonFood';
-import { findByPrefix, listCorrections, type FoodIndex, type IndexedFood } from './foodIndex';
-import { tokenizeQuery } from './foodTokens';
+import { findByPrefix, getMaxEditDistance, listCorrections, type FoodIndex, type IndexedFood } from './foodIndex';
+import { completeVariantSpellings, tokenizeQuery } from './foodTokens';
 import { sortByCosts } from './sortByCosts';
 
 export const FOOD_SEARCH_LIMIT = 30;
@@ -20,20 +20,19 @@ type QueryTerm = string[];
 // Costs are in units of popularity rank. A name that equals the query beats any rank.
 const INEXACT_NAME_COST = LOWEST_FOOD_RANK;
 const PREFIX_COST = 1.5;
-const OUTSIDE_PHRASE_COST = 1;
+const OUTSIDE_PHRASE_COST = 3;
 const UNMATCHED_HEAD_COST = 1;
 const UNMATCHED_TOKEN_COST = 0.5;
-const ALIAS_COST = 0.25;
+const EXACT_ALIAS_COST = 0.25;
+const INEXACT_ALIAS_COST = 3;
+/** The phrases before this index come from the food's name. */
+const FIRST_ALIAS_INDEX = 2;
 
-/** Returns how many edits a search may make to `token`, or 0 if it is too short to correct. */
-export function getMaxEditDistance(token: string): number {
-  if (token.length < 4 || /\d/.test(token)) return 0;
-  return token.length < 7 ? 1 : 2;
-}
-
-function expandToken(index: FoodIndex, token: string): QueryTerm {
+function expandToken(index: FoodIndex, token: string, correctsTypos: boolean): QueryTerm {
   const maxDistance = getMaxEditDistance(token);
-  if (maxDistance === 0 || findByPrefix(index, token).length > 0) return [token];
+  if (maxDistance === 0) return [token];
+  const spellings = [token, ...completeVariantSpellings(token)];
+  if (!correctsTypos || spellings.some((spelling) => findByPrefix(index, spelling).length > 0)) return spellings;
   const closestTokens = listCorrections(index, token, 1);
   return closestTokens.length > 0 ? closestTokens : listCorrections(index, token, maxDistance);
 }
@@ -42,21 +41,24 @@ function matchesTerm(token: string, term: QueryTerm): boolean {
   return term.some((prefix) => token.startsWith(prefix));
 }
 
-function computePhraseCost(phrase: string[], terms: QueryTerm[]): number {
+function computePhraseCost(phrase: string[], terms: QueryTerm[], isAlias: boolean): number {
   const unmatchedTokens = phrase.filter((token) => !terms.some((term) => matchesTerm(token, term)));
   let cost = unmatchedTokens.length * UNMATCHED_TOKEN_COST;
-  if (unmatchedTokens.includes(phrase[phrase.length - 1] ?? '')) cost += UNMATCHED_HEAD_COST;
+  // The head is the last word, or the one before "with": "coffee with milk" is not a milk.
+  const headToken = phrase[(phrase.includes('with') ? phrase.indexOf('with') : phrase.length) - 1];
+  if (unmatchedTokens.includes(headToken ?? '')) cost += UNMATCHED_HEAD_COST;
   for (const term of terms) {
     if (phrase.some((token) => term.includes(token))) continue;
     cost += PREFIX_COST;
     if (!phrase.some((token) => matchesTerm(token, term))) cost += OUTSIDE_PHRASE_COST;
   }
-  return cost === 0 ? 0 : cost + INEXACT_NAME_COST;
+  if (cost === 0) return isAlias ? EXACT_ALIAS_COST : 0;
+  return cost + INEXACT_NAME_COST + (isAlias ? INEXACT_ALIAS_COST : 0);
 }
 
 function computeCosts({ food, getPhrases }: IndexedFood, terms: QueryTerm[], useCount: number): number[] {
   const isPersonal = food.source !== 'db' || useCount > 0;
-  const phraseCosts = getPhrases().map((phrase, index) => computePhraseCost(phrase, terms) + (index && ALIAS_COST));
+  const phraseCosts = getPhrases().map((phrase, index) => computePhraseCost(phrase, terms, index >= FIRST_ALIAS_INDEX));
   const popularityCost = isPersonal ? -Math.log2(1 + useCount) : (food.rank ?? 0);
   return [
     Number(!isPersonal),
@@ -73,7 +75,7 @@ function computeCosts({ food, getPhrases }: IndexedFood, terms: QueryTerm[], use
 export function searchFoods(index: FoodIndex, query: string, options: SearchOptions = {}): SearchableFood[] {
   const { limit = FOOD_SEARCH_LIMIT, useCounts, correctsTypos = true } = options;
   const tokens = sortItems(tokenizeQuery(query), (token) => token.length, 'descending');
-  const terms = tokens.map((token) => (correctsTypos ? expandToken(index, token) : [token]));
+  const terms = tokens.map((token) => expandToken(index, token, correctsTypos));
 
   const [longestTerm = []] = terms;
   const candidates = new Set(longestTerm.flatMap((prefix) => findByPrefix(index, prefix)));

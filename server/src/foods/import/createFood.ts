@@ -52,7 +52,7 @@ function cleanText(text: string): string {
     .replace(/[\s\p{Control}\p{Surrogate}]+/gu, ' ')
     .trim();
   if (/\p{Ll}/u.test(cleanedText)) return cleanedText;
-  return cleanedText.replace(/(?<=\p{L}['’]?)\p{Lu}/gu, (letter) => letter.toLowerCase());
+  return cleanedText.replace(/(?<=[\p{L}\d]['’]?)\p{Lu}/gu, (letter) => letter.toLowerCase());
 }
 
 function fitToRange(value: number, range: NumberRange): number {
