@@ -1,0 +1,123 @@
+import { parseCommand } from '../../src/coach/commands/parseCommand';
+
+const THURSDAY = '2027-01-14';
+
+test.each([
+  ['set protein to 180 g', 'proteinG', 'set', 180],
+  ['Can you change my protein target to 180g?', 'proteinG', 'set', 180],
+  ['Set protein to one hundred and eighty grams.', 'proteinG', 'set', 180],
+  ['calorie goal 2,100', 'targetKcal', 'set', 2100],
+  ['lower my calories by 100', 'targetKcal', 'decrease', 100],
+  ['bump carbs up by 25 g please', 'carbG', 'increase', 25],
+  ['drop fat to 60', 'fatG', 'set', 60],
+])('"%s" changes a target', (text, target, operation, amount) => {
+  expect(parseCommand(text, THURSDAY)).toEqual({ action: 'set_targets', changes: [{ target, operation, amount }] });
+});
+
+test('one verb covers several targets', () => {
+  expect(parseCommand('set protein to 180 and fat to 60', THURSDAY)).toMatchObject({
+    changes: [
+      { target: 'proteinG', amount: 180 },
+      { target: 'fatG', amount: 60 },
+    ],
+  });
+});
+
+test.each([
+  ['weight 82,4', 'weight', 82.4, null],
+  ['I weighed 181.5 lbs this morning', 'weight', 181.5, 'lb'],
+  ['my weight today is 82kg', 'weight', 82, 'kg'],
+  ['weight: 12 st 4', 'weight', 172, 'lb'],
+  ['drank 500 ml', 'water_ml', 500, 'ml'],
+  ['I had two glasses of water', 'water_ml', 2, 'glass'],
+  ['add 1½ l water', 'water_ml', 1.5, 'l'],
+  ['blood sugar 110 mg/dL', 'glucose', 110, 'mg_dl'],
+  ['slept 7h30', 'sleep_min', 450, 'min'],
+  ['slept 7 hours and 15 minutes', 'sleep_min', 435, 'min'],
+  ['sleep 7:45', 'sleep_min', 465, 'min'],
+  ['I slept 6.5 last night', 'sleep_min', 6.5, 'h'],
+  ['resting heart rate 54 bpm', 'rhr', 54, null],
+  ['hrv 62ms', 'hrv', 62, null],
+  ['mood 4/5', 'mood', 4, null],
+  ['mood is great', 'mood', 5, null],
+  ['my period started', 'cycle_day', 1, null],
+])('"%s" is a reading for today', (text, type, value, unit) => {
+  expect(parseCommand(text, THURSDAY)).toEqual({
+    action: 'log_metric',
+    date: THURSDAY,
+    readings: [{ type, value, unit }],
+  });
+});
+
+test.each(['bp 120/80', 'Blood pressure was 120 over 80', 'BP: 120 / 80 mmHg'])('"%s" is two readings', (text) => {
+  expect(parseCommand(text, THURSDAY)).toMatchObject({
+    readings: [
+      { type: 'bp_sys', value: 120 },
+      { type: 'bp_dia', value: 80 },
+    ],
+  });
+});
+
+test('"yesterday" backdates a reading', () => {
+  expect(parseCommand('yesterday’s weight was 82', THURSDAY)).toMatchObject({ date: '2027-01-13' });
+});
+
+test('the locale decides an ambiguous separator', () => {
+  expect(parseCommand('drank 1,250 l', THURSDAY, 'de-DE')).toMatchObject({ readings: [{ value: 1.25 }] });
+  expect(parseCommand('drank 1,250 ml', THURSDAY, 'en-US')).toMatchObject({ readings: [{ value: 1250 }] });
+});
+
+test.each([
+  ['ran 5k in 28 min', { activity: 'run', minutes: 28, distance: { value: 5, unit: 'km' } }],
+  ['I ran 3 miles in 27:30', { activity: 'run', minutes: 27.5, distance: { value: 3, unit: 'mi' } }],
+  ['went for a 40-minute walk', { activity: 'walk', minutes: 40, distance: null }],
+  ['swam for an hour', { activity: null, title: 'Swim', minutes: 60 }],
+])('"%s" logs cardio', (text, cardio) => {
+  expect(parseCommand(text, THURSDAY)).toMatchObject({ action: 'log_workout', cardio });
+});
+
+test('a list of exercises logs a strength workout', () => {
+  expect(
+    parseCommand('did bench press 3x5 at 80 kg, squat 5x5 100kg and 3 sets of 10 push-ups', THURSDAY),
+  ).toMatchObject({
+    action: 'log_workout',
+    exercises: [
+      { name: 'bench press', sets: 3, reps: 5, load: { value: 80, unit: 'kg' } },
+      { name: 'squat', sets: 5, reps: 5, load: { value: 100, unit: 'kg' } },
+      { name: 'push-ups', sets: 3, reps: 10, load: null },
+    ],
+  });
+});
+
+test.each([
+  ['swap squats for leg press', null, { type: 'swap', name: 'squats', replacementName: 'leg press' }],
+  ['swap this exercise', null, { type: 'swap', name: 'this', replacementName: null }],
+  ['remove deadlifts from tomorrow’s workout', '2027-01-15', { type: 'remove', name: 'deadlifts' }],
+  ['add face pulls 3x15 today', THURSDAY, { type: 'add', name: 'face pulls', sets: 3, reps: 15, load: null }],
+  ['set squat to 90 kg', null, { type: 'update', name: 'squat', load: { value: 90, unit: 'kg' } }],
+  ['change bench press to 4x8', null, { type: 'update', name: 'bench press', sets: 4, reps: 8 }],
+  ['move today’s workout to Monday', THURSDAY, { type: 'move', date: '2027-01-18' }],
+  ['skip my workout tomorrow', '2027-01-15', { type: 'skip' }],
+  ['make today lighter', THURSDAY, { type: 'lighten' }],
+])('"%s" edits a workout', (text, date, edit) => {
+  expect(parseCommand(text, THURSDAY)).toMatchObject({ action: 'edit_workout', date, edits: [edit] });
+});
+
+test.each([
+  'should I set protein to 180 g?',
+  'don’t set protein to 180 g',
+  'set protein to 2 g per kg',
+  'set protein to -5',
+  'raise protein 20 g',
+  'protein 30 g',
+  'my goal weight is 75',
+  'weight 82 is too much for me',
+  'drank 500 ml of milk',
+  'swap rice for potatoes',
+  'I want to run 5k in 25 min',
+  'run 5k in 25 min by June',
+  'add vitamin D, 1000 IU daily',
+  '',
+])('"%s" is not a plain command', (text) => {
+  expect(parseCommand(text, THURSDAY)).toBeNull();
+});

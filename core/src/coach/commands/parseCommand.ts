@@ -1,0 +1,55 @@
+import { addDays, type LocalDate } from '../../dates/localDate';
+import { extractMealTime } from '../../nutrition/matching/extractMealTime';
+import { replaceNumberWords } from '../../nutrition/matching/numberWords';
+import { expandFractionCharacters } from '../../units/parseNumber';
+import type { CoachCommand } from './coachCommand';
+import { parseReadings } from './parseReadings';
+import { parseTargetChanges } from './parseTargetChanges';
+import { parseCardio, parseExercise, parseWorkoutEdit } from './parseWorkoutCommands';
+
+/** Longer text is prose, which the model reads. */
+const MAX_COMMAND_LENGTH = 300;
+const COURTESY_PATTERN = /^(?:(?:hey|hi|ok|okay|coach|please|pls|(?:can|could|would) you),? )+|,? (?:please|thanks)$/g;
+const LOGGING_PREFIX_PATTERN = /^(?:(?:log|record|track|add|i|i've|just|also|my) )+/;
+const CLAUSE_SEPARATOR_PATTERN = /,? and (?!\d+ ?min)|[,;] /;
+
+function parseAll<Value>(clauses: readonly string[], parseClause: (clause: string) => Value | null): Value[] | null {
+  const values = clauses.map((clause) => parseClause(clause.replace(LOGGING_PREFIX_PATTERN, '')));
+  return values.every((value) => value !== null) ? values : null;
+}
+
+function parseLog(text: string, today: LocalDate, locale: string): CoachCommand | null {
+  const { remainder, dayOffset } = extractMealTime(text);
+  const statement = remainder.replace(/^[\s,;:]+|[\s,;]+$/g, '');
+  const clauses = statement.split(CLAUSE_SEPARATOR_PATTERN);
+  const date = addDays(today, dayOffset);
+
+  const readings = parseAll(clauses, (clause) => parseReadings(clause, locale))?.flat();
+  if (readings) {
+    // Sleep belongs to the wake date.
+    const isLastNightsSleep = text.includes('last night') && readings.some(({ type }) => type === 'sleep_min');
+    return { action: 'log_metric', date: isLastNightsSleep ? today : date, readings };
+  }
+  const cardio = parseCardio(statement.replace(LOGGING_PREFIX_PATTERN, ''), locale);
+  if (cardio) return { action: 'log_workout', date, cardio, exercises: [] };
+  const exercises = parseAll(clauses, (clause) => parseExercise(clause, locale));
+  return exercises && { action: 'log_workout', date, cardio: null, exercises };
+}
+
+/** Parses a plain command about targets, body readings or workouts. It returns null unless it understands every word. */
+export function parseCommand(text: string, today: LocalDate, locale = 'en-US'): CoachCommand | null {
+  const isQuestion = text.includes('?') && !/\b(?:can|could|would) you\b/i.test(text);
+  if (text.length > MAX_COMMAND_LENGTH || isQuestion) return null;
+  const command = replaceNumberWords(expandFractionCharacters(text))
+    .toLowerCase()
+    .trim()
+    .replace(/’/g, "'")
+    .replace(/\s*\n\s*/g, '; ')
+    .replace(/\s+/g, ' ')
+    .replace(/[\s.!?]+$/, '')
+    .replace(COURTESY_PATTERN, '');
+
+  const changes = parseTargetChanges(command.split(CLAUSE_SEPARATOR_PATTERN), locale);
+  if (changes) return { action: 'set_targets', changes };
+  return parseWorkoutEdit(command, today, locale) ?? parseLog(command, today, locale);
+}
