@@ -1,7 +1,5 @@
-import { sumValues } from '../math/statistics';
 import type { SetLog, WorkoutPlanDay, WorkoutSession } from '../records/schemas/workout';
-
-const CARDIO_COMPLETION_SHARE = 0.9;
+import { listWorkoutProgress } from '../training/schedule/workoutProgress';
 
 /** The training records of one local date. */
 export interface TrainingDayRecords {
@@ -11,17 +9,8 @@ export interface TrainingDayRecords {
 }
 
 /** Returns 100 when the planned training is done or none is planned, 50 when part of it is done, and 0 otherwise. */
-export function computeTrainingScore({ planDays, sessions, setLogs }: TrainingDayRecords): number {
-  const plannedItems = planDays.flatMap(
-    (day) => (sessions.find((session) => session.planDayId === day.id) ?? day).items,
-  );
-  const plannedSetCount = sumValues(plannedItems.map((item) => item.sets));
-  const plannedSeconds = sumValues(planDays.map((day) => day.cardio?.durationSeconds ?? 0));
-  const doneSetCount = setLogs.filter((setLog) => setLog.done && !setLog.isWarmUp).length;
-  const doneSeconds = sumValues(
-    sessions.map((session) => (session.kind === 'cardio' ? (session.durationSeconds ?? 0) : 0)),
-  );
-
-  if (doneSetCount >= plannedSetCount && doneSeconds >= plannedSeconds * CARDIO_COMPLETION_SHARE) return 100;
-  return doneSetCount > 0 || doneSeconds > 0 ? 50 : 0;
+export function computeTrainingScore(records: TrainingDayRecords): number {
+  const workouts = listWorkoutProgress(records).filter(({ day }) => !day.isSkipped);
+  if (workouts.every((workout) => workout.isComplete)) return 100;
+  return workouts.some((workout) => workout.doneAmount > 0) ? 50 : 0;
 }

@@ -17,6 +17,8 @@ export interface PerformedExercise {
   sets: readonly Partial<SetValues>[];
 }
 
+export const DEFAULT_WORKOUT_TITLE = 'Workout';
+
 export const EMPTY_SET_VALUES: SetValues = {
   reps: 0,
   weightKg: 0,
@@ -39,7 +41,7 @@ export function createSession(fields: WithRequired<Session, 'id' | 'startedAt' |
   return {
     planDayId: null,
     kind: 'strength',
-    title: 'Workout',
+    title: DEFAULT_WORKOUT_TITLE,
     endedAt: null,
     status: 'done',
     source: 'manual',
@@ -77,14 +79,18 @@ export function createFinishedSessionChanges(
   session: Session,
   exercises: readonly PerformedExercise[],
 ): RecordChange[] {
-  const setLogs = [...groupItems(exercises, ({ exerciseId }) => exerciseId)].flatMap(([exerciseId, entries]) =>
-    entries
+  const entriesByExerciseId = groupItems(exercises, ({ exerciseId }) => exerciseId);
+  const firstLoggedMs = Date.parse(session.endedAt ?? session.startedAt) - entriesByExerciseId.size + 1;
+  const setLogs = [...entriesByExerciseId].flatMap(([exerciseId, entries], exerciseIndex) => {
+    // Exercises are one millisecond apart, because `loggedAt` is what orders them.
+    const loggedAt = new Date(firstLoggedMs + exerciseIndex).toISOString();
+    return entries
       .flatMap(({ sets }) => sets)
       .map((values, setIndex) => {
         const id = deriveRecordId(session.id, exerciseId, setIndex);
-        return createSetLog(session, { ...values, id, exerciseId, setIndex });
-      }),
-  );
+        return createSetLog(session, { ...values, id, exerciseId, setIndex, loggedAt });
+      });
+  });
   return [createSessionChange(session), ...setLogs.map(createSetChange)];
 }
 

@@ -1,0 +1,46 @@
+import { convertToStored, type UnitSystem, WEIGHT_UNITS } from '../../units/conversions';
+import { parseNumber } from '../../units/parseNumber';
+import { isInRange } from '../../units/ranges';
+import { LOAD_KG_RANGE, MAX_WORKOUT_EXERCISES, REPS_RANGE, SET_COUNT_RANGE } from '../setRanges';
+import { createDraftSets, type WrittenExercise } from './workoutDraft';
+
+const MAX_LINE_LENGTH = 200;
+/** A line break, a semicolon, or a comma that does not stand between digits. */
+const LINE_SEPARATOR_PATTERN = /[\n;]|,(?!\d)/;
+const LIST_MARKER_PATTERN = /^(?:[-•*]|\d+[.)](?!\d))\s*/;
+/** "3x5", "3 × 45 s" or "3 sets of 10 reps". */
+const VOLUME_PATTERN =
+  /\b(\d{1,3})\s*(?:[x×*]|sets? (?:of|x))\s*(\d{1,3})\s*(?:(s|secs?|seconds?)|(mins?|minutes?)|reps?)?\b/i;
+/** "100kg", "@ 62,5" or "at 225 lbs". */
+const LOAD_PATTERN = /(?:@|\bat\b|\bwith\b)?\s*(\d[\d.,]*)\s*(?:(kgs?|kilos?)\b|(lbs?|pounds?)\b|$)/i;
+
+function parseLine(line: string, units: UnitSystem, locale?: string): WrittenExercise | null {
+  const volume = line.length <= MAX_LINE_LENGTH ? VOLUME_PATTERN.exec(line) : null;
+  if (!volume) return null;
+  const [volumeText, setCountText, amountText, secondsUnit, minutesUnit] = volume;
+  const remainder = line.replace(volumeText, ' ').trim();
+  const [loadText = '', loadNumberText = '0', metricUnit, imperialUnit] = LOAD_PATTERN.exec(remainder) ?? [];
+  const name = remainder.replace(loadText, '').replace(/^[\s:–-]+|[\s:.–-]+$/g, '');
+  const load = parseNumber(loadNumberText, locale);
+  if (load === null || !/\p{L}/u.test(name) || /\d/.test(name)) return null;
+
+  const writtenUnits = imperialUnit ? 'imperial' : 'metric';
+  const weightKg = convertToStored(load, WEIGHT_UNITS[metricUnit || imperialUnit ? writtenUnits : units]);
+  const sets = Number(setCountText);
+  const durationSeconds = secondsUnit || minutesUnit ? Number(amountText) * (minutesUnit ? 60 : 1) : null;
+  const reps = durationSeconds === null ? Number(amountText) : 0;
+  if (!isInRange(sets, SET_COUNT_RANGE) || !isInRange(reps, REPS_RANGE) || !isInRange(weightKg, LOAD_KG_RANGE))
+    return null;
+  return { name, sets: createDraftSets({ sets, reps, weightKg, durationSeconds }) };
+}
+
+/** Parses lines such as "Squat 3x5 100 kg". Returns null unless every line has that form. */
+export function parseWorkoutText(text: string, units: UnitSystem, locale?: string): WrittenExercise[] | null {
+  const lines = text
+    .split(LINE_SEPARATOR_PATTERN)
+    .map((line) => line.trim().replace(LIST_MARKER_PATTERN, ''))
+    .filter(Boolean);
+  if (lines.length === 0 || lines.length > MAX_WORKOUT_EXERCISES) return null;
+  const exercises = lines.flatMap((line) => parseLine(line, units, locale) ?? []);
+  return exercises.length === lines.length ? exercises : null;
+}

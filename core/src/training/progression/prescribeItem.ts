@@ -1,0 +1,142 @@
+import { countDaysBetween } from '../../dates/localDate';
+import type { PlanItem, SessionItem } from '../../records/schemas/workout';
+import type { Exercise } from '../exerciseOptions';
+import { formatLoad } from '../formatTraining';
+import type { ExercisePerformance } from '../history/exerciseHistory';
+import { getEpleyFactor } from '../history/personalRecords';
+import { DURATION_SECONDS_RANGE, REPS_RANGE } from '../setRanges';
+import type { SetValues } from '../workoutRecords';
+import { countsForProgression, getIntendedReps, getWorkingLoadKg, judgeSets, type Outcome } from './judgePerformance';
+import { increaseLoad, isAssisted, normalizeLoad, roundToLoadable } from './loads';
+import type { LoadSettings } from './plates';
+
+/** Just over 1.1, so that exactly 10% survives floating-point division. */
+const MAX_LOAD_RATIO = 1.1001;
+const MAX_REPS_BEFORE_LOAD_INCREASE = 15;
+const DURATION_INCREMENT_SECONDS = 5;
+/** A session without a target load counts as the same rep scheme within this many reps. */
+const REP_SCHEME_TOLERANCE = 2;
+const REP_SCHEME_LOOKBACK_DAYS = 28;
+
+type TargetChanges = Partial<SessionItem>;
+
+function getHighestRpe(sets: readonly SetValues[]): number {
+  return Math.max(...sets.map((set) => set.rpe ?? 0));
+}
+
+function describeOutcome(outcome: Outcome, sets: readonly SetValues[]): string {
+  const highestRpe = getHighestRpe(sets);
+  const isUniform = sets.every((set) => set.rpe === highestRpe);
+  const descriptions: Record<Outcome, string> = {
+    passed: isUniform ? `last time was all RPE ${highestRpe}` : `last time stayed within RPE ${highestRpe}`,
+    failed: 'last time fell short',
+    too_hard: `last time reached RPE ${highestRpe}`,
+    unrated: 'last time had no effort rating',
+    incomplete: 'finish every set first',
+  };
+  return descriptions[outcome];
+}
+
+function hasSameRepScheme(performance: ExercisePerformance, item: PlanItem): boolean {
+  const tolerance = performance.target?.weightKg ? 0 : REP_SCHEME_TOLERANCE;
+  return Math.abs(getIntendedReps(performance) - item.reps) <= tolerance;
+}
+
+function progressDuration(item: PlanItem, { sets, target }: ExercisePerformance): TargetChanges {
+  const targetSeconds = target?.durationSeconds ?? item.durationSeconds ?? 0;
+  const lowestSeconds = Math.min(...sets.map((set) => set.durationSeconds ?? 0));
+  const outcome = judgeSets(sets, { sets: target?.sets ?? 1, reps: 0, durationSeconds: targetSeconds });
+  const increment = outcome === 'passed' ? DURATION_INCREMENT_SECONDS : 0;
+  const durationSeconds = Math.min(DURATION_SECONDS_RANGE.max, Math.max(targetSeconds, lowestSeconds) + increment);
+  if (durationSeconds < (item.durationSeconds ?? 0)) return {};
+  const change = increment > 0 ? `Up ${increment} s` : 'Same time';
+  return { durationSeconds, reason: `${change}: ${describeOutcome(outcome, sets)}` };
+}
+
+function progressReps(item: PlanItem, { sets, target }: ExercisePerformance): TargetChanges {
+  // A changed rep count in the plan is the member's choice, and progression restarts from it.
+  if (target && (target.plannedReps ?? target.reps) !== item.reps) return {};
+  const targetReps = target?.reps ?? item.reps;
+  const outcome = judgeSets(sets, { sets: target?.sets ?? 1, reps: targetReps, durationSeconds: null });
+  const reps = Math.max(targetReps, Math.min(...sets.map((set) => set.reps)));
+  return outcome === 'passed' && reps < REPS_RANGE.max
+    ? { reps: reps + 1, reason: `One more rep: ${describeOutcome(outcome, sets)}` }
+    : { reps, reason: `Same reps: ${describeOutcome(outcome, sets)}` };
+}
+
+function progressLoad(
+  item: PlanItem,
+  performance: ExercisePerformance,
+  exercise: Exercise,
+  settings: LoadSettings,
+): TargetChanges {
+  const { sets, target } = performance;
+  const weightKg = normalizeLoad(getWorkingLoadKg(performance), exercise, settings);
+  const reps = target?.weightKg ? target.reps : item.reps;
+  const outcome = judgeSets(sets, { sets: target?.sets ?? 1, reps, durationSeconds: null });
+  if (outcome !== 'passed') return { weightKg, reps, reason: `Same weight: ${describeOutcome(outcome, sets)}` };
+
+  const nextWeightKg = increaseLoad(weightKg, exercise, settings);
+  const lowestReps = Math.min(...sets.map((set) => set.reps));
+  const hasFixedSteps = exercise.equipment !== 'barbell' && exercise.equipment !== 'smith';
+  if (hasFixedSteps && nextWeightKg / weightKg > MAX_LOAD_RATIO && lowestReps < MAX_REPS_BEFORE_LOAD_INCREASE) {
+    const reason = `One more rep: ${formatLoad(nextWeightKg, settings.units)} comes after ${MAX_REPS_BEFORE_LOAD_INCREASE}`;
+    return { weightKg, reps: lowestReps + 1, reason };
+  }
+  const reason = `Up ${formatLoad(nextWeightKg - weightKg, settings.units)}: ${describeOutcome(outcome, sets)}`;
+  return { weightKg: nextWeightKg, reason };
+}
+
+/** Converts a load to another rep count through its estimated one-rep max. */
+function estimateLoad(
+  item: PlanItem,
+  performance: ExercisePerformance,
+  exercise: Exercise,
+  settings: LoadSettings,
+): TargetChanges {
+  const liftedKg = getWorkingLoadKg(performance);
+  const liftedReps = Math.min(...performance.sets.filter((set) => set.weightKg === liftedKg).map((set) => set.reps));
+  const factor = getEpleyFactor(Math.min(liftedReps, MAX_REPS_BEFORE_LOAD_INCREASE)) / getEpleyFactor(item.reps);
+  return {
+    weightKg: roundToLoadable(liftedKg * factor, exercise, settings),
+    reason: `Estimated from ${formatLoad(liftedKg, settings.units)} × ${liftedReps}`,
+  };
+}
+
+function computeTargetChanges(
+  item: PlanItem,
+  history: readonly ExercisePerformance[],
+  exercise: Exercise,
+  settings: LoadSettings,
+): TargetChanges {
+  if (item.weightKg !== null) return { reason: item.weightKg > 0 ? 'Weight chosen for this workout' : null };
+  const [newest] = history;
+  if (!newest) return { reason: exercise.measure === 'weight_reps' ? 'First time: find your weight' : null };
+
+  const performances = history.filter(({ session }) => countsForProgression(session));
+  const [latest] = performances;
+  const weightKg = getWorkingLoadKg(latest ?? newest) || null;
+  if (!latest || exercise.measure === 'distance') return { weightKg };
+  if (item.durationSeconds) return { weightKg, ...progressDuration(item, latest) };
+  if (exercise.measure === 'reps' || weightKg === null || isAssisted(exercise)) {
+    return { weightKg, ...progressReps(item, latest) };
+  }
+
+  const comparable = performances
+    .filter(({ session }) => countDaysBetween(session.localDate, latest.session.localDate) <= REP_SCHEME_LOOKBACK_DAYS)
+    .find((performance) => hasSameRepScheme(performance, item));
+  return comparable
+    ? progressLoad(item, comparable, exercise, settings)
+    : estimateLoad(item, latest, exercise, settings);
+}
+
+/** Computes an exercise's next target from its `history`, newest first. */
+export function prescribeItem(
+  item: PlanItem,
+  history: readonly ExercisePerformance[],
+  exercise: Exercise | null,
+  settings: LoadSettings,
+): SessionItem {
+  const changes = exercise ? computeTargetChanges(item, history, exercise, settings) : {};
+  return { ...item, plannedReps: item.reps, reason: null, ...changes };
+}

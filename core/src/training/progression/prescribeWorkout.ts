@@ -1,0 +1,52 @@
+import { roundToDecimals } from '../../math/rounding';
+import type { CardioTarget, PlanItem, SessionItem } from '../../records/schemas/workout';
+import type { Exercise } from '../exerciseOptions';
+import { formatTarget } from '../formatTraining';
+import type { HistoryLookup } from '../history/exerciseHistory';
+import type { ScheduledWorkout } from '../schedule/scheduledWorkouts';
+import { isAssisted } from './loads';
+import type { LoadSettings } from './plates';
+import { prescribeItem } from './prescribeItem';
+
+const LIGHTER_FACTOR = 0.85;
+
+export interface TrainingContext {
+  findExercise: (id: string) => Exercise | null;
+  getHistory: HistoryLookup;
+  loadSettings: LoadSettings;
+}
+
+export interface Prescription {
+  items: SessionItem[];
+  cardio: CardioTarget | null;
+}
+
+export function getLighterSetCount(setCount: number): number {
+  return Math.max(1, setCount - 1);
+}
+
+export function prescribeCardio({ day: { cardio }, isLighter }: ScheduledWorkout): CardioTarget | null {
+  if (!cardio || !isLighter) return cardio;
+  return { ...cardio, durationSeconds: Math.round(cardio.durationSeconds * LIGHTER_FACTOR) };
+}
+
+export function prescribeExercise(item: PlanItem, isLighter: boolean, context: TrainingContext): SessionItem {
+  const exercise = context.findExercise(item.exerciseId);
+  const target = prescribeItem(item, context.getHistory(item.exerciseId), exercise, context.loadSettings);
+  if (!isLighter) return target;
+  const factor = exercise && isAssisted(exercise) ? 1 : LIGHTER_FACTOR;
+  return {
+    ...target,
+    sets: getLighterSetCount(target.sets),
+    weightKg: target.weightKg && roundToDecimals(target.weightKg * factor, 8),
+    reason: `Lighter than ${formatTarget(target, context.loadSettings.units)}`,
+  };
+}
+
+/** Computes a plan day's targets. The lighter version always derives from the full one, so it never compounds. */
+export function prescribeWorkout(workout: ScheduledWorkout, context: TrainingContext): Prescription {
+  return {
+    items: workout.day.items.map((item) => prescribeExercise(item, workout.isLighter, context)),
+    cardio: prescribeCardio(workout),
+  };
+}

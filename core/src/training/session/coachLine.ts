@@ -1,0 +1,77 @@
+import { formatCount } from '../../units/formatNumber';
+import { formatRecordValue, formatSet } from '../formatTraining';
+import { listPerformancesBefore } from '../history/exerciseHistory';
+import { findNewRecords, type PersonalRecord } from '../history/personalRecords';
+import { judgeSets, MAX_PASSING_RPE } from '../progression/judgePerformance';
+import type { TrainingContext } from '../progression/prescribeWorkout';
+import { isWorkingSet, type LoggedSet, type Session } from '../workoutRecords';
+import { type ExerciseLog, findLastSet } from './exerciseLogs';
+import { predictNextSet } from './summarizeSession';
+
+const RECORD_PHRASES: Record<PersonalRecord['kind'], string> = {
+  weight: 'your heaviest set',
+  one_rep_max: 'your best estimated 1RM',
+  reps: 'your most reps',
+  duration: 'your longest time',
+  distance: 'your longest distance',
+};
+
+/** Describes the target that follows if every set of the exercise passes. */
+function describeEarnedTarget(session: Session, { item, sets }: ExerciseLog, context: TrainingContext): string {
+  const passedSets = sets.filter(isWorkingSet).map((set) => ({ ...set, rpe: MAX_PASSING_RPE }));
+  const performance = { session, sets: passedSets, target: { ...item, sets: passedSets.length } };
+  const nextSet = predictNextSet(item.exerciseId, [performance], context);
+  return nextSet ? formatSet(nextSet, context.loadSettings.units) : 'more';
+}
+
+function describeProgress(session: Session, log: ExerciseLog, context: TrainingContext): string {
+  if (session.isLighter) return 'Keep it easy today. Your usual targets will be waiting next time.';
+  if (session.isDeload) return 'It’s a deload week, so keep every rep crisp. Your targets stay where they are.';
+
+  const { item, remainingCount } = log;
+  const workingSets = log.sets.filter(isWorkingSet);
+  const outcome = judgeSets(workingSets, item);
+  const goalText = item.durationSeconds ? `${item.durationSeconds} seconds` : formatCount(item.reps, 'rep');
+  if (outcome === 'failed') return `The target stays until every set reaches ${goalText}. Rest well.`;
+  if (outcome === 'too_hard') return `Hard work. The target stays until every set is RPE ${MAX_PASSING_RPE} or easier.`;
+  if (workingSets.length + remainingCount < item.sets)
+    return 'With a set skipped, the target stays the same next time.';
+
+  const earnedText = describeEarnedTarget(session, log, context);
+  if (outcome === 'unrated')
+    return `Rate your effort: RPE ${MAX_PASSING_RPE} or easier on every set earns ${earnedText}.`;
+  if (remainingCount === 0) return `That earns ${earnedText} next time.`;
+  return `${remainingCount === 1 ? 'One' : remainingCount} more like that earns ${earnedText} next time.`;
+}
+
+function describeRecord(session: Session, log: ExerciseLog, set: LoggedSet, context: TrainingContext): string {
+  const earlierHistory = listPerformancesBefore(context.getHistory(set.exerciseId), session);
+  const record = findNewRecords(log.sets.filter(isWorkingSet), earlierHistory).find((best) => best.set === set);
+  if (!record) return '';
+  return `New record: ${RECORD_PHRASES[record.kind]}, ${formatRecordValue(record, context.loadSettings.units)}. `;
+}
+
+function describeFirstSet(session: Session, log: ExerciseLog, context: TrainingContext): string {
+  const { item } = log;
+  if (item.weightKg === null && context.findExercise(item.exerciseId)?.measure === 'weight_reps') {
+    return `Find a weight you can lift ${item.reps} times with two or three reps to spare.`;
+  }
+  if (session.isLighter || session.isDeload) return describeProgress(session, log, context);
+  return `Finish every set at RPE ${MAX_PASSING_RPE} or easier, and the target goes up next time.`;
+}
+
+/** Comments on the session's latest set, or introduces `currentLog` before the first one. */
+export function getCoachLine(
+  session: Session,
+  logs: readonly ExerciseLog[],
+  currentLog: ExerciseLog,
+  context: TrainingContext,
+): string {
+  const lastSet = findLastSet(currentLog.sets) ?? findLastSet(logs.flatMap(({ sets }) => sets));
+  const log = logs.find(({ item }) => item.exerciseId === lastSet?.exerciseId);
+  if (!lastSet || !log?.sets.some(isWorkingSet)) return describeFirstSet(session, currentLog, context);
+
+  const line = describeRecord(session, log, lastSet, context) + describeProgress(session, log, context);
+  const exerciseName = context.findExercise(lastSet.exerciseId)?.name;
+  return log === currentLog || !exerciseName ? line : `${exerciseName} · ${line}`;
+}

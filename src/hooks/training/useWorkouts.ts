@@ -1,0 +1,31 @@
+import type { LocalDate } from '@core/dates/localDate';
+import {
+  listWorkoutProgress,
+  type TrainingRecords,
+  type WorkoutProgress,
+} from '@core/training/schedule/workoutProgress';
+import type { PlanDay } from '@core/training/workoutRecords';
+import { useMemo } from 'react';
+
+import { useToday } from '../useNow';
+import { useRecordsBetween } from '../useRecords';
+
+const LAST_SUPPORTED_DATE = '2199-12-31';
+
+export function useTrainingRecords(from: LocalDate, to: LocalDate): TrainingRecords {
+  const planDays = useRecordsBetween('workout-plan-days', from, to);
+  const sessions = useRecordsBetween('workout-sessions', from, to);
+  const setLogs = useRecordsBetween('set-logs', from, to);
+  return useMemo(() => ({ planDays, sessions, setLogs }), [planDays, sessions, setLogs]);
+}
+
+/** Returns the workouts planned `from` through `to`, skipped ones included, in date order. */
+export function useWorkouts(from: LocalDate, to: LocalDate): WorkoutProgress[] {
+  const records = useTrainingRecords(from, to);
+  return useMemo(() => listWorkoutProgress(records), [records]);
+}
+
+/** Returns the plan day records from today on, unordered. */
+export function useUpcomingPlanDays(): readonly PlanDay[] {
+  return useRecordsBetween('workout-plan-days', useToday(), LAST_SUPPORTED_DATE);
+}
