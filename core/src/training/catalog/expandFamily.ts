@@ -31,7 +31,7 @@ function createExercise(
   variationNote: string | null,
 ): BuiltInExercise {
   const fields = { ...family, ...variant, ...entry };
-  const { primaryMuscle, implement, singleArm, singleLeg, alternating, grip } = fields;
+  const { primaryMuscle, implement, singleArm, singleLeg, alternating, grip, stance, isHeld } = fields;
   const setupSteps = variationNote ? [variant.setup, variationNote] : [variant.setup];
   const isUnilateral = family.isUnilateral || singleArm || singleLeg;
 
@@ -48,7 +48,7 @@ function createExercise(
     measure: fields.measure ?? getDefaultMeasure(EQUIPMENT_BY_IMPLEMENT[implement]),
     steps: [...setupSteps, ...family.steps, ...(isUnilateral ? [OTHER_SIDE_STEP] : [])],
     cues: family.cues,
-    demo: { id: fields.demoId, implement, singleArm, singleLeg, alternating, grip },
+    demo: { id: fields.demoId, implement, singleArm, singleLeg, alternating, grip, stance, isHeld },
     variationNote,
     demoUrl: null,
     custom: false,

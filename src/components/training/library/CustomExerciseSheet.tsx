@@ -67,12 +67,24 @@ function CustomExerciseForm({ exercise, initialName = '', onSaved, onClose }: Cu
     if (savedExercise) onSaved(savedExercise);
   }
 
+  // The field with the error can be scrolled out of view.
+  const footer = (
+    <>
+      {Object.keys(errors).length > 0 && (
+        <Text variant="caption" color="danger" align="center">
+          Check the fields marked above.
+        </Text>
+      )}
+      <Button label="Save exercise" onPress={handleSave} />
+    </>
+  );
+
   return (
     <Sheet
       visible
       title={exercise ? 'Edit exercise' : 'Custom exercise'}
       onClose={hasUnsavedInput ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={<Button label="Save exercise" onPress={handleSave} />}
+      footer={footer}
     >
       <TextField
         label="Name"

@@ -1,6 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import type { FlatList } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
@@ -24,7 +24,7 @@ interface ExerciseBrowserProps {
 
 /** The searchable list that the Library segment and the picker share. */
 export function ExerciseBrowser({ onSelect, similarTo = null }: ExerciseBrowserProps): ReactElement {
-  const listRef = useRef<FlashListRef<ExerciseListItem>>(null);
+  const listRef = useRef<FlatList<ExerciseListItem>>(null);
   const [search, setSearch] = useState<Required<ExerciseSearch>>({ query: '', ...NO_FILTERS });
   const [isAddingCustom, setIsAddingCustom] = useState(false);
   const items = useExerciseListItems(useDeferredValue(search), similarTo);
@@ -32,7 +32,7 @@ export function ExerciseBrowser({ onSelect, similarTo = null }: ExerciseBrowserP
 
   function updateSearch(changes: Partial<ExerciseSearch>): void {
     setSearch((current) => ({ ...current, ...changes }));
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   function selectSavedExercise(exercise: Exercise): void {

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, use } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Divider } from '@/components/ui/layout/Card';
 import { ScreenInsetsContext } from '@/components/ui/layout/Screen';
@@ -13,11 +12,14 @@ import type { Exercise } from '@core/training/exerciseOptions';
 
 import { ExerciseRow } from './ExerciseRow';
 
+/** In screen heights. The default of 21 would keep about 150 SVG thumbnails mounted. */
+const WINDOW_SIZE = 5;
+
 interface ExerciseListProps {
   items: ExerciseListItem[];
   emptyState: ReactElement;
   onSelect: (exercise: Exercise) => void;
-  ref: Ref<FlashListRef<ExerciseListItem>>;
+  ref: Ref<FlatList<ExerciseListItem>>;
 }
 
 export function ExerciseList({ items, emptyState, onSelect, ref }: ExerciseListProps): ReactElement {
@@ -42,16 +44,14 @@ export function ExerciseList({ items, emptyState, onSelect, ref }: ExerciseListP
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={ref}
       {...refreshProps}
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
+      windowSize={WINDOW_SIZE}
       ListEmptyComponent={emptyState}
-      // By default the list follows a visible row to its position in the new results.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: contentInset + 8 }}
