@@ -12,3 +12,4 @@ export const KCAL_PER_100G_RANGE: NumberRange = { min: 0, max: 902 };
 export const MACRO_PER_100G_RANGE: NumberRange = { min: 0, max: 100 };
 export const ENTRY_KCAL_RANGE: NumberRange = { min: 0, max: 50_000 };
 export const ENTRY_MACRO_RANGE: NumberRange = { min: 0, max: 5000 };
+export const MAX_SAVED_MEAL_ITEM_COUNT = 100;

@@ -7,8 +7,10 @@ import {
   GRAMS_RANGE,
   KCAL_PER_100G_RANGE,
   MACRO_PER_100G_RANGE,
+  MAX_SAVED_MEAL_ITEM_COUNT,
   MEALS,
 } from '../../nutrition/foodOptions';
+import { ALLERGENS, DIETS } from '../../profile/profileOptions';
 import {
   baseRecordSchema,
   catalogIdSchema,
@@ -53,6 +55,27 @@ export const foodServingSchema = z.object({
 });
 export type FoodServing = z.infer<typeof foodServingSchema>;
 
+/** A serving under review. Its ranges are unchecked, because the member corrects them before saving. */
+export const draftItemSchema = z.object({
+  name: z.string(),
+  foodItemId: z.string().nullable(),
+  grams: z.number().nullable(),
+  /** Null, like the macros, for an item that matches no food and has no estimate. */
+  kcal: z.number().nullable(),
+  proteinG: z.number().nullable(),
+  carbG: z.number().nullable(),
+  fatG: z.number().nullable(),
+  /** True when the nutrients come from the model instead of the food table. */
+  isEstimate: z.boolean(),
+  isAmountGuessed: z.boolean(),
+  portion: portionSchema.nullable(),
+  /** The household measures to choose from. */
+  portions: z.array(portionSchema),
+  allergens: z.array(z.enum(ALLERGENS)).nullable(),
+  diet: z.enum(DIETS).nullable(),
+});
+export type DraftItem = z.infer<typeof draftItemSchema>;
+
 export const foodEntrySchema = baseRecordSchema.extend({
   ...foodServingSchema.shape,
   meal: z.enum(MEALS),
@@ -64,6 +87,6 @@ export type FoodEntry = z.infer<typeof foodEntrySchema>;
 
 export const savedMealSchema = baseRecordSchema.extend({
   name: nameSchema,
-  items: z.array(foodServingSchema).min(1).max(100),
+  items: z.array(foodServingSchema).min(1).max(MAX_SAVED_MEAL_ITEM_COUNT),
 });
 export type SavedMeal = z.infer<typeof savedMealSchema>;
