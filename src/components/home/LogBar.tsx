@@ -11,13 +11,21 @@ import { Touchable } from '@/components/ui/controls/Touchable';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
+import { useCaptureMethods } from '@/hooks/capture/useCaptureMethods';
 import { createThemedStyles } from '@/theme/themeContext';
 import { RADII, TOUCH_TARGET } from '@/theme/tokens';
 
 import { QuickLogButton } from './QuickLogButton';
 
+const SHORTCUTS = [
+  { label: 'Scan a barcode', icon: ScanBarcode, pathname: '/food/barcode', requirement: 'canUseCamera' },
+  { label: 'Log from a photo', icon: Camera, pathname: '/food/photo', requirement: 'canUseCamera' },
+  { label: 'Log by voice', icon: Mic, pathname: '/food/voice', requirement: 'canUseMicrophone' },
+] as const;
+
 export function LogBar({ date }: { date: LocalDate }): ReactElement {
   const styles = useStyles();
+  const captureMethods = useCaptureMethods();
   const openFoodInput = (pathname: string): void => router.push({ pathname, params: { date } });
   return (
     <Row>
@@ -28,19 +36,9 @@ export function LogBar({ date }: { date: LocalDate }): ReactElement {
             Log food
           </Text>
         </Touchable>
-        <IconButton
-          icon={ScanBarcode}
-          variant="plain"
-          label="Scan a barcode"
-          onPress={() => openFoodInput('/food/barcode')}
-        />
-        <IconButton
-          icon={Camera}
-          variant="plain"
-          label="Log from a photo"
-          onPress={() => openFoodInput('/food/photo')}
-        />
-        <IconButton icon={Mic} variant="plain" label="Log by voice" onPress={() => openFoodInput('/food/voice')} />
+        {SHORTCUTS.filter(({ requirement }) => captureMethods[requirement]).map(({ icon, label, pathname }) => (
+          <IconButton key={label} icon={icon} variant="plain" label={label} onPress={() => openFoodInput(pathname)} />
+        ))}
       </Row>
       <QuickLogButton />
     </Row>

@@ -1,0 +1,1 @@
+export { FoodEntryScreen as default } from '@/components/food/log/FoodEntryScreen';

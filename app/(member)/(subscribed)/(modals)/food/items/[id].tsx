@@ -1,0 +1,1 @@
+export { EditFoodScreen as default } from '@/components/food/library/EditFoodScreen';

@@ -1,0 +1,1 @@
+export { FoodReviewScreen as default } from '@/components/food/review/FoodReviewScreen';

@@ -1,0 +1,1 @@
+export { EditSavedMealScreen as default } from '@/components/food/library/SavedMealScreen';

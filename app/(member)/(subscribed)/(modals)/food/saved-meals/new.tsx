@@ -1,0 +1,1 @@
+export { NewSavedMealScreen as default } from '@/components/food/library/SavedMealScreen';

@@ -1,0 +1,1 @@
+export { MealVoiceScreen as default } from '@/components/food/capture/MealVoiceScreen';

@@ -1,0 +1,87 @@
+import { formatDateRange } from '@core/dates/formatDate';
+import { addDays, getLocalDate, getLocalInstant, getWeekStart, listDates, type LocalDate } from '@core/dates/localDate';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/layout/Flex';
+import { Text } from '@/components/ui/Text';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useToday } from '@/hooks/useNow';
+import { playSelectionHaptic } from '@/lib/haptics';
+import { TOUCH_TARGET } from '@/theme/tokens';
+
+import { DayButton } from './DayButton';
+
+export function WeekSelector({
+  date,
+  onChange,
+}: {
+  date: LocalDate;
+  onChange: (date: LocalDate) => void;
+}): ReactElement {
+  const { DateTimePicker } = useAdapters();
+  const today = useToday();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const weekStart = getWeekStart(date);
+  const weekEnd = addDays(weekStart, 6);
+
+  function selectDate(nextDate: LocalDate): void {
+    playSelectionHaptic();
+    setIsPickerOpen(false);
+    onChange(nextDate);
+  }
+
+  return (
+    <View>
+      <Row gap={0} role="radiogroup" aria-label="Day">
+        {listDates(weekStart, weekEnd).map((day) => (
+          <DayButton key={day} date={day} isSelected={day === date} onPress={() => selectDate(day)} />
+        ))}
+      </Row>
+      <Row gap={0} style={styles.navigation}>
+        <Touchable aria-label="Choose a day" onPress={() => setIsPickerOpen(true)} style={styles.range}>
+          <Icon icon={Calendar} color="textTertiary" size={16} />
+          <Text variant="label" color="textSecondary" numberOfLines={1} fill>
+            {formatDateRange(weekStart, weekEnd)}
+          </Text>
+        </Touchable>
+        {date !== today && <Button isCompact label="Today" variant="plain" onPress={() => selectDate(today)} />}
+        <IconButton
+          icon={ChevronLeft}
+          variant="plain"
+          color="textSecondary"
+          label="Previous week"
+          onPress={() => selectDate(addDays(date, -7))}
+        />
+        <IconButton
+          icon={ChevronRight}
+          variant="plain"
+          color="textSecondary"
+          label="Next week"
+          onPress={() => selectDate(addDays(date, 7))}
+        />
+      </Row>
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          title="Choose a day"
+          value={getLocalInstant(date)}
+          onConfirm={(instant) => selectDate(getLocalDate(instant))}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigation: { marginBottom: -10 },
+  range: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TOUCH_TARGET, paddingLeft: 6 },
+});
