@@ -13,7 +13,6 @@ import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
 import { Row } from '@/components/ui/layout/Flex';
 import { Screen } from '@/components/ui/layout/Screen';
-import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useCaptureMethods } from '@/hooks/capture/useCaptureMethods';
 import type { PhotoDraft } from '@/hooks/capture/usePhotoDraft';
 import { type CaptureMode, PAN_FRAME_COUNT, useShutter } from '@/hooks/capture/useShutter';
@@ -29,22 +28,24 @@ const MODE_OPTIONS: Option<CaptureMode>[] = [
 ];
 
 interface PhotoCameraProps {
-  title: string;
+  header: ReactElement;
   hint: string;
   draft: PhotoDraft;
   maxPhotoCount: number;
   canPan: boolean;
+  initialMode: CaptureMode;
   onSubmit: (mode: CaptureMode) => void;
   onTypeInstead: () => void;
 }
 
 /** The step of `PhotoCaptureScreen` that fills `draft` from the camera or the library. */
 export function PhotoCamera({
-  title,
+  header,
   hint,
   draft,
   maxPhotoCount,
   canPan,
+  initialMode,
   onSubmit,
   onTypeInstead,
 }: PhotoCameraProps): ReactElement {
@@ -52,15 +53,15 @@ export function PhotoCamera({
   const { canUseCamera } = useCaptureMethods();
   const { panFrameCount, captureFrames } = useShutter(cameraRef);
   const [isCameraReady, setIsCameraReady] = useState(false);
-  const [mode, setMode] = useState<CaptureMode>('photo');
+  const [mode, setMode] = useState(draft.photos.length > 0 ? 'photo' : initialMode);
   const remainingCount = maxPhotoCount - draft.photos.length;
-  const hasCollectedPhotos = mode === 'photo' && maxPhotoCount > 1 && draft.photos.length > 0;
   const panHint = panFrameCount === null ? 'Start, then move slowly around the plate' : 'Keep moving slowly…';
 
   const capture = useAsyncAction(async () => {
     const isAdded = await draft.addImages(() => captureFrames(mode));
     if (isAdded && (mode === 'pan' || maxPhotoCount === 1)) onSubmit(mode);
   });
+  const hasCollectedPhotos = mode === 'photo' && draft.photos.length > 0;
   const isDisabled = capture.isPending || draft.isAdding || remainingCount <= 0;
 
   async function pickPhotos(): Promise<void> {
@@ -106,7 +107,7 @@ export function PhotoCamera({
   );
 
   return (
-    <Screen header={<ScreenHeader isModal title={title} />} footer={footer}>
+    <Screen header={header} footer={footer}>
       <CameraViewfinder
         cameraRef={cameraRef}
         frame="photo"

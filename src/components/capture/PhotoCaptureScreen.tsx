@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { useFocusEffect, useNavigation } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
@@ -39,9 +39,12 @@ interface PhotoCaptureScreenProps<Result> {
   maxPhotoCount?: number;
   /** Offers the video scan mode. */
   canPan?: boolean;
+  initialMode?: CaptureMode;
   sendRequest: (mediaIds: string[], mode: CaptureMode) => Promise<Result>;
   onResult: (result: Result, capture: { mediaIds: string[]; mode: CaptureMode }) => void;
   onTypeInstead: () => void;
+  /** Replaces leaving the route, for a screen that renders this one in place. */
+  onClose?: () => void;
   /** Messages for the problem codes of `sendRequest`. */
   errorMessages?: Record<string, string>;
 }
@@ -80,16 +83,18 @@ export function PhotoCaptureScreen<Result>({
   progressLabel,
   maxPhotoCount = 1,
   canPan = false,
+  initialMode = 'photo',
   sendRequest,
   onResult,
   onTypeInstead,
+  onClose,
   errorMessages,
 }: PhotoCaptureScreenProps<Result>): ReactElement {
-  const navigation = useNavigation();
+  const isFocusedRef = useRef(false);
   const draft = usePhotoDraft(draftName);
   const [submittedMode, setSubmittedMode] = useDraft<CaptureMode>(`${draftName}/mode`);
   const [isComplete, setIsComplete] = useState(false);
-  const header = <ScreenHeader isModal title={title} />;
+  const header = <ScreenHeader isModal title={title} onClose={onClose} />;
 
   function discardCapture(): void {
     draft.discardPhotos();
@@ -101,24 +106,33 @@ export function PhotoCaptureScreen<Result>({
     const mediaIds = await draft.uploadPhotos();
     const result = await sendRequest(mediaIds, mode);
     // After the member has closed this screen, `onResult` would navigate from another one.
-    if (!navigation.isFocused()) return;
+    if (!isFocusedRef.current) return;
     setIsComplete(true);
     discardCapture();
     onResult(result, { mediaIds, mode });
   });
 
-  useFocusEffect(useCallback(() => setIsComplete(false), []));
+  useFocusEffect(
+    useCallback(() => {
+      isFocusedRef.current = true;
+      setIsComplete(false);
+      return () => {
+        isFocusedRef.current = false;
+      };
+    }, []),
+  );
 
   // The camera must not restart during the transition to the result.
   if (isComplete) return <Screen header={header} />;
   if (!submittedMode) {
     return (
       <PhotoCamera
-        title={title}
+        header={header}
         hint={hint}
         draft={draft}
         maxPhotoCount={maxPhotoCount}
         canPan={canPan}
+        initialMode={initialMode}
         onSubmit={submission.run}
         onTypeInstead={onTypeInstead}
       />

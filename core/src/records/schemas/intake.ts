@@ -1,8 +1,18 @@
 import { z } from 'zod';
 
-import { INJECTION_SITES, INTAKE_KINDS } from '../../doses/intakeOptions';
+import {
+  DAY_INTERVAL_RANGE,
+  INJECTION_SITES,
+  INTAKE_KINDS,
+  MAX_INTAKE_TEXT_LENGTH,
+  MAX_PREVIOUS_SCHEDULES,
+  MAX_TIMES_PER_DAY,
+  STOCK_COUNT_RANGE,
+} from '../../doses/intakeOptions';
+import { isProteinProduct } from '../../doses/isProteinProduct';
 import {
   baseRecordSchema,
+  createNumberSchema,
   createTextSchema,
   defaultToNull,
   idSchema,
@@ -13,23 +23,32 @@ import {
   timeOfDaySchema,
 } from './fields';
 
-const doseTextSchema = createTextSchema(200);
+const doseTextSchema = createTextSchema(MAX_INTAKE_TEXT_LENGTH);
 
 export const intakeScheduleSchema = z.object({
-  everyNDays: z.int().min(1).max(365),
-  timesOfDay: z.array(timeOfDaySchema).min(1).max(12),
+  everyNDays: createNumberSchema(DAY_INTERVAL_RANGE).int(),
+  timesOfDay: z.array(timeOfDaySchema).min(1).max(MAX_TIMES_PER_DAY),
   startDate: localDateSchema,
 });
 export type IntakeSchedule = z.infer<typeof intakeScheduleSchema>;
 
 export const intakeSchema = baseRecordSchema.extend({
-  name: nameSchema,
+  name: nameSchema.refine((name) => !isProteinProduct(name), 'A protein product is a food item, never an intake'),
   kind: z.enum(INTAKE_KINDS),
   doseText: doseTextSchema,
+  note: defaultToNull(noteSchema),
   /** Null means "as needed". */
   schedule: defaultToNull(intakeScheduleSchema),
+  /** Earlier schedules, oldest first. `schedule` is null for a period that was paused or as needed. */
+  previousSchedules: z
+    .array(z.object({ schedule: intakeScheduleSchema.nullable(), endDate: localDateSchema }))
+    .max(MAX_PREVIOUS_SCHEDULES)
+    .default([]),
+  /** When the member last chose `schedule.startDate` as the next dose. Doses before both no longer set the dose day. */
+  rescheduledAt: defaultToNull(instantSchema),
+  hasReminders: z.boolean().default(true),
   /** The doses counted at `stockCountedAt`; null when stock is untracked. */
-  stockCount: defaultToNull(z.int().min(0).max(10_000)),
+  stockCount: defaultToNull(createNumberSchema(STOCK_COUNT_RANGE).int()),
   stockCountedAt: defaultToNull(instantSchema),
   active: z.boolean().default(true),
   archivedAt: defaultToNull(instantSchema),

@@ -5,7 +5,7 @@ import type { LocalNotification, NotificationTopic, Push, PushPermission } from 
 
 const CHANNELS: Record<NotificationTopic, Notifications.NotificationChannelInput> = {
   doses: { name: 'Dose reminders', importance: Notifications.AndroidImportance.HIGH },
-  restTimer: { name: 'Rest timer', importance: Notifications.AndroidImportance.HIGH },
+  restTimer: { name: 'Workout timers', importance: Notifications.AndroidImportance.HIGH },
   morningMessage: { name: 'Morning message', importance: Notifications.AndroidImportance.DEFAULT },
 };
 
