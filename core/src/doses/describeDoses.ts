@@ -31,6 +31,17 @@ export function describeLogDetails({ doseText, site, feeling }: DoseLog): string
   return joinDetails([doseText, site && INJECTION_SITE_LABELS[site], feeling && `Felt ${feeling.toLowerCase()}`]);
 }
 
+export function describeSiteUse(lastDoseAtSite: DoseLog | null, today: LocalDate): string {
+  return lastDoseAtSite ? `Last used ${describeDay(lastDoseAtSite.localDate, today)}` : 'Not used yet';
+}
+
+/** Words the question that precedes a dose which may repeat `repeatedLog`. */
+export function describeRepeat({ name }: Intake, repeatedLog: DoseLog, today: LocalDate): string {
+  return repeatedLog.status === 'taken'
+    ? `You logged ${name} ${describeTakenAt(repeatedLog, today)}. Did you take another dose?`
+    : `You marked this dose of ${name} as skipped. Did you take it after all?`;
+}
+
 /** Returns a sentence if a dose on `date` moves the following dose days, and null otherwise. */
 export function describeScheduleShift(
   intake: Intake,

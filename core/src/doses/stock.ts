@@ -1,6 +1,9 @@
-import type { DoseLog, Intake } from '../records/schemas/intake';
+import { addDays, type LocalDate } from '../dates/localDate';
+import type { DoseLog, Intake, IntakeSchedule } from '../records/schemas/intake';
 import { findLastTakenDose, isTaken } from './doseLogs';
+import type { DoseSlot } from './slots';
 
+const MAX_PROJECTED_DAY_COUNT = 3650;
 const LOW_SUPPLY_DAY_COUNT = 7;
 const LOW_DOSE_COUNT = 2;
 
@@ -16,8 +19,15 @@ export function getDosesLeft({ stockCount, stockCountedAt }: StockFields, logs: 
 }
 
 /** Returns how many days `dosesLeft` lasts, or null without a schedule. */
-export function getSupplyDayCount({ schedule }: Pick<Intake, 'schedule'>, dosesLeft: number): number | null {
+function getSupplyDayCount({ schedule }: Pick<Intake, 'schedule'>, dosesLeft: number): number | null {
   return schedule && (dosesLeft * schedule.everyNDays) / schedule.timesOfDay.length;
+}
+
+/** Returns the date of the last of `dosesLeft` doses from `nextDose` on, or null if it is over ten years away. */
+export function getLastSuppliedDate(schedule: IntakeSchedule, nextDose: DoseSlot, dosesLeft: number): LocalDate | null {
+  const earlierSlotCount = schedule.timesOfDay.filter((time) => time < nextDose.time).length;
+  const dayCount = Math.floor((earlierSlotCount + dosesLeft - 1) / schedule.timesOfDay.length) * schedule.everyNDays;
+  return dayCount > MAX_PROJECTED_DAY_COUNT ? null : addDays(nextDose.date, dayCount);
 }
 
 export function getStockLevel(intake: Pick<Intake, 'schedule'>, dosesLeft: number | null): StockLevel {

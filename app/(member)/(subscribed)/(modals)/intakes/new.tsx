@@ -1,0 +1,1 @@
+export { NewIntakeScreen as default } from '@/components/intakes/form/NewIntakeScreen';

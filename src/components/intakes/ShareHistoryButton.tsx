@@ -1,0 +1,63 @@
+import { formatHistoryReport } from '@core/doses/formatHistoryReport';
+import type { IntakeWithLogs } from '@core/doses/intakeSummary';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/controls/Button';
+import type { Option } from '@/components/ui/controls/option';
+import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
+import { Card } from '@/components/ui/layout/Card';
+import { Sheet } from '@/components/ui/overlays/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useToday } from '@/hooks/useNow';
+import { showToast } from '@/lib/toasts';
+
+const PERIOD_OPTIONS: Option<number>[] = [
+  { value: 30, label: '30 days' },
+  { value: 90, label: '90 days' },
+  { value: 365, label: '1 year' },
+];
+
+function ShareHistorySheet({
+  items,
+  onClose,
+}: {
+  items: readonly IntakeWithLogs[];
+  onClose: () => void;
+}): ReactElement {
+  const { fileStore } = useAdapters();
+  const [dayCount, setDayCount] = useState(90);
+  const report = formatHistoryReport(items, dayCount, useToday());
+
+  async function shareReport(): Promise<void> {
+    await fileStore.shareText(report).catch(() => showToast({ message: 'Sharing didn’t open. Try again.' }));
+  }
+
+  const footer = (
+    <>
+      <SegmentedControl options={PERIOD_OPTIONS} value={dayCount} onChange={setDayCount} />
+      <Button label="Share" icon={Share} onPress={shareReport} />
+    </>
+  );
+  return (
+    <Sheet visible title="Share history" onClose={onClose} footer={footer}>
+      <Card>
+        <Text variant="caption" color="textSecondary" selectable>
+          {report}
+        </Text>
+      </Card>
+    </Sheet>
+  );
+}
+
+/** Previews a plain-text summary of `items`, then hands it to the system share sheet. */
+export function ShareHistoryButton({ items }: { items: readonly IntakeWithLogs[] }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Share history" icon={Share} variant="secondary" onPress={() => setIsOpen(true)} />
+      {isOpen && <ShareHistorySheet items={items} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
