@@ -28,13 +28,14 @@ function renderPaths(paths: LayerPaths, theme: Theme): string {
     .join('');
 }
 
-/** The start and end pose. A cyclic animation ends where it starts, so it shows a pose a quarter of the way in. */
+/** The start and end pose. A cyclic animation ends where it starts, so it shows an intermediate pose. */
 function renderCell(exercise: BuiltInExercise, label: string, theme: Theme): string {
   const scene = createExerciseScene(exercise);
   const { viewBox, paths } = renderAnimationBackground(scene);
   const { keyframes } = scene.rig.timeline;
   const lastIndex = keyframes.length - 1;
-  const endIndex = keyframes[0] === keyframes[lastIndex] ? Math.ceil(lastIndex / 4) : lastIndex;
+  const endIndex =
+    keyframes[0] === keyframes[lastIndex] ? Math.max(scene.stillIndex, Math.ceil(lastIndex / 4)) : lastIndex;
   const tiles = [0, endIndex].map(
     (keyframeIndex, column) =>
       `<svg x="${column * TILE_SIZE}" y="20" width="${TILE_SIZE}" height="${TILE_SIZE}" viewBox="${formatViewBox(viewBox)}">` +

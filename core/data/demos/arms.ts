@@ -187,7 +187,7 @@ function createForearmDemos(): DemoDefinitions {
   return {
     'wrist-curl': {
       hasSmallPlates: true,
-      poses: flexWrists({ ...SEATED, lean: 34, nod: -5 }, { raise: 22, bend: 100, spread: -5 }, -65),
+      poses: flexWrists({ ...SEATED, lean: 34, nod: -5 }, { raise: 22, bend: 100 }, -65),
       durationMs: 1900,
       scenery: [createSeat()],
       cable: { x: 105, y: 10 },

@@ -14,7 +14,7 @@ import { createBackedSeat, createDeclineBench, createFlatBench } from './parts/s
 const AT_CHEST: ChestTarget = { forward: 16, up: -11, out: 33, pole: 'back' };
 const PRESSED: ChestTarget = { forward: 59.5, up: -2, out: 21, pole: 'flared' };
 const INCLINE_PRESS = [
-  { ...AT_CHEST, forward: 18, up: -6, out: 35 },
+  { ...AT_CHEST, forward: 18, up: -7 },
   { ...PRESSED, forward: 50, up: 32 },
 ];
 

@@ -1,7 +1,6 @@
 import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/demoDefinition';
 import type { Attachment, MountName } from '../../src/training/demos/equipment/attachments';
 import {
-  accentuateParts,
   createPost,
   createRing,
   createRoller,
@@ -9,32 +8,13 @@ import {
   createTubing,
 } from '../../src/training/demos/equipment/scenery';
 import type { Point, SceneryPart } from '../../src/training/demos/equipment/scenery';
-import type { ArmPose, LegPose, Pose, TrunkPose, WorldTarget } from '../../src/training/demos/figure/pose';
+import type { ArmPose, Pose, TrunkPose, WorldTarget } from '../../src/training/demos/figure/pose';
 import { ROW_FINISH } from './parts/armPoses';
 import { HINGED, mirrorPose, QUARTER_SQUAT, SPLIT_STANCE, STANDING, varyArms } from './parts/basePoses';
+import { createRevolution } from './parts/createRevolution';
 import { createBackedSeat } from './parts/stations';
 
-const POSES_PER_REVOLUTION = 12;
 const CRANK_LENGTH = 15;
-
-/** Samples one revolution. The limb functions take its angle in radians; the left side is half a turn behind. */
-function createRevolution(
-  trunk: TrunkPose,
-  getArm: (angle: number) => ArmPose,
-  getLeg: (angle: number) => LegPose,
-): DemoDefinition {
-  const poses = Array.from({ length: POSES_PER_REVOLUTION }, (_, index): Pose => {
-    const angle = (2 * Math.PI * index) / POSES_PER_REVOLUTION;
-    return {
-      ...trunk,
-      arms: getArm(angle),
-      leftArm: getArm(angle + Math.PI),
-      legs: getLeg(angle),
-      leftLeg: getLeg(angle + Math.PI),
-    };
-  });
-  return { poses, playback: 'cycle', machine: 'scenery' };
-}
 
 function createLinkPair(mount: MountName, to: Point, halfWidth: number, radius: number): Attachment[] {
   return [
@@ -127,86 +107,6 @@ function createBikeDemos(): DemoDefinitions {
   };
 }
 
-function createSwimDemos(): DemoDefinitions {
-  const surface = Array.from({ length: 31 }, (_, index) => ({
-    x: -120 + 8 * index,
-    y: 58 + 2 * Math.sin(index * 1.3),
-  }));
-  const inWater: Partial<DemoDefinition> = {
-    durationMs: 2200,
-    scenery: [-26, 26].map((z) =>
-      accentuateParts(
-        createTubing(
-          surface.map((point) => ({ ...point, z })),
-          1.4,
-        ),
-      ),
-    ),
-  };
-  const getFlutterKick = (angle: number): LegPose => ({
-    raise: 5 + 11 * Math.sin(3 * angle),
-    bend: 14 + 10 * Math.cos(3 * angle),
-    flex: 60,
-  });
-  const getCrawlArm = (angle: number): ArmPose => {
-    const isPulling = Math.sin(angle) >= 0;
-    return {
-      forward: (isPulling ? 46 : 18) * Math.sin(angle),
-      up: 58 * Math.cos(angle),
-      out: isPulling ? 18 : 18 - 22 * Math.sin(angle),
-      pole: 'back',
-    };
-  };
-  const getBackstrokeArm = (angle: number): ArmPose => {
-    const isRecovering = Math.sin(angle) >= 0;
-    return {
-      forward: (isRecovering ? 61 : 18) * Math.sin(angle),
-      up: -61 * Math.cos(angle),
-      out: isRecovering ? 20 : 20 - 36 * Math.sin(angle),
-      pole: 'out',
-    };
-  };
-  const glide: Pose = { x: 0, y: 50, lean: 88, arms: { raise: 176, spread: -8 }, legs: { raise: 0, flex: 60 } };
-  return {
-    'swim-freestyle': { ...createRevolution({ x: 0, y: 50, lean: 87 }, getCrawlArm, getFlutterKick), ...inWater },
-    'swim-backstroke': {
-      ...createRevolution({ x: 0, y: 50, lean: -85 }, getBackstrokeArm, getFlutterKick),
-      ...inWater,
-      stillIndex: 4,
-    },
-    'swim-breaststroke': {
-      ...inWater,
-      view: 'above',
-      playback: 'loop',
-      poses: [
-        glide,
-        {
-          ...glide,
-          y: 46,
-          lean: 72,
-          nod: -25,
-          arms: { forward: 26, up: 22, out: 44, pole: 'up' },
-          legs: { raise: -6, bend: 25, flex: 50 },
-        },
-        {
-          ...glide,
-          y: 44,
-          lean: 66,
-          nod: -25,
-          arms: { forward: 24, up: 12, out: 6 },
-          legs: { raise: 22, spread: 14, bend: 120, rotation: -18 },
-        },
-        {
-          ...glide,
-          lean: 84,
-          arms: { raise: 165, bend: 16, spread: -8 },
-          legs: { raise: 14, spread: 24, bend: 36, rotation: -25 },
-        },
-      ],
-    },
-  };
-}
-
 export function createConditioningDemos(): DemoDefinitions {
   const feetOnRower = { x: 56, y: 16, out: 11, heel: -45 };
   const guard: ArmPose = { forward: 22, up: 10, out: 12 };
@@ -227,7 +127,7 @@ export function createConditioningDemos(): DemoDefinitions {
   ];
   return {
     ...createBikeDemos(),
-    ...createSwimDemos(),
+
     'row-erg': {
       poses: [
         { x: 16, y: 42, lean: 24, arms: { raise: 92 }, legs: feetOnRower },

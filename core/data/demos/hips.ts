@@ -197,7 +197,6 @@ export function createHipDemos(): DemoDefinitions {
       })),
     },
     clamshell: {
-      view: 'above',
       ...bandAtKnees,
       isOneSided: true,
       poses: varyLegs(

@@ -171,7 +171,7 @@ export function createLungeDemos(): DemoDefinitions {
     },
     'cossack-squat': {
       view: 'front',
-      poses: [cossackSquat, { ...STANDING, x: -4, y: 78, lean: 8, legs: cossackSquat.legs }, mirrorPose(cossackSquat)],
+      poses: [cossackSquat, { ...cossackSquat, x: -4, y: 78, z: 0, lean: 8, nod: 0 }, mirrorPose(cossackSquat)],
       durationMs: 5200,
       stillIndex: 0,
       overrides: { ...CARRY_OVERRIDES, none: {} },

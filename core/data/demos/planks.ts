@@ -2,7 +2,6 @@ import type { DemoDefinition, DemoDefinitions } from '../../src/training/demos/d
 import { createBar, createDisc, createSphere } from '../../src/training/demos/equipment/freeWeights';
 import { createBall } from '../../src/training/demos/equipment/scenery';
 import type { Pose, WorldTarget } from '../../src/training/demos/figure/pose';
-import { HANDS_ON_HIPS } from './parts/armPoses';
 import {
   alternateSides,
   createPlank,
@@ -21,59 +20,6 @@ import {
   varyLegs,
 } from './parts/basePoses';
 import { createSlider, FEET_IN_STRAPS } from './parts/loads';
-import { createBench } from './parts/stations';
-
-function createSidePlankDemos(): DemoDefinitions {
-  const sidePlank: Pose = {
-    anchor: 'shoulder',
-    x: 48,
-    y: 52,
-    lean: 73.7,
-    roll: 90,
-    arms: HANDS_ON_HIPS,
-    leftArm: { x: 53, y: 4, out: -31, pole: 'out' },
-    legs: { raise: 0, spread: -5 },
-    leftLeg: { raise: 0 },
-  };
-  const hipsLowered: Pose = {
-    ...sidePlank,
-    x: 43,
-    y: 50,
-    lean: 57,
-    legs: { raise: 0, spread: 22.5 },
-    leftLeg: { raise: 0, spread: -26 },
-  };
-  const armRaised = { raise: 0, spread: 106 };
-  const onBench: Pose = { ...sidePlank, lean: 84, legs: { raise: 0, spread: 2 }, leftLeg: { raise: 0, spread: 4 } };
-  return {
-    'side-plank': {
-      playback: 'hold',
-      isOneSided: true,
-      poses: [hipsLowered, { ...sidePlank, arms: armRaised }],
-      overrides: {
-        straps: {
-          ...FEET_IN_STRAPS,
-          poses: [
-            { ...sidePlank, legs: { raise: 0, spread: 10 }, leftLeg: { raise: 0, spread: -15 } },
-            { ...sidePlank, lean: 84 },
-          ],
-        },
-      },
-    },
-    'side-plank-dip': { isOneSided: true, poses: [sidePlank, hipsLowered] },
-    'side-plank-leg-raise': {
-      isOneSided: true,
-      poses: [sidePlank, { ...sidePlank, legs: { raise: 0, spread: 34 } }],
-      mount: 'knees',
-      band: 'between',
-    },
-    'copenhagen-plank': {
-      playback: 'hold',
-      poses: [{ ...sidePlank, lean: 70, legs: { raise: 0, spread: 24 }, leftLeg: { raise: 0, spread: -6 } }, onBench],
-      scenery: [createBench({ from: -98, to: -66, width: 60 })],
-    },
-  };
-}
 
 function createRolloutDemos(): DemoDefinitions {
   const createKneelingRollout = (handY: number): Pose[] => {
@@ -236,7 +182,6 @@ export function createPlankDemos(): DemoDefinitions {
     legs: { x: 78.5, out: 8, heel: -30 },
   };
   return {
-    ...createSidePlankDemos(),
     ...createRolloutDemos(),
     ...createCrawlDemos(),
     plank: {
@@ -256,7 +201,7 @@ export function createPlankDemos(): DemoDefinitions {
     },
     'knee-plank': {
       playback: 'hold',
-      poses: [{ ...kneePlank, lean: 64, legs: { raise: -17, bend: 22, flex: 55 } }, kneePlank],
+      poses: [{ ...kneePlank, lean: 92, legs: { raise: 46, bend: 54, flex: 55 } }, kneePlank],
     },
     'plank-jack': {
       view: 'above',

@@ -3,12 +3,9 @@ import type { Attachment } from '../../src/training/demos/equipment/attachments'
 import { createPost, createTubing, createWeightStack } from '../../src/training/demos/equipment/scenery';
 import type { SceneryPart } from '../../src/training/demos/equipment/scenery';
 import type { ArmPose, Pose } from '../../src/training/demos/figure/pose';
-import { ARMS_AT_THIGHS, ARMS_DOWN, ARMS_OUT, BACK_RACK, OVERHEAD, PRESS_START } from './parts/armPoses';
+import { ARMS_AT_THIGHS, ARMS_DOWN, ARMS_OUT } from './parts/armPoses';
 import {
-  HALF_KNEELING,
   HINGED,
-  KNEELING,
-  LONG_SITTING,
   ON_INCLINE_BENCH,
   PRONE,
   PRONE_ON_INCLINE,
@@ -19,57 +16,6 @@ import {
   varyArms,
 } from './parts/basePoses';
 import { createBackedSeat, createChestPad, createSeat } from './parts/stations';
-
-function createPressDemos(): DemoDefinitions {
-  const landmineArms: ArmPose[] = [
-    { forward: 18, up: -2, out: 16 },
-    { forward: 42, up: 43, out: 14 },
-  ];
-  const besideShoulders: ArmPose = { forward: 7, up: 14, out: 40, pole: 'down' };
-  const createPress = (pose: Pose): DemoDefinition => ({
-    poses: varyArms(pose, PRESS_START, OVERHEAD),
-    cable: { x: -35, y: 12, z: 45 },
-    hasTwoPulleys: true,
-    band: pose.y > 90 ? 'soles' : 'knees',
-    overrides: {
-      dumbbells: { view: 'diagonal', poses: varyArms(pose, besideShoulders, OVERHEAD) },
-      landmine: { poses: varyArms(pose, ...landmineArms) },
-    },
-  });
-  const behindNeck: ArmPose = { ...BACK_RACK, forward: -11, up: 7, out: 34 };
-  const createPushPress = (rack: ArmPose): DemoDefinition => ({
-    playback: 'loop',
-    poses: [
-      { ...STANDING, arms: rack },
-      { ...STANDING, x: -3, y: 80, arms: rack },
-      ...varyArms(STANDING, OVERHEAD, OVERHEAD),
-    ],
-    durationMs: 2600,
-    stillIndex: 2,
-  });
-  return {
-    'overhead-press': createPress(STANDING),
-    'seated-overhead-press': { ...createPress(SEATED), scenery: [createBackedSeat(SEATED)], band: 'hips' },
-    'half-kneeling-press': createPress(HALF_KNEELING),
-    'tall-kneeling-press': createPress(KNEELING),
-    'z-press': createPress(LONG_SITTING),
-    'landmine-press': { poses: varyArms(SPLIT_STANCE, ...landmineArms) },
-    'arnold-press': {
-      view: 'front',
-      poses: varyArms(SEATED, { forward: 24, up: 6, out: 15 }, { ...besideShoulders, up: 24, out: 44 }, OVERHEAD),
-      scenery: [createBackedSeat(SEATED)],
-    },
-    'behind-neck-press': { view: 'diagonal', poses: varyArms(STANDING, behindNeck, OVERHEAD), stillIndex: 0 },
-    'seated-behind-neck-press': {
-      view: 'diagonal',
-      poses: varyArms(SEATED, behindNeck, OVERHEAD),
-      stillIndex: 0,
-      scenery: [createSeat()],
-    },
-    'push-press': createPushPress(PRESS_START),
-    'behind-neck-push-press': createPushPress(behindNeck),
-  };
-}
 
 /** Pads that rest on the outside of the arms. */
 function createRaiseMachine(height: number, seat: SceneryPart[] = []): Partial<DemoDefinition> {
@@ -226,7 +172,7 @@ function createRearShoulderDemos(): DemoDefinitions {
       handle: 'neutral',
     },
     'floor-y-raise': {
-      view: 'rear',
+      view: 'above',
       poses: [
         { ...PRONE, nod: 0, arms: { raise: 173, spread: 34 } },
         { ...PRONE, curl: -8, nod: 0, arms: { raise: 196, spread: 34 } },
@@ -295,5 +241,5 @@ function createRotatorDemos(): DemoDefinitions {
 }
 
 export function createShoulderDemos(): DemoDefinitions {
-  return { ...createPressDemos(), ...createRaiseDemos(), ...createRearShoulderDemos(), ...createRotatorDemos() };
+  return { ...createRaiseDemos(), ...createRearShoulderDemos(), ...createRotatorDemos() };
 }

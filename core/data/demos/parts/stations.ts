@@ -10,7 +10,7 @@ import type { TrunkPose } from '../../../src/training/demos/figure/pose';
 import { rotateBasis, translateInBasis, WORLD_BASIS } from '../../../src/training/demos/geometry/vectors';
 import { ON_DECLINE_BENCH, PULL_UP_BAR_HEIGHT } from './basePoses';
 
-export const BENCH_HEIGHT = 44;
+const BENCH_HEIGHT = 44;
 const TRUNK_HALF_DEPTH = 11;
 
 /** A horizontal surface: its extent along x, its height, and its center and size along z. */

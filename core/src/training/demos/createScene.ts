@@ -12,7 +12,7 @@ import { computeDotProduct, subtractVectors } from './geometry/vectors';
 import type { Rig } from './renderFrame';
 import { sampleTimeline } from './timeline';
 
-export type WorkingMuscles = Pick<Exercise, 'primaryMuscle' | 'secondaryMuscles'>;
+type WorkingMuscles = Pick<Exercise, 'primaryMuscle' | 'secondaryMuscles'>;
 
 export interface Scene {
   rig: Rig;

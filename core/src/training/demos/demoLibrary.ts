@@ -9,14 +9,17 @@ import { createLegIsolationDemos } from '../../../data/demos/legIsolation';
 import { createLocomotionDemos } from '../../../data/demos/locomotion';
 import { createLungeDemos } from '../../../data/demos/lunges';
 import { createOlympicLiftDemos } from '../../../data/demos/olympicLifts';
+import { createOverheadPressDemos } from '../../../data/demos/overheadPresses';
 import { createPlankDemos } from '../../../data/demos/planks';
 import { createPlyometricDemos } from '../../../data/demos/plyometrics';
 import { createPushUpDemos } from '../../../data/demos/pushUps';
 import { createRotationDemos } from '../../../data/demos/rotations';
 import { createRowDemos } from '../../../data/demos/rows';
 import { createShoulderDemos } from '../../../data/demos/shoulders';
+import { createSidePlankDemos } from '../../../data/demos/sidePlanks';
 import { createSquatDemos } from '../../../data/demos/squats';
 import { createStandingMobilityDemos } from '../../../data/demos/standingMobility';
+import { createSwimDemos } from '../../../data/demos/swimming';
 import { createVerticalPullDemos } from '../../../data/demos/verticalPulls';
 import type { DemoDefinition } from './demoDefinition';
 
@@ -28,17 +31,20 @@ const DEMO_FACTORIES = [
   createLegIsolationDemos,
   createChestDemos,
   createPushUpDemos,
+  createOverheadPressDemos,
   createShoulderDemos,
   createRowDemos,
   createVerticalPullDemos,
   createArmDemos,
   createAbdominalDemos,
   createPlankDemos,
+  createSidePlankDemos,
   createRotationDemos,
   createOlympicLiftDemos,
   createPlyometricDemos,
   createLocomotionDemos,
   createConditioningDemos,
+  createSwimDemos,
   createFloorMobilityDemos,
   createStandingMobilityDemos,
 ];

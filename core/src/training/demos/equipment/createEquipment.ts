@@ -31,7 +31,7 @@ interface Equipment {
 }
 
 /** Where the figure holds the implement, and how that point moves. */
-export interface Hold {
+interface Hold {
   /** One point for each working side. */
   points: MountPoint[];
   /** Where a single implement is held: between the sides, or at the only one. */

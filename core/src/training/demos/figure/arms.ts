@@ -1,8 +1,11 @@
 import {
   computeDirection,
+  computeDistance,
+  computeDotProduct,
   interpolateNumber,
   interpolateVector,
   rotateVector,
+  subtractVectors,
   translateInBasis,
   translatePoint,
 } from '../geometry/vectors';
@@ -68,6 +71,15 @@ function solveArm(chain: Chain, goal: ArmGoal): Arm {
   return { ...arm, wrist, end: translatePoint(wrist, handDirection, HAND_LENGTH) };
 }
 
+/** Brings `hand` within reach without moving it along `gripAxis`, which would slide it on the bar. */
+function limitGripReach(chain: Chain, hand: Vector, gripAxis: Vector): Vector {
+  'worklet';
+  const axialOffset = computeDotProduct(subtractVectors(hand, chain.root), gripAxis);
+  const base = translatePoint(chain.root, gripAxis, axialOffset);
+  const maxDistance = Math.sqrt(Math.max(0, (chain.upperLength + chain.lowerLength) ** 2 - axialOffset ** 2));
+  return translatePoint(base, computeDirection(base, hand), Math.min(computeDistance(base, hand), maxDistance));
+}
+
 /** A non-null `gripWidth` fixes the distance between the hands, as a rigid implement does. */
 export function solveArms(
   trunk: Trunk,
@@ -84,8 +96,8 @@ export function solveArms(
   if (gripWidth !== null) {
     const center = interpolateVector(leftGoal.end, rightGoal.end, 0.5);
     const gripAxis = computeDirection(leftGoal.end, rightGoal.end);
-    rightGoal.end = translatePoint(center, gripAxis, gripWidth / 2);
-    leftGoal.end = translatePoint(center, gripAxis, -gripWidth / 2);
+    rightGoal.end = limitGripReach(rightChain, translatePoint(center, gripAxis, gripWidth / 2), gripAxis);
+    leftGoal.end = limitGripReach(leftChain, translatePoint(center, gripAxis, -gripWidth / 2), gripAxis);
   }
   return { right: solveArm(rightChain, rightGoal), left: solveArm(leftChain, leftGoal) };
 }

@@ -22,12 +22,15 @@ interface ScreenPoint {
   y: number;
 }
 
-export interface Bounds {
+interface Bounds {
   left: number;
   top: number;
   right: number;
   bottom: number;
 }
+
+/** On Android, react-native-svg replaces an arc radius of 0 with the chord's width. */
+const MIN_CAP_RATIO = 0.03;
 
 /** An orthographic camera. `forward` maps to the screen's x axis, and `right` points at the viewer. */
 export function createCamera(yawDegrees: number, pitchDegrees: number): Basis {
@@ -76,7 +79,8 @@ function traceRod(rod: Rod, camera: Basis): string {
   const heading = Math.atan2(to.y - from.y, to.x - from.x);
   const tangentAngle = Math.acos((fromRadius - toRadius) / length);
   // A flat end projects to an ellipse whose minor axis shrinks as the rod turns side-on.
-  const capRatio = rod.hasFlatEnds ? Math.abs(computeDotProduct(computeDirection(rod.from, rod.to), camera.right)) : 1;
+  const axisDepth = Math.abs(computeDotProduct(computeDirection(rod.from, rod.to), camera.right));
+  const capRatio = rod.hasFlatEnds ? Math.max(MIN_CAP_RATIO, axisDepth) : 1;
   const rotation = ((heading * 180) / Math.PI).toFixed(2);
   const fromArc = `A${formatPair(fromRadius * capRatio, fromRadius)} ${rotation} ${fromRadius > toRadius ? 1 : 0} 1 `;
   const toArc = `A${formatPair(toRadius * capRatio, toRadius)} ${rotation} ${toRadius > fromRadius ? 1 : 0} 1 `;
