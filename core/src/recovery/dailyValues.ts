@@ -1,5 +1,5 @@
 import { groupItems, sortItems } from '../collections/lists';
-import { type LocalDate, MINUTE_MS } from '../dates/localDate';
+import { addDays, type LocalDate, MINUTE_MS } from '../dates/localDate';
 import { computeMedian, sumValues } from '../math/statistics';
 import type { Metric } from '../records/schemas/metric';
 import type { MetricType } from './metricOptions';
@@ -60,5 +60,14 @@ export function listDailyValues(metrics: readonly Metric[], type: MetricType): D
   return sortItems(metricsByDate, ([date]) => date).flatMap(([date, dayMetrics]) => {
     const value = computeDayValue(dayMetrics, type);
     return value === null ? [] : [{ date, value }];
+  });
+}
+
+/** Replaces each value with the mean of those in the `dayCount` days through its date. `dailyValues` must be oldest first. */
+export function listMovingAverages(dailyValues: readonly DailyValue[], dayCount: number): DailyValue[] {
+  return dailyValues.map(({ date }, index) => {
+    const candidates = dailyValues.slice(Math.max(0, index + 1 - dayCount), index + 1);
+    const values = listValues(filterByDate(candidates, addDays(date, 1 - dayCount), date));
+    return { date, value: sumValues(values) / values.length };
   });
 }

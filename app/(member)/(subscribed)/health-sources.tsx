@@ -1,0 +1,1 @@
+export { HealthSourcesScreen as default } from '@/components/body/health/HealthSourcesScreen';

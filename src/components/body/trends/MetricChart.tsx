@@ -1,0 +1,110 @@
+import { formatDate } from '@core/dates/formatDate';
+import { countDaysBetween, listDates, type LocalDate } from '@core/dates/localDate';
+import type { Metric } from '@core/records/schemas/metric';
+import { listCycleDays } from '@core/recovery/cycle';
+import { type DailyValue, indexByDate, listDailyValues, listMovingAverages } from '@core/recovery/dailyValues';
+import { formatMetricValue, getMetricUnit, METRIC_LABELS } from '@core/recovery/metricDisplay';
+import { METRIC_KIND_LABELS, METRIC_KIND_TYPES, type MetricKind } from '@core/recovery/metricKinds';
+import { METRIC_RANGES } from '@core/recovery/metricOptions';
+import { listTrueWeights } from '@core/recovery/trueWeight';
+import { WATER_GOAL_ML } from '@core/score/computeQScore';
+import { convertToDisplay, convertToStored, type DisplayUnit } from '@core/units/conversions';
+import { formatNumber } from '@core/units/formatNumber';
+import { type ReactElement, useMemo } from 'react';
+
+import { BarChart, type ChartBar } from '@/components/charts/BarChart';
+import { type ChartRange, getRangeStart } from '@/components/charts/chartRange';
+import { LineChart } from '@/components/charts/LineChart';
+import type { LineSeries } from '@/components/charts/lineLayout';
+import { useToday } from '@/hooks/useNow';
+import { useProfile } from '@/hooks/useProfile';
+
+const HOUR_UNIT: DisplayUnit = { symbol: 'h', storedPerUnit: 60, decimalCount: 1 };
+/** Amounts and counts are bars, as long as a bar a day fits. */
+const BAR_KINDS: readonly MetricKind[] = ['sleep', 'water', 'cycle'];
+const MAX_BAR_COUNT = 31;
+
+interface MetricChartProps {
+  kind: MetricKind;
+  metrics: readonly Metric[];
+  range: ChartRange;
+  height: number;
+}
+
+/** Returns series in stored units. The first holds the unsmoothed daily values. */
+function listSeries({ kind, metrics, range }: Omit<MetricChartProps, 'height'>, today: LocalDate): LineSeries[] {
+  const [type] = METRIC_KIND_TYPES[kind];
+  const points = kind === 'cycle' ? listCycleDays(metrics, today) : listDailyValues(metrics, type);
+  const dailySeries: LineSeries = { label: METRIC_LABELS[type], points, color: 'body' };
+  if (kind === 'weight') {
+    return [
+      { ...dailySeries, label: 'Scale', variant: 'dots' },
+      { label: 'True weight', points: listTrueWeights(metrics), color: 'body' },
+    ];
+  }
+  if (kind === 'blood_pressure')
+    return [
+      dailySeries,
+      { label: METRIC_LABELS.bp_dia, points: listDailyValues(metrics, 'bp_dia'), color: 'nutrition' },
+    ];
+  if (kind === 'cycle' || range === '1W') return [dailySeries];
+  const windowDays = range === '1M' || range === '3M' ? 7 : 30;
+  return [
+    { ...dailySeries, variant: 'dots' },
+    { label: `${windowDays}-day average`, points: listMovingAverages(points, windowDays), color: 'body' },
+  ];
+}
+
+function convertPoints(points: readonly DailyValue[], unit: DisplayUnit): DailyValue[] {
+  return points.map(({ date, value }) => ({ date, value: convertToDisplay(value, unit) }));
+}
+
+function createBars(points: readonly DailyValue[], dates: readonly LocalDate[], target: number | null): ChartBar[] {
+  const valuesByDate = indexByDate(points);
+  return dates.map((date) => {
+    const value = valuesByDate.get(date) ?? null;
+    const label = formatDate(date, dates.length > 7 ? 'MMM d' : 'EEE');
+    return { label, title: formatDate(date, 'EEE, MMM d'), value, target, isMuted: (value ?? 0) < (target ?? 0) };
+  });
+}
+
+export function MetricChart({ kind, metrics, range, height }: MetricChartProps): ReactElement {
+  const profile = useProfile();
+  const today = useToday();
+  const [type] = METRIC_KIND_TYPES[kind];
+  const unit = kind === 'sleep' ? HOUR_UNIT : getMetricUnit(type, profile);
+  const series = useMemo(
+    () =>
+      listSeries({ kind, metrics, range }, today).map((entry) => ({
+        ...entry,
+        points: convertPoints(entry.points, unit),
+      })),
+    [kind, metrics, range, today, unit],
+  );
+  const dailyPoints = series[0]?.points ?? [];
+  const from = getRangeStart(range, today, dailyPoints[0]?.date);
+
+  function formatValue(value: number): string {
+    return formatMetricValue(type, convertToStored(value, unit), profile);
+  }
+
+  function formatTick(value: number): string {
+    if (kind === 'mood') return formatValue(value);
+    return formatNumber(value, 1) + (kind === 'sleep' ? ' h' : '');
+  }
+
+  const chartProps = { label: METRIC_KIND_LABELS[kind], height, formatValue, formatTick };
+  if (BAR_KINDS.includes(kind) && countDaysBetween(from, today) < MAX_BAR_COUNT) {
+    const target = kind === 'water' ? convertToDisplay(WATER_GOAL_ML, unit) : null;
+    return <BarChart {...chartProps} color="body" bars={createBars(dailyPoints, listDates(from, today), target)} />;
+  }
+  return (
+    <LineChart
+      {...chartProps}
+      series={series}
+      from={from}
+      to={today}
+      valueRange={kind === 'mood' ? METRIC_RANGES.mood : undefined}
+    />
+  );
+}
