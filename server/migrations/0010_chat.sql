@@ -5,8 +5,11 @@ CREATE TABLE chat_messages (
   updated_at timestamptz NOT NULL,
   deleted_at timestamptz,
   role text NOT NULL CHECK (role IN ('user', 'coach')),
+  kind text NOT NULL CHECK (kind IN ('chat', 'safety', 'morning', 'check_in')),
   text text NOT NULL,
   image_url text,
+  media_ids uuid[] NOT NULL,
+  cards jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   local_date date NOT NULL,
   PRIMARY KEY (user_id, id)
@@ -21,8 +24,10 @@ CREATE TABLE proposals (
   updated_at timestamptz NOT NULL,
   deleted_at timestamptz,
   message_id uuid NOT NULL,
-  action text NOT NULL,
+  action text NOT NULL
+    CHECK (action IN ('set_targets', 'edit_workout', 'log_food', 'log_metric', 'log_workout', 'add_intake')),
   payload jsonb NOT NULL,
+  preview jsonb NOT NULL,
   status text NOT NULL CHECK (status IN ('pending', 'approved', 'rejected', 'expired')),
   created_at timestamptz NOT NULL,
   local_date date NOT NULL,

@@ -1,6 +1,7 @@
 import { parseCommand } from '../../src/coach/commands/parseCommand';
 
 const THURSDAY = '2027-01-14';
+const OPTIONS = { today: THURSDAY, units: 'metric', locale: 'en-US' } as const;
 
 test.each([
   ['set protein to 180 g', 'proteinG', 'set', 180],
@@ -11,11 +12,11 @@ test.each([
   ['bump carbs up by 25 g please', 'carbG', 'increase', 25],
   ['drop fat to 60', 'fatG', 'set', 60],
 ])('"%s" changes a target', (text, target, operation, amount) => {
-  expect(parseCommand(text, THURSDAY)).toEqual({ action: 'set_targets', changes: [{ target, operation, amount }] });
+  expect(parseCommand(text, OPTIONS)).toEqual({ action: 'set_targets', changes: [{ target, operation, amount }] });
 });
 
 test('one verb covers several targets', () => {
-  expect(parseCommand('set protein to 180 and fat to 60', THURSDAY)).toMatchObject({
+  expect(parseCommand('set protein to 180 and fat to 60', OPTIONS)).toMatchObject({
     changes: [
       { target: 'proteinG', amount: 180 },
       { target: 'fatG', amount: 60 },
@@ -42,7 +43,7 @@ test.each([
   ['mood is great', 'mood', 5, null],
   ['my period started', 'cycle_day', 1, null],
 ])('"%s" is a reading for today', (text, type, value, unit) => {
-  expect(parseCommand(text, THURSDAY)).toEqual({
+  expect(parseCommand(text, OPTIONS)).toEqual({
     action: 'log_metric',
     date: THURSDAY,
     readings: [{ type, value, unit }],
@@ -50,7 +51,7 @@ test.each([
 });
 
 test.each(['bp 120/80', 'Blood pressure was 120 over 80', 'BP: 120 / 80 mmHg'])('"%s" is two readings', (text) => {
-  expect(parseCommand(text, THURSDAY)).toMatchObject({
+  expect(parseCommand(text, OPTIONS)).toMatchObject({
     readings: [
       { type: 'bp_sys', value: 120 },
       { type: 'bp_dia', value: 80 },
@@ -59,33 +60,37 @@ test.each(['bp 120/80', 'Blood pressure was 120 over 80', 'BP: 120 / 80 mmHg'])(
 });
 
 test('"yesterday" backdates a reading', () => {
-  expect(parseCommand('yesterday’s weight was 82', THURSDAY)).toMatchObject({ date: '2027-01-13' });
+  expect(parseCommand('yesterday’s weight was 82', OPTIONS)).toMatchObject({ date: '2027-01-13' });
 });
 
 test('the locale decides an ambiguous separator', () => {
-  expect(parseCommand('drank 1,250 l', THURSDAY, 'de-DE')).toMatchObject({ readings: [{ value: 1.25 }] });
-  expect(parseCommand('drank 1,250 ml', THURSDAY, 'en-US')).toMatchObject({ readings: [{ value: 1250 }] });
+  expect(parseCommand('drank 1,250 l', { ...OPTIONS, locale: 'de-DE' })).toMatchObject({ readings: [{ value: 1.25 }] });
+  expect(parseCommand('drank 1,250 ml', OPTIONS)).toMatchObject({ readings: [{ value: 1250 }] });
 });
 
 test.each([
-  ['ran 5k in 28 min', { activity: 'run', minutes: 28, distance: { value: 5, unit: 'km' } }],
-  ['I ran 3 miles in 27:30', { activity: 'run', minutes: 27.5, distance: { value: 3, unit: 'mi' } }],
-  ['went for a 40-minute walk', { activity: 'walk', minutes: 40, distance: null }],
-  ['swam for an hour', { activity: null, title: 'Swim', minutes: 60 }],
+  ['ran 5k in 28 min', { activity: 'run', durationSeconds: 1680, distanceMeters: 5000 }],
+  ['I ran 1 mile in 10:30', { activity: 'run', durationSeconds: 630, distanceMeters: 1609.344 }],
+  ['went for a 40-minute walk', { activity: 'walk', durationSeconds: 2400, distanceMeters: null }],
+  ['swam for an hour', { activity: null, durationSeconds: 3600, distanceMeters: null }],
 ])('"%s" logs cardio', (text, cardio) => {
-  expect(parseCommand(text, THURSDAY)).toMatchObject({ action: 'log_workout', cardio });
+  expect(parseCommand(text, OPTIONS)).toMatchObject({ action: 'log_workout', draft: { cardio } });
 });
 
 test('a list of exercises logs a strength workout', () => {
-  expect(
-    parseCommand('did bench press 3x5 at 80 kg, squat 5x5 100kg and 3 sets of 10 push-ups', THURSDAY),
-  ).toMatchObject({
-    action: 'log_workout',
-    exercises: [
-      { name: 'bench press', sets: 3, reps: 5, load: { value: 80, unit: 'kg' } },
-      { name: 'squat', sets: 5, reps: 5, load: { value: 100, unit: 'kg' } },
-      { name: 'push-ups', sets: 3, reps: 10, load: null },
-    ],
+  expect(parseCommand('I did bench press 2x5 at 80 kg and 1 set of 10 push-ups', OPTIONS)).toMatchObject({
+    draft: {
+      exercises: [
+        {
+          exerciseId: 'bench-press',
+          sets: [
+            { reps: 5, weightKg: 80 },
+            { reps: 5, weightKg: 80 },
+          ],
+        },
+        { exerciseId: 'push-up', sets: [{ reps: 10, weightKg: 0 }] },
+      ],
+    },
   });
 });
 
@@ -100,7 +105,7 @@ test.each([
   ['skip my workout tomorrow', '2027-01-15', { type: 'skip' }],
   ['make today lighter', THURSDAY, { type: 'lighten' }],
 ])('"%s" edits a workout', (text, date, edit) => {
-  expect(parseCommand(text, THURSDAY)).toMatchObject({ action: 'edit_workout', date, edits: [edit] });
+  expect(parseCommand(text, OPTIONS)).toMatchObject({ action: 'edit_workout', date, edits: [edit] });
 });
 
 test.each([
@@ -119,5 +124,5 @@ test.each([
   'add vitamin D, 1000 IU daily',
   '',
 ])('"%s" is not a plain command', (text) => {
-  expect(parseCommand(text, THURSDAY)).toBeNull();
+  expect(parseCommand(text, OPTIONS)).toBeNull();
 });

@@ -1,5 +1,6 @@
 export const COACH_CONTEXT_SCREENS = ['workout', 'review', 'menu'] as const;
 
+export const MAX_MESSAGE_PHOTO_COUNT = 4;
 export const MAX_CONTEXT_TITLE_LENGTH = 200;
 export const MAX_CONTEXT_DETAILS_LENGTH = 4000;
 

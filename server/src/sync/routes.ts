@@ -1,3 +1,4 @@
+import { applyExpiry } from '@core/coach/proposals/proposalStatus';
 import { ENTITY_NAMES, type EntityName } from '@core/records/entities';
 import { ENTITY_SCHEMAS } from '@core/records/schemas/entitySchemas';
 import { z } from 'zod';
@@ -29,7 +30,11 @@ function createPullRoute(entity: EntityName): Route {
     summary: `List the ${entity} that changed after a cursor`,
     query: z.object({ since: z.coerce.number().int().min(0).default(0) }),
     response: z.object({ records: z.array(recordSchema), cursor: z.int(), hasMore: z.boolean() }),
-    handle: ({ query, userId, services }) => listChanges(services.pool, userId, entity, query.since),
+    async handle({ query, userId, services }) {
+      if (entity !== 'proposals') return listChanges(services.pool, userId, entity, query.since);
+      const page = await listChanges(services.pool, userId, entity, query.since);
+      return { ...page, records: page.records.map((proposal) => applyExpiry(proposal, services.getNow())) };
+    },
   });
 }
 

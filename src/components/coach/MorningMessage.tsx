@@ -1,3 +1,37 @@
-export function MorningMessage(): null {
-  return null;
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { Icon } from '@/components/ui/Icon';
+import { Divider } from '@/components/ui/layout/Card';
+import { Text } from '@/components/ui/Text';
+import { useMorningMessage } from '@/hooks/coach/useMorningMessage';
+import { useFetchScheduledMessages } from '@/hooks/coach/useScheduledMessages';
+import { TOUCH_TARGET } from '@/theme/tokens';
+
+export function MorningMessage(): ReactElement | null {
+  const text = useMorningMessage();
+  const fetchMessages = useFetchScheduledMessages();
+  if (text === null) return null;
+
+  function openChat(): void {
+    void fetchMessages();
+    router.navigate('/coach');
+  }
+
+  return (
+    <>
+      <Divider />
+      <Touchable testID="morning-message" accessibilityHint="Opens your coach" onPress={openChat} style={styles.row}>
+        <Text fill>{text}</Text>
+        <Icon icon={ChevronRight} color="textTertiary" size={18} />
+      </Touchable>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: TOUCH_TARGET },
+});

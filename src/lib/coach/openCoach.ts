@@ -11,5 +11,9 @@ function truncateText(text: string, maxLength: number): string {
 export function openCoach(context: CoachContext): void {
   const title = truncateText(context.title, MAX_CONTEXT_TITLE_LENGTH);
   const details = truncateText(context.details, MAX_CONTEXT_DETAILS_LENGTH);
-  router.push({ pathname: '/ask-coach', params: { ...context, title, details } });
+  // The navigator reserves the parameter name `screen`.
+  router.push({
+    pathname: '/ask-coach',
+    params: { source: context.screen, exerciseId: context.exerciseId, title, details },
+  });
 }

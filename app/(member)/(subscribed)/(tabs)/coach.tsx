@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { ChatScreen } from '@/components/coach/ChatScreen';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Screen } from '@/components/ui/layout/Screen';
 
 export default function CoachRoute(): ReactElement {
-  return <Screen isTab header={<TabHeader overline="Not medical advice" title="Coach" />} />;
+  return <ChatScreen isTab header={<TabHeader overline="Not medical advice" title="Coach" />} />;
 }

@@ -7,6 +7,7 @@ export function getChatSamples(now: string, today: string) {
       messageId: createUuid(),
       action: 'set_targets',
       payload: {},
+      preview: { title: 'Change daily targets', date: null, rows: [], notes: [], path: '/food' },
       status: 'pending',
       createdAt: now,
       localDate: today,

@@ -1,7 +1,8 @@
 import type { LocalDate } from '../../dates/localDate';
-import type { CardioActivity } from '../../plan/goalOptions';
 import type { Targets } from '../../records/schemas/goal';
 import type { MetricType } from '../../recovery/metricOptions';
+import type { WorkoutDraft } from '../../training/capture/workoutDraft';
+import type { UnitSystem } from '../../units/conversions';
 import type { Quantity } from './quantity';
 
 export const TARGET_OPERATIONS = ['set', 'increase', 'decrease'] as const;
@@ -22,14 +23,7 @@ export interface StatedExercise {
   sets: number | null;
   reps: number | null;
   load: Quantity | null;
-}
-
-export interface StatedCardio {
-  /** Null for any other sport, which `title` names. */
-  activity: CardioActivity | null;
-  title: string;
-  minutes: number | null;
-  distance: Quantity | null;
+  durationSeconds: number | null;
 }
 
 export type StatedWorkoutEdit =
@@ -38,7 +32,8 @@ export type StatedWorkoutEdit =
   | ({ type: 'add' | 'update' } & StatedExercise)
   | { type: 'set_duration'; minutes: number }
   | { type: 'move'; date: LocalDate }
-  | { type: 'skip' | 'lighten' };
+  | { type: 'skip' }
+  | { type: 'lighten' };
 
 /**
  * A change that the member asked for, as the parser or the model read it. It holds names and stated units, and no ids;
@@ -48,8 +43,17 @@ export type CoachCommand =
   | { action: 'set_targets'; changes: TargetChange[] }
   | { action: 'edit_workout'; date: LocalDate | null; edits: StatedWorkoutEdit[] }
   | { action: 'log_food'; date: LocalDate; text: string }
+  /** A photo of a nutrition label. It leads to a `log_food` proposal. */
+  | { action: 'log_label'; date: LocalDate; servingCount: number | null; grams: number | null }
   | { action: 'log_metric'; date: LocalDate; readings: StatedReading[] }
-  | { action: 'log_workout'; date: LocalDate; cardio: StatedCardio | null; exercises: StatedExercise[] }
+  /** Without `draft`, the workout is read from the whole message. */
+  | { action: 'log_workout'; date: LocalDate; draft?: WorkoutDraft }
   | { action: 'add_intake' };
 
 export type CommandOf<Action extends CoachCommand['action']> = Extract<CoachCommand, { action: Action }>;
+
+export interface ParseOptions {
+  today: LocalDate;
+  units: UnitSystem;
+  locale: string;
+}

@@ -2,10 +2,10 @@ import { addDays, type LocalDate } from '../../dates/localDate';
 import { extractMealTime } from '../../nutrition/matching/extractMealTime';
 import { replaceNumberWords } from '../../nutrition/matching/numberWords';
 import { expandFractionCharacters } from '../../units/parseNumber';
-import type { CoachCommand } from './coachCommand';
+import type { CoachCommand, ParseOptions } from './coachCommand';
 import { parseReadings } from './parseReadings';
 import { parseTargetChanges } from './parseTargetChanges';
-import { parseCardio, parseExercise, parseWorkoutEdit } from './parseWorkoutCommands';
+import { parseCardio, parseStrengthWorkout, parseWorkoutEdit } from './parseWorkoutCommands';
 
 /** Longer text is prose, which the model reads. */
 const MAX_COMMAND_LENGTH = 300;
@@ -13,31 +13,25 @@ const COURTESY_PATTERN = /^(?:(?:hey|hi|ok|okay|coach|please|pls|(?:can|could|wo
 const LOGGING_PREFIX_PATTERN = /^(?:(?:log|record|track|add|i|i've|just|also|my) )+/;
 const CLAUSE_SEPARATOR_PATTERN = /,? and (?!\d+ ?min)|[,;] /;
 
-function parseAll<Value>(clauses: readonly string[], parseClause: (clause: string) => Value | null): Value[] | null {
-  const values = clauses.map((clause) => parseClause(clause.replace(LOGGING_PREFIX_PATTERN, '')));
-  return values.every((value) => value !== null) ? values : null;
-}
-
-function parseLog(text: string, today: LocalDate, locale: string): CoachCommand | null {
+function parseLog(text: string, options: ParseOptions): CoachCommand | null {
+  const { today, locale } = options;
   const { remainder, dayOffset } = extractMealTime(text);
   const statement = remainder.replace(/^[\s,;:]+|[\s,;]+$/g, '');
-  const clauses = statement.split(CLAUSE_SEPARATOR_PATTERN);
+  const clauses = statement.split(CLAUSE_SEPARATOR_PATTERN).map((clause) => clause.replace(LOGGING_PREFIX_PATTERN, ''));
   const date = addDays(today, dayOffset);
 
-  const readings = parseAll(clauses, (clause) => parseReadings(clause, locale))?.flat();
-  if (readings) {
+  const readings = clauses.flatMap((clause) => parseReadings(clause, locale));
+  if (readings.every((reading) => reading !== null)) {
     // Sleep belongs to the wake date.
     const isLastNightsSleep = text.includes('last night') && readings.some(({ type }) => type === 'sleep_min');
     return { action: 'log_metric', date: isLastNightsSleep ? today : date, readings };
   }
-  const cardio = parseCardio(statement.replace(LOGGING_PREFIX_PATTERN, ''), locale);
-  if (cardio) return { action: 'log_workout', date, cardio, exercises: [] };
-  const exercises = parseAll(clauses, (clause) => parseExercise(clause, locale));
-  return exercises && { action: 'log_workout', date, cardio: null, exercises };
+  const draft = parseCardio(clauses.join(';'), options) ?? parseStrengthWorkout(clauses, options);
+  return draft && { action: 'log_workout', date, draft };
 }
 
 /** Parses a plain command about targets, body readings or workouts. It returns null unless it understands every word. */
-export function parseCommand(text: string, today: LocalDate, locale = 'en-US'): CoachCommand | null {
+export function parseCommand(text: string, options: ParseOptions): CoachCommand | null {
   const isQuestion = text.includes('?') && !/\b(?:can|could|would) you\b/i.test(text);
   if (text.length > MAX_COMMAND_LENGTH || isQuestion) return null;
   const command = replaceNumberWords(expandFractionCharacters(text))
@@ -49,7 +43,7 @@ export function parseCommand(text: string, today: LocalDate, locale = 'en-US'): 
     .replace(/[\s.!?]+$/, '')
     .replace(COURTESY_PATTERN, '');
 
-  const changes = parseTargetChanges(command.split(CLAUSE_SEPARATOR_PATTERN), locale);
+  const changes = parseTargetChanges(command.split(CLAUSE_SEPARATOR_PATTERN), options.locale);
   if (changes) return { action: 'set_targets', changes };
-  return parseWorkoutEdit(command, today, locale) ?? parseLog(command, today, locale);
+  return parseWorkoutEdit(command, options) ?? parseLog(command, options);
 }

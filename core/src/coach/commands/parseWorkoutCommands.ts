@@ -1,8 +1,13 @@
 import { addDays, getWeekdayIndex, type LocalDate } from '../../dates/localDate';
 import type { CardioActivity } from '../../plan/goalOptions';
+import { parseWorkoutText } from '../../training/capture/parseWorkoutText';
+import { getDraftTarget, matchWrittenExercises, type WorkoutDraft } from '../../training/capture/workoutDraft';
 import { matchExercise } from '../../training/matchExercise';
-import type { CommandOf, StatedCardio, StatedExercise, StatedWorkoutEdit } from './coachCommand';
+import { DEFAULT_WORKOUT_TITLE } from '../../training/workoutRecords';
+import { DISTANCE_UNITS } from '../../units/conversions';
+import type { CommandOf, ParseOptions, StatedExercise, StatedWorkoutEdit } from './coachCommand';
 import { parseQuantity } from './parseQuantity';
+import { convertQuantity } from './quantity';
 
 /** The name that stands for the exercise on the member's screen. */
 export const CURRENT_EXERCISE_NAME = 'this';
@@ -17,8 +22,6 @@ const CARDIO_FORMS: [pattern: RegExp, activity: CardioActivity | null, title: st
 const WEEKDAY_NAMES = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const DAY_SOURCE = `today|tomorrow|${WEEKDAY_NAMES.join('|')}`;
 const WORKOUT_SOURCE = `(?:my |the |this )?(?:next )?(?:(${DAY_SOURCE})'?s )?(?:workout|session|training|run|ride|walk)`;
-const EXERCISE_PATTERN =
-  /^(.*?) ?(\d+) ?(?:x|×|sets? of) ?(\d+)(?: reps)?(?: (?:of |on )?(\D+?))??(?: ?(?:at|@|with|x)? ?(\d.*))?$/;
 
 function parseMinutes(text: string, locale: string): number | null {
   const clockTime = /^(?:(\d+):)?(\d\d):(\d\d)$/.exec(text);
@@ -28,7 +31,7 @@ function parseMinutes(text: string, locale: string): number | null {
 }
 
 /** Parses "ran 5 km in 28 min" or "30 minute walk". */
-export function parseCardio(text: string, locale: string): StatedCardio | null {
+export function parseCardio(text: string, { units, locale }: ParseOptions): WorkoutDraft | null {
   const form = CARDIO_FORMS.find(([pattern]) => pattern.test(text));
   if (!form) return null;
   const [pattern, activity, title] = form;
@@ -41,7 +44,10 @@ export function parseCardio(text: string, locale: string): StatedCardio | null {
   const [distance = null] = parts.flatMap((part) => parseQuantity(part, ['km', 'mi', 'm'], locale) ?? []);
   const [minutes = null] = parts.flatMap((part) => parseMinutes(part, locale) ?? []);
   const parsedCount = [distance, minutes].filter((value) => value !== null).length;
-  return parsedCount > 0 && parsedCount === parts.length ? { activity, title, minutes, distance } : null;
+  if (parsedCount === 0 || parsedCount !== parts.length) return null;
+  const durationSeconds = minutes === null ? null : Math.round(minutes * 60);
+  const distanceMeters = distance && convertQuantity(distance, DISTANCE_UNITS[units]);
+  return { title, exercises: [], cardio: { activity, durationSeconds, distanceMeters } };
 }
 
 function parseExerciseName(text: string): string | null {
@@ -50,12 +56,22 @@ function parseExerciseName(text: string): string | null {
   return matchExercise(name) ? name : null;
 }
 
-/** Parses "bench press 3x5 at 80 kg" or "3 sets of 10 push-ups". */
-export function parseExercise(text: string, locale: string): StatedExercise | null {
-  const [, leadingName = '', sets, reps, trailingName = '', loadText] = EXERCISE_PATTERN.exec(text) ?? [];
-  const name = parseExerciseName(`${leadingName.replace(/^did\b|(?: to|:)$/g, '')} ${trailingName}`.trim());
-  const load = loadText ? parseQuantity(loadText, ['kg', 'lb', null], locale) : null;
-  return name && (load || !loadText) ? { name, sets: Number(sets), reps: Number(reps), load } : null;
+/** Parses "bench press 3x5 at 80 kg" and "3 sets of 10 push-ups"; null unless the library has every exercise. */
+export function parseStrengthWorkout(clauses: readonly string[], { units, locale }: ParseOptions): WorkoutDraft | null {
+  const exercises = matchWrittenExercises(
+    parseWorkoutText(clauses.join(';').replace(/^did /, ''), units, locale) ?? [],
+    [],
+  );
+  const isMatched = exercises.length > 0 && exercises.every(({ exerciseId }) => exerciseId !== null);
+  return isMatched ? { title: DEFAULT_WORKOUT_TITLE, exercises, cardio: null } : null;
+}
+
+function parseExercise(text: string, { units, locale }: ParseOptions): StatedExercise | null {
+  const [exercise, otherExercise] = parseWorkoutText(text.replace(' to ', ' '), units, locale) ?? [];
+  const name = exercise && !otherExercise ? parseExerciseName(exercise.name) : null;
+  if (!exercise || !name) return null;
+  const { weightKg, ...target } = getDraftTarget(exercise.sets);
+  return { name, ...target, load: weightKg === null ? null : { value: weightKg, unit: 'kg' } };
 }
 
 /** Returns the next date with `dayName`, today included. */
@@ -64,28 +80,29 @@ function resolveDayName(dayName: string, today: LocalDate): LocalDate {
   return addDays(today, (WEEKDAY_NAMES.indexOf(dayName) - getWeekdayIndex(today) + 7) % 7);
 }
 
-function parseExerciseEdit(text: string, locale: string): StatedWorkoutEdit | null {
+function parseExerciseEdit(text: string, options: ParseOptions): StatedWorkoutEdit | null {
   const [, verb = '', object = ''] = /^(\w+) (?:out )?(.+)$/.exec(text) ?? [];
   const [subjectText = '', complement] = object.split(/ (?:for|with|to) /);
   const name = parseExerciseName(subjectText);
   const replacementName = complement ? parseExerciseName(complement) : null;
-  const unspecifiedExercise = name ? { name, sets: null, reps: null, load: null } : null;
+  const unspecifiedExercise = name ? { name, sets: null, reps: null, load: null, durationSeconds: null } : null;
 
   if (name && ['swap', 'replace', 'switch', 'change'].includes(verb) && (replacementName || !complement))
     return { type: 'swap', name, replacementName };
   if (name && ['remove', 'skip', 'drop'].includes(verb) && !complement) return { type: 'remove', name };
   if (verb === 'add') {
-    const exercise = parseExercise(object, locale) ?? (complement ? null : unspecifiedExercise);
+    const exercise = parseExercise(object, options) ?? (complement ? null : unspecifiedExercise);
     return exercise && { type: 'add', ...exercise };
   }
   if (!['set', 'change', 'make', 'lower', 'raise', 'drop'].includes(verb)) return null;
-  const load = parseQuantity(complement ?? '', ['kg', 'lb'], locale);
-  const exercise = unspecifiedExercise && load ? { ...unspecifiedExercise, load } : parseExercise(object, locale);
+  const load = parseQuantity(complement ?? '', ['kg', 'lb'], options.locale);
+  const exercise = unspecifiedExercise && load ? { ...unspecifiedExercise, load } : parseExercise(object, options);
   return exercise && { type: 'update', ...exercise };
 }
 
 /** Parses "swap squats for leg press", "move today's workout to Friday" and the like. */
-export function parseWorkoutEdit(text: string, today: LocalDate, locale: string): CommandOf<'edit_workout'> | null {
+export function parseWorkoutEdit(text: string, options: ParseOptions): CommandOf<'edit_workout'> | null {
+  const { today } = options;
   const createCommand = (dayName: string | undefined, edit: StatedWorkoutEdit): CommandOf<'edit_workout'> => ({
     action: 'edit_workout',
     date: dayName ? resolveDayName(dayName, today) : null,
@@ -102,6 +119,6 @@ export function parseWorkoutEdit(text: string, today: LocalDate, locale: string)
   const suffix = new RegExp(`(?: (?:to|from|in) ${WORKOUT_SOURCE})?(?: (?:on |for |to |from )?(${DAY_SOURCE}))?$`).exec(
     text,
   );
-  const edit = parseExerciseEdit(text.slice(0, suffix?.index), locale);
+  const edit = parseExerciseEdit(text.slice(0, suffix?.index), options);
   return edit && createCommand(suffix?.[1] ?? suffix?.[2], edit);
 }
