@@ -3,6 +3,19 @@ import { createRecord, expect, test } from './support/fixtures';
 const LIBRARY = { path: '/training?segment=library' };
 const VIDEO_URL = 'https://videos.example/tire-flip.webm';
 
+/** Runs in the browser and returns the bytes of a short WebM clip. */
+async function recordVideoClip() {
+  const canvas = document.createElement('canvas');
+  const drawTimer = setInterval(() => canvas.getContext('2d')?.fillRect(0, 0, 10, 10), 30);
+  const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+  const clip = new Promise<Blob>((resolve) => recorder.addEventListener('dataavailable', ({ data }) => resolve(data)));
+  recorder.addEventListener('start', () => setTimeout(() => recorder.stop(), 1000));
+  recorder.start();
+  const buffer = await (await clip).arrayBuffer();
+  clearInterval(drawTimer);
+  return [...new Uint8Array(buffer)];
+}
+
 test('search works offline and tolerates a typo', async ({ app }) => {
   await app.openAsMember({}, LIBRARY);
   await expect(app.getButton(/^Back squat Quads/)).toBeVisible();
@@ -90,6 +103,19 @@ test('a custom exercise that was deleted on another phone keeps its name', async
 
   await expect(app.getHeading('Tire flip')).toBeVisible();
   await expect(app.getText('You deleted this exercise.')).toBeVisible();
+});
+
+test('a link to a video file plays', async ({ app, page }) => {
+  const exercise = createRecord('exercises', { demoUrl: VIDEO_URL });
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  const body = Buffer.from(await page.evaluate(recordVideoClip));
+  await page.route(VIDEO_URL, (route) => route.fulfill({ contentType: 'video/webm', body }));
+
+  await app.openAsMember({ exercises: [exercise] }, { path: `/exercises/${exercise.id}` });
+
+  await expect
+    .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.played.length))
+    .toBeGreaterThan(0);
 });
 
 test('a link that is not a video file can be opened outside the app', async ({ app, page }) => {

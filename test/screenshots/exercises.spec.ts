@@ -11,6 +11,8 @@ test('browsing the exercise library', async ({ app, page }) => {
   await captureScreen(page, 'exercises-detail');
   await app.getHeading('How to do it').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'exercises-detail-steps');
+  await app.getHeading('Form cues').evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, 'exercises-detail-progress');
   await app.getHeading('Alternatives').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'exercises-detail-alternatives');
   await app.tapButton('Back');

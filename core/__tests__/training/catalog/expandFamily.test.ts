@@ -1,6 +1,6 @@
 import { expandFamily } from '@core/training/catalog/expandFamily';
 
-const [benchPress, closeGripPress, singleArmPress] = expandFamily({
+const [benchPress, closeGripPress, pausedPress, singleArmPress] = expandFamily({
   demoId: 'bench-press',
   pattern: 'horizontal_push',
   primaryMuscle: 'chest',
@@ -16,7 +16,10 @@ const [benchPress, closeGripPress, singleArmPress] = expandFamily({
       popularity: 5,
       implement: 'barbell',
       setup: 'Unrack.',
-      variations: [{ id: 'close', name: 'Close press', primaryMuscle: 'triceps', grip: 'close', note: 'Hands in.' }],
+      variations: [
+        { id: 'close', name: 'Close press', primaryMuscle: 'triceps', grip: 'close', setupNote: 'Hands in.' },
+        { id: 'paused', name: 'Paused press', executionNote: 'Pause.' },
+      ],
     },
     { id: 'single', name: 'Single-arm press', implement: 'band', singleArm: true, setup: 'Hold one end.' },
   ],
@@ -27,8 +30,12 @@ describe('expandFamily', () => {
     expect(benchPress.steps).toEqual(['Unrack.', 'Lower.', 'Press.']);
   });
 
-  it('puts the note of a variation after the setup of its variant', () => {
+  it('puts the setup note of a variation after the setup of its variant', () => {
     expect(closeGripPress.steps).toEqual(['Unrack.', 'Hands in.', 'Lower.', 'Press.']);
+  });
+
+  it('puts the execution note of a variation after the steps of the family', () => {
+    expect(pausedPress.steps).toEqual(['Unrack.', 'Lower.', 'Press.', 'Pause.']);
   });
 
   it('ends a single-arm exercise with the other side', () => {

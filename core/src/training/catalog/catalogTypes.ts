@@ -16,7 +16,7 @@ export interface BuiltInExercise extends Exercise {
 }
 
 /** One exercise in a data file. An omitted field is inherited from the enclosing variant or family. */
-export interface ExerciseEntry extends Omit<DemoReference, 'id' | 'implement'> {
+interface ExerciseEntry extends Omit<DemoReference, 'id' | 'implement'> {
   /** Stored in members' logs and plans, so it never changes. */
   id: string;
   name: string;
@@ -31,9 +31,11 @@ export interface ExerciseEntry extends Omit<DemoReference, 'id' | 'implement'> {
 }
 
 /** A change of grip, stance, tempo or loading to a variant. */
-interface ExerciseVariation extends ExerciseEntry {
-  /** The step that follows the variant's `setup`. */
-  note: string;
+export interface ExerciseVariation extends ExerciseEntry {
+  /** Follows the variant's `setup`. A variation has either this or `executionNote`. */
+  setupNote?: string;
+  /** Follows the family's `steps`. */
+  executionNote?: string;
 }
 
 /** A family's movement with one implement. */

@@ -1,6 +1,6 @@
 import type { DemoImplement } from '../demos/demoReference';
 import { type EquipmentType, getDefaultMeasure } from '../exerciseOptions';
-import type { BuiltInExercise, ExerciseEntry, ExerciseFamily, ExerciseVariant } from './catalogTypes';
+import type { BuiltInExercise, ExerciseFamily, ExerciseVariant, ExerciseVariation } from './catalogTypes';
 
 const EQUIPMENT_BY_IMPLEMENT: Record<DemoImplement, EquipmentType> = {
   none: 'bodyweight',
@@ -24,16 +24,11 @@ const EQUIPMENT_BY_IMPLEMENT: Record<DemoImplement, EquipmentType> = {
 };
 const OTHER_SIDE_STEP = 'Finish the set, then repeat on the other side.';
 
-function createExercise(
-  family: ExerciseFamily,
-  variant: ExerciseVariant,
-  entry: ExerciseEntry,
-  variationNote: string | null,
-): BuiltInExercise {
+function createExercise(family: ExerciseFamily, variant: ExerciseVariant, entry: ExerciseVariation): BuiltInExercise {
   const fields = { ...family, ...variant, ...entry };
   const { primaryMuscle, implement, singleArm, singleLeg, alternating, grip, stance, isHeld } = fields;
-  const setupSteps = variationNote ? [variant.setup, variationNote] : [variant.setup];
-  const isUnilateral = family.isUnilateral || singleArm || singleLeg;
+  const sideStep = family.isUnilateral || singleArm || singleLeg ? OTHER_SIDE_STEP : undefined;
+  const steps = [variant.setup, entry.setupNote, ...family.steps, entry.executionNote, sideStep];
 
   return {
     id: entry.id,
@@ -46,10 +41,10 @@ function createExercise(
     secondaryMuscles: [family.primaryMuscle, ...family.secondaryMuscles].filter((muscle) => muscle !== primaryMuscle),
     equipment: fields.equipment ?? EQUIPMENT_BY_IMPLEMENT[implement],
     measure: fields.measure ?? getDefaultMeasure(EQUIPMENT_BY_IMPLEMENT[implement]),
-    steps: [...setupSteps, ...family.steps, ...(isUnilateral ? [OTHER_SIDE_STEP] : [])],
+    steps: steps.filter((step) => step !== undefined),
     cues: family.cues,
     demo: { id: fields.demoId, implement, singleArm, singleLeg, alternating, grip, stance, isHeld },
-    variationNote,
+    variationNote: entry.setupNote ?? entry.executionNote ?? null,
     demoUrl: null,
     custom: false,
   };
@@ -57,8 +52,7 @@ function createExercise(
 
 /** Returns one exercise for each variant and each variation that `family` lists. */
 export function expandFamily(family: ExerciseFamily): BuiltInExercise[] {
-  return family.variants.flatMap((variant) => [
-    createExercise(family, variant, variant, null),
-    ...(variant.variations ?? []).map((variation) => createExercise(family, variant, variation, variation.note)),
-  ]);
+  return family.variants.flatMap((variant) =>
+    [variant, ...(variant.variations ?? [])].map((entry) => createExercise(family, variant, entry)),
+  );
 }

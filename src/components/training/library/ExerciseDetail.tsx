@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { ExerciseProgress } from '@/components/training/ExerciseProgress';
 import { ListCard } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/Section';
 import { findBuiltInExercise } from '@core/training/catalog/builtInExercises';
@@ -30,6 +31,7 @@ export function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactEleme
       ) : (
         <CustomExerciseActions exerciseId={exercise.id} />
       )}
+      <ExerciseProgress exerciseId={exercise.id} />
       <Section title="Alternatives">
         <ListCard>
           {alternatives.map((alternative) => (
