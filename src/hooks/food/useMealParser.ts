@@ -1,4 +1,5 @@
 import { addDays } from '@core/dates/localDate';
+import { getTextIntent, type TextIntent } from '@core/nutrition/diary/textIntent';
 import { parseMealText } from '@core/nutrition/matching/parseMealText';
 import { useCallback } from 'react';
 
@@ -8,14 +9,10 @@ import { getDeviceLocale } from '@/lib/locale';
 import { useToday } from '../useNow';
 import { useFoodIndex } from './useFoodIndex';
 
-export interface TypedMeal {
+export interface TypedMeal extends TextIntent {
   items: SourcedItem[];
   /** The day and meal that the text names. */
   statedSlot: Partial<MealSlot>;
-  /** False for a bare food name, which is a search. True with an amount, several foods or calories. */
-  isLoggable: boolean;
-  /** The text to search for: a single food's name without its amount. Empty for a quick add. */
-  query: string;
 }
 
 /** Returns the function that reads a typed or spoken meal against the phone's food index. */
@@ -25,15 +22,11 @@ export function useMealParser(): (text: string) => TypedMeal {
   return useCallback(
     (text) => {
       const parsedMeal = parseMealText(index, text, getDeviceLocale());
-      const { items, quickAdd, meal, dayOffset } = parsedMeal;
-      const singleItem = items.length === 1 ? items[0] : undefined;
-      const hasAmount = singleItem !== undefined && singleItem.text !== singleItem.name;
-      return {
-        items: listTypedItems(parsedMeal),
-        statedSlot: { ...(meal && { meal }), ...(dayOffset !== 0 && { date: addDays(today, dayOffset) }) },
-        isLoggable: quickAdd !== null || items.length > 1 || hasAmount,
-        query: quickAdd ? '' : (singleItem?.name ?? text.trim()),
-      };
+      const { meal, dayOffset } = parsedMeal;
+      const items = listTypedItems(parsedMeal);
+      const statedSlot = { ...(meal && { meal }), ...(dayOffset !== 0 && { date: addDays(today, dayOffset) }) };
+      // Without a food, "breakfast" is the start of a search instead of a choice of meal.
+      return { ...getTextIntent(text, parsedMeal), items, statedSlot: items.length > 0 ? statedSlot : {} };
     },
     [index, today],
   );

@@ -39,7 +39,7 @@ test.each([
   [{ name: '  ' }, { name: 'Give this food a name.' }],
   [{ barcode: '12ab' }, { barcode: 'A barcode has 6 to 14 digits.' }],
   [{ servingGrams: '0' }, { servingGrams: 'Enter 1 to 5,000 g.' }],
-  [{ proteinG: '' }, { proteinG: 'Enter a number, or 0.' }],
+  [{ proteinG: '' }, { proteinG: 'Enter a number, 0 for none.' }],
   [{ energy: '425' }, { energy: 'Too much for 40 g.' }],
   [
     { proteinG: '30' },

@@ -10,6 +10,8 @@ test.each([
   [100, { label: 'large', grams: 50 }, '2 large · 100 g'],
   [60, { label: 'slice', grams: 30 }, '2 slices · 60 g'],
   [500, { label: 'glass', grams: 250 }, '2 glasses · 500 g'],
+  [170, { label: 'patty', grams: 85 }, '2 patties · 170 g'],
+  [30, { label: 'leaf', grams: 10 }, '3 leaves · 30 g'],
   [120, { label: 'cup', grams: 240 }, '½ cup · 120 g'],
   [320, { label: 'cup, chopped', grams: 240 }, '1⅓ cups, chopped · 320 g'],
   [18, { label: 'tbsp', grams: 15 }, '1.2 tbsp · 18 g'],

@@ -78,7 +78,7 @@ function parseDensity(
     const value = parseNumber(input[field], locale);
     const per100g =
       value === null || basisGrams === null ? 0 : roundToDecimals((value * unitFactor * 100) / basisGrams, 6);
-    if (value === null) errors[field] = 'Enter a number, or 0.';
+    if (value === null) errors[field] = 'Enter a number, 0 for none.';
     else if (per100g > max) errors[field] = excessMessage;
     return per100g;
   }

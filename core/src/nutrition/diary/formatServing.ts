@@ -5,9 +5,11 @@ import { formatNumber } from '../../units/formatNumber';
 /** Keyed by hundredths. */
 const FRACTION_CHARACTERS: Record<number, string> = { 25: '¼', 33: '⅓', 50: '½', 67: '⅔', 75: '¾' };
 
-/** Labels also hold sizes and abbreviations ("large", "tbsp"), so only these nouns take a plural. */
-const COUNTABLE_NOUN_PATTERN =
-  /^(?:(?:small|medium|large|thin|thick) )?(?:bag|ball|bar|biscuit|block|bottle|bowl|breast|bunch|can|chop|clove|container|cookie|cracker|cube|cup|drumstick|ear|egg|fillet|fruit|glass|grape|handful|head|jar|link|mug|nut|package|packet|piece|pinch|pint|plate|ring|roll|sandwich|scoop|serving|sheet|shot|skewer|slice|spear|splash|sprig|square|stalk|steak|stick|strip|thigh|wedge|wing)(?=$|,| \()/;
+/** A label's noun, when it is one word after an optional size: "slice", "large bowl", "cup, chopped". */
+const LABEL_NOUN_PATTERN = /^(?:(?:small|medium|large|thin|thick) )?[a-zà-ÿ]+(?=$|,| \()/;
+/** Sizes, abbreviations and words that are plural already. */
+const INVARIABLE_LABEL_PATTERN =
+  /^(?:tbsp|tsp|oz|lb|ml|cl|dl|l|g|mini|small|medium|regular|large|jumbo|thin|thick|whole|each|shrimp|.*[^s]s)$/;
 
 /** Returns "2", "½", "1⅓" or "1.2". */
 export function formatUnitCount(count: number): string {
@@ -17,9 +19,14 @@ export function formatUnitCount(count: number): string {
   return `${Math.floor(hundredths / 100) || ''}${fraction}`;
 }
 
+function pluralizeNoun(noun: string): string {
+  if (INVARIABLE_LABEL_PATTERN.test(noun)) return noun;
+  if (/(?:ss|ch|sh|x|ato)$/.test(noun)) return `${noun}es`;
+  return `${noun.replace(/([^aeiou])y$/, '$1ie').replace(/([al])f$/, '$1ve')}s`;
+}
+
 export function formatUnitLabel(label: string, count: number): string {
-  if (roundToDecimals(count, 2) <= 1) return label;
-  return label.replace(COUNTABLE_NOUN_PATTERN, (noun) => (/(ss|ch|sh)$/.test(noun) ? `${noun}es` : `${noun}s`));
+  return roundToDecimals(count, 2) <= 1 ? label : label.replace(LABEL_NOUN_PATTERN, pluralizeNoun);
 }
 
 export function formatGrams(grams: number): string {

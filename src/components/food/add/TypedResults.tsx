@@ -1,13 +1,13 @@
 import { findItemProblem } from '@core/nutrition/diary/draftItems';
 import type { ReactElement } from 'react';
 
+import { Skeleton } from '@/components/ui/feedback/Skeleton';
 import { ListCard } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/Section';
 import { Text } from '@/components/ui/Text';
 import type { AddFoodState } from '@/hooks/food/useAddFood';
 import { useSavedMealChoices, useSearchChoices } from '@/hooks/food/useFoodChoices';
 import { useFoodIndex } from '@/hooks/food/useFoodIndex';
-import { Skeleton } from '@/components/ui/feedback/Skeleton';
 
 import { ItemBadges } from '../items/ItemBadges';
 import { ItemProblemText } from '../items/ItemProblemText';
@@ -30,7 +30,7 @@ function TypedMealPreview({ state }: { state: AddFoodState }): ReactElement {
       </ListCard>
       <Text variant="caption" color="textTertiary">
         {query === ''
-          ? 'A name and macros are optional: “pizza 450 kcal 20p 50c 18f”.'
+          ? 'You can also type “pizza 450 kcal 20p 50c 18f”.'
           : 'Tap a food to change its amount or swap it.'}
       </Text>
     </Section>
@@ -44,12 +44,13 @@ function SearchResults({ state }: { state: AddFoodState }): ReactElement {
   const search = useSearchChoices(query, typedItem);
   const savedMeals = useSavedMealChoices(query);
   const choices = search.choices.filter(({ key }) => key !== typedItem?.foodItemId);
-  const hasNoMatch = !search.isSearching && search.choices.length + savedMeals.length === 0 && !typedItem?.foodItemId;
+  const hasNoMatch =
+    isSingleFood && !search.isSearching && search.choices.length + savedMeals.length === 0 && !typedItem?.foodItemId;
   return (
     <>
       <ChoiceSection title="Saved meals" choices={savedMeals} state={state} />
       <ChoiceSection title={isLoggable ? 'Or did you mean' : 'Foods'} choices={choices} state={state} />
-      {isSingleFood && (
+      {(isSingleFood || !state.canLog) && (
         <>
           <SearchStatus search={search} />
           <OtherWaysSection title={hasNoMatch ? 'No food by that name' : 'Not what you ate?'} state={state} />

@@ -1,6 +1,6 @@
 import type { BarcodeScanningResult, BarcodeType } from 'expo-camera';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { CameraViewfinder } from '@/components/capture/CameraViewfinder';
 import { Button } from '@/components/ui/controls/Button';
@@ -20,6 +20,7 @@ const ERROR_MESSAGES = { network_error: 'This isn’t one of your own foods, and
 export function BarcodeScreen(): ReactElement {
   const lookup = useBarcodeLookup();
   const { canUseCamera } = useCaptureMethods();
+  const lastScannedCodeRef = useRef('');
   const [code, setCode] = useState('');
   const [isTyping, setIsTyping] = useState(false);
 
@@ -31,7 +32,8 @@ export function BarcodeScreen(): ReactElement {
 
   function handleScan({ data }: BarcodeScanningResult): void {
     // The camera reports a code on every frame that shows it.
-    if (data === code || isTyping || lookup.isPending) return;
+    if (data === lastScannedCodeRef.current) return;
+    lastScannedCodeRef.current = data;
     playSelectionHaptic();
     lookUpCode(data);
   }
@@ -61,7 +63,7 @@ export function BarcodeScreen(): ReactElement {
         hint={code || 'Line up the barcode'}
         barcodeTypes={BARCODE_TYPES}
         typeInsteadLabel="Type the code"
-        onBarcodeScanned={handleScan}
+        onBarcodeScanned={isTyping || lookup.isPending ? undefined : handleScan}
         onTypeInstead={() => setIsTyping(true)}
       />
       <BarcodeEntrySheet visible={isTyping} onSubmit={lookUpCode} onClose={() => setIsTyping(false)} />

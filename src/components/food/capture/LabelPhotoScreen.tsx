@@ -3,6 +3,7 @@ import { formatInputNumber } from '@core/units/formatNumber';
 import type { ReactElement } from 'react';
 
 import { PhotoCaptureScreen } from '@/components/capture/PhotoCaptureScreen';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useApi } from '@/hooks/useMember';
 import { readData } from '@/lib/api/apiClient';
 import type { ApiSchemas } from '@/lib/api/apiTypes';
@@ -36,6 +37,8 @@ interface LabelPhotoScreenProps {
 
 export function LabelPhotoScreen({ input, onFinish }: LabelPhotoScreenProps): ReactElement {
   const api = useApi();
+  const cancelScan = (): void => onFinish(input);
+  useBackButton(cancelScan);
   return (
     <PhotoCaptureScreen
       title="Scan the label"
@@ -45,8 +48,8 @@ export function LabelPhotoScreen({ input, onFinish }: LabelPhotoScreenProps): Re
       errorMessages={ERROR_MESSAGES}
       sendRequest={(mediaIds) => readData(api.POST('/coach/nutrition-label', { body: { mediaIds } }))}
       onResult={(label) => onFinish(applyLabel(input, label))}
-      onTypeInstead={() => onFinish(input)}
-      onClose={() => onFinish(input)}
+      onTypeInstead={cancelScan}
+      onClose={cancelScan}
     />
   );
 }

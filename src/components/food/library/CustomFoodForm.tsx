@@ -9,10 +9,10 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { FieldError } from '@/components/ui/controls/TextField';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/ui/layout/ScreenScroll';
-import { Text } from '@/components/ui/Text';
 import { useCaptureMethods } from '@/hooks/capture/useCaptureMethods';
 import { useSaveAndClose } from '@/hooks/food/useSaveAndClose';
 import { getDeviceLocale } from '@/lib/locale';
@@ -68,11 +68,7 @@ export function CustomFoodForm({
   );
   const footer = (
     <>
-      {showsErrors && !fields && (
-        <Text variant="caption" color="danger">
-          Check the marked fields to save.
-        </Text>
-      )}
+      {showsErrors && !fields && <FieldError message="Check the marked fields to save." />}
       <Button label="Save food" onPress={saveFood} />
     </>
   );

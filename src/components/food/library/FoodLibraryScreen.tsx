@@ -2,13 +2,12 @@ import { sortItems } from '@core/collections/lists';
 import { convertServingToDraftItem, createDraftItem } from '@core/nutrition/diary/draftItems';
 import { convertFoodItemToFood } from '@core/nutrition/diary/memberFoods';
 import { normalizeText } from '@core/text/normalizeText';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { TabSegments } from '@/components/shell/TabSegments';
 import { Button } from '@/components/ui/controls/Button';
@@ -76,13 +75,12 @@ export function FoodLibraryScreen(): ReactElement {
       footer={<Button icon={Plus} label={createLabel} onPress={() => router.push(`${editorPath}/new`)} />}
     >
       <TabSegments segments={SEGMENTS} value={segment} onChange={setSegment} />
-      <FlashList
+      <FlatList
         key={segment}
         {...refreshProps}
         data={rows}
         keyExtractor={({ key }) => key}
         ListEmptyComponent={<EmptyState color="nutrition" {...emptyState} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <View style={styles.row}>

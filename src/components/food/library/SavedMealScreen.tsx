@@ -10,11 +10,10 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
-import { TextField } from '@/components/ui/controls/TextField';
+import { FieldError, TextField } from '@/components/ui/controls/TextField';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/ui/layout/ScreenScroll';
-import { Text } from '@/components/ui/Text';
 import { useFoodIndex } from '@/hooks/food/useFoodIndex';
 import { useLastPresentValue } from '@/hooks/food/useLastPresentValue';
 import { useMealSlotParams } from '@/hooks/food/useMealSlotParams';
@@ -74,11 +73,7 @@ function SavedMealEditor({
   const footer = (
     <>
       <TotalsRow items={items} />
-      {showsErrors && itemsError && (
-        <Text variant="caption" color="danger" role="alert">
-          {itemsError}
-        </Text>
-      )}
+      {showsErrors && <FieldError message={itemsError} />}
       <Button label="Save meal" onPress={saveMeal} />
     </>
   );

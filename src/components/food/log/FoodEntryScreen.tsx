@@ -11,10 +11,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
+import { Chip } from '@/components/ui/controls/Chip';
 import { DateChip } from '@/components/ui/controls/DateTimeChips';
 import { IconButton } from '@/components/ui/controls/IconButton';
-import { ListCard } from '@/components/ui/layout/Card';
-import { ListRow } from '@/components/ui/layout/ListRow';
+import { Row } from '@/components/ui/layout/Flex';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/ui/layout/ScreenScroll';
@@ -27,6 +27,7 @@ import { FoodItemCard } from '../items/FoodItemCard';
 import { MealChip } from '../items/MealChip';
 import { TotalsRow } from '../items/TotalsRow';
 import { MissingFoodScreen } from '../MissingFoodScreen';
+import { TargetShareSection } from './TargetShareSection';
 import { TransferSheet } from './TransferSheet';
 
 const TITLE = 'Edit entry';
@@ -64,25 +65,12 @@ function EntryEditor({ entry }: { entry: FoodEntry }): ReactElement {
     <Screen header={<ScreenHeader isModal title={TITLE} trailing={deleteButton} />} footer={footer}>
       <ScreenScroll>
         <FoodItemCard item={item} onChange={(nextItem) => setEdits({ ...edits, item: nextItem })} />
-        <ListCard>
-          <ListRow
-            title="Meal"
-            control={<MealChip value={meal} onChange={(nextMeal) => setEdits({ ...edits, meal: nextMeal })} />}
-          />
-          <ListRow
-            title="Day"
-            control={
-              <DateChip label="Day" value={localDate} onChange={(date) => setEdits({ ...edits, localDate: date })} />
-            }
-          />
-        </ListCard>
-        <Button
-          icon={Copy}
-          label="Copy to another meal"
-          variant="secondary"
-          disabled={!isValid}
-          onPress={() => setIsCopying(true)}
-        />
+        <Row gap={6} wrap>
+          <MealChip value={meal} onChange={(nextMeal) => setEdits({ ...edits, meal: nextMeal })} />
+          <DateChip label="Day" value={localDate} onChange={(date) => setEdits({ ...edits, localDate: date })} />
+          {isValid && <Chip icon={Copy} label="Copy" onPress={() => setIsCopying(true)} />}
+        </Row>
+        <TargetShareSection item={item} date={localDate} />
       </ScreenScroll>
       {isCopying && (
         <TransferSheet operation="copy" entries={[record]} meal={meal} onClose={() => setIsCopying(false)} />

@@ -12,15 +12,13 @@ import { ListCard } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { useToday } from '@/hooks/useNow';
 import { useIsHistoryLoaded, useRecordsBetween } from '@/hooks/useRecords';
+import { RECENT_DAY_COUNT } from '@/storage/recordCache';
 
 import { DayMacrosCard } from '../DayMacrosCard';
 import { UnsavedMeals } from '../review/UnsavedMeals';
 import { MealCard } from './MealCard';
 import { TransferSheet } from './TransferSheet';
 import { WeekSelector } from './WeekSelector';
-
-/** The record store loads at least this many days before the first render. */
-const PRELOADED_DAY_COUNT = 30;
 
 function DayLog({ date }: { date: LocalDate }): ReactElement {
   const entries = useRecordsBetween('food-entries', date, date);
@@ -43,7 +41,7 @@ function DayLog({ date }: { date: LocalDate }): ReactElement {
 
 export function FoodLogSegment({ date }: { date: LocalDate }): ReactElement {
   const today = useToday();
-  const isDayLoaded = useIsHistoryLoaded() || date >= addDays(today, -PRELOADED_DAY_COUNT);
+  const isDayLoaded = useIsHistoryLoaded() || date >= addDays(today, -RECENT_DAY_COUNT);
   // Today is the absence of the parameter, so that the log follows the clock past midnight.
   const selectDate = (nextDate: LocalDate): void =>
     router.setParams({ date: nextDate === today ? undefined : nextDate });

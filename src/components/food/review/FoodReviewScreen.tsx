@@ -15,6 +15,7 @@ import { useDayBalance } from '@/hooks/food/useDayBalance';
 import { useFoodReviews } from '@/hooks/food/useFoodDrafts';
 import { useLastPresentValue } from '@/hooks/food/useLastPresentValue';
 import { useLogServings } from '@/hooks/food/useLogServings';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useToday } from '@/hooks/useNow';
 import { closeFoodScreens } from '@/lib/food/closeFoodScreens';
 import { describeMealSlot } from '@/lib/food/describeLog';
@@ -83,6 +84,8 @@ function ReviewEditor({ review }: { review: FoodReview }): ReactElement {
       action: { label: 'Discard', onPress: () => removeReview(id) },
     });
   }
+
+  useBackButton(closeReview);
 
   const mealChip = <MealChip value={meal} onChange={(nextMeal) => updateReview(id, () => ({ meal: nextMeal }))} />;
   return (
