@@ -6,3 +6,8 @@ CREATE TABLE media (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)
 );
+
+-- The media subdirectories of deleted accounts. A row stays until its directory is removed.
+CREATE TABLE media_deletion_jobs (
+  directory_name uuid PRIMARY KEY
+);

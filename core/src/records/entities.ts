@@ -39,5 +39,11 @@ export type RecordWrite = { [Name in EntityName]: { entity: Name; record: Entity
 
 /** A record to create, replace or, with `isDeleted`, delete. */
 export type RecordChange = {
-  [Name in EntityName]: { entity: Name; record: UnsavedRecord<EntityRecord<Name>>; isDeleted?: boolean };
+  [Name in EntityName]: {
+    entity: Name;
+    record: UnsavedRecord<EntityRecord<Name>>;
+    isDeleted?: boolean;
+    /** Backdates a new record, so that an import loses to an edit or a deletion made on another phone. */
+    updatedAt?: string;
+  };
 }[EntityName];

@@ -11,8 +11,12 @@ export function getMediaUrl(mediaId: string): string {
 }
 
 /** Each member has one subdirectory, which account deletion removes. */
+export function getMemberMediaDirectory(mediaDirectory: string, userId: string): string {
+  return path.join(mediaDirectory, userId);
+}
+
 export function getMediaPath(mediaDirectory: string, userId: string, mediaId: string, extension: string): string {
-  return path.join(mediaDirectory, userId, `${mediaId}.${extension}`);
+  return path.join(getMemberMediaDirectory(mediaDirectory, userId), `${mediaId}.${extension}`);
 }
 
 /** Returns the new media id. The row is written first, so that the purge job finds a partly written file. */

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { ENTITY_NAMES, type EntityName, type EntityRecord } from '@core/records/entities';
 import { describe, expect, test } from 'vitest';
 
