@@ -2,11 +2,10 @@ import { sortItems } from '../../collections/lists';
 import type { CardioActivity } from '../../plan/goalOptions';
 import type { PlanItem } from '../../records/schemas/workout';
 import { normalizeText } from '../../text/normalizeText';
-import { findBuiltInExercise } from '../catalog/builtInExercises';
 import type { Exercise } from '../exerciseOptions';
 import { matchExercise } from '../matchExercise';
 import type { ItemTarget } from '../schedule/editPlanDay';
-import { createDefaultItem } from '../schedule/planItems';
+import { createDefaultItem, isTimed } from '../schedule/planItems';
 import { MAX_WORKOUT_EXERCISES, SET_COUNT_RANGE } from '../setRanges';
 import { EMPTY_SET_VALUES, type PerformedExercise, type SetValues } from '../workoutRecords';
 
@@ -28,32 +27,58 @@ export interface WorkoutDraft {
   cardio: { activity: CardioActivity | null; durationSeconds: number | null; distanceMeters: number | null } | null;
 }
 
+export const MAX_WORKOUT_PHOTO_COUNT = 3;
 const UNMATCHED_TARGET: ItemTarget = { sets: 3, reps: 10, weightKg: null, durationSeconds: null };
 
 export function createDraftSets({ sets, reps, weightKg, durationSeconds }: ItemTarget): SetValues[] {
   return Array.from({ length: sets }, () => ({ ...EMPTY_SET_VALUES, reps, weightKg: weightKg ?? 0, durationSeconds }));
 }
 
-/** Matches names to the member's own exercises, then to the library. Repeats of one exercise are merged. */
+/** Joins the sets of an exercise that is listed more than once. */
+export function mergeDraftExercises(exercises: readonly DraftExercise[]): DraftExercise[] {
+  const exercisesByKey = new Map<string, DraftExercise>();
+  for (const exercise of exercises) {
+    const key = exercise.exerciseId ?? normalizeText(exercise.name);
+    exercisesByKey.set(key, { ...exercise, sets: [...(exercisesByKey.get(key)?.sets ?? []), ...exercise.sets] });
+  }
+  return [...exercisesByKey.values()].slice(0, MAX_WORKOUT_EXERCISES);
+}
+
+/** Matches names to the member's own exercises, then to the library. An exercise without sets gets the default ones. */
 export function matchWrittenExercises(
   writtenExercises: readonly WrittenExercise[],
   customExercises: readonly Exercise[],
 ): DraftExercise[] {
-  const customIdsByName = new Map(customExercises.map(({ name, id }) => [normalizeText(name), id]));
-  const exercisesByKey = new Map<string, DraftExercise>();
-  for (const { name, sets } of writtenExercises) {
-    const exerciseId = customIdsByName.get(normalizeText(name)) ?? matchExercise(name)?.id ?? null;
-    const key = exerciseId ?? normalizeText(name);
-    exercisesByKey.set(key, { name, exerciseId, sets: [...(exercisesByKey.get(key)?.sets ?? []), ...sets] });
-  }
-  return [...exercisesByKey.values()].slice(0, MAX_WORKOUT_EXERCISES).map((exercise) => {
-    if (exercise.sets.length > 0) return exercise;
-    const builtInExercise = findBuiltInExercise(exercise.exerciseId ?? '');
-    return {
-      ...exercise,
-      sets: createDraftSets(builtInExercise ? createDefaultItem(builtInExercise) : UNMATCHED_TARGET),
-    };
-  });
+  const customExercisesByName = new Map(customExercises.map((exercise) => [normalizeText(exercise.name), exercise]));
+  return mergeDraftExercises(
+    writtenExercises.map(({ name, sets }) => {
+      const exercise = customExercisesByName.get(normalizeText(name)) ?? matchExercise(name);
+      const defaultSets = createDraftSets(exercise ? createDefaultItem(exercise) : UNMATCHED_TARGET);
+      return { name, exerciseId: exercise?.id ?? null, sets: sets.length > 0 ? sets : defaultSets };
+    }),
+  );
+}
+
+export function createDraftExercise(exercise: Exercise): DraftExercise {
+  return { name: exercise.name, exerciseId: exercise.id, sets: createDraftSets(createDefaultItem(exercise)) };
+}
+
+/** Keeps the written sets when `replacement` is measured alike, because a swap often only corrects the match. */
+export function swapDraftExercise({ sets }: DraftExercise, replacement: Exercise): DraftExercise {
+  const isMeasuredAlike = isTimed(replacement) === sets.some((set) => set.durationSeconds || set.distanceMeters);
+  return { ...createDraftExercise(replacement), ...(isMeasuredAlike && { sets }) };
+}
+
+/** Applies the changed values to every working set. Added sets repeat the last one, and warm-ups stay as they are. */
+export function updateDraftSets(sets: readonly SetValues[], changes: Partial<ItemTarget>): SetValues[] {
+  const workingSets = sets.filter((set) => !set.isWarmUp);
+  const { sets: setCount = workingSets.length, weightKg, ...values } = changes;
+  const updatedSets = Array.from({ length: setCount }, (_, index) => ({
+    ...(workingSets[index] ?? workingSets.at(-1) ?? EMPTY_SET_VALUES),
+    ...values,
+    ...(weightKg !== undefined && { weightKg: weightKg ?? 0 }),
+  }));
+  return [...sets.filter((set) => set.isWarmUp), ...updatedSets];
 }
 
 /** Reduces sets to one target: the number of working sets, with the heaviest one's values. */
