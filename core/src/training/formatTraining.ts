@@ -61,7 +61,10 @@ export function formatPace(
 }
 
 /** Returns "3 × 5 at 105 kg", "3 × 10" or "3 × 30 s". */
-export function formatTarget({ sets, reps, weightKg, durationSeconds }: PlanItem, units: UnitSystem): string {
+export function formatTarget(
+  { sets, reps, weightKg, durationSeconds }: Omit<PlanItem, 'exerciseId'>,
+  units: UnitSystem,
+): string {
   const volumeText = `${sets} × ${durationSeconds ? formatSeconds(durationSeconds) : reps}`;
   return weightKg ? `${volumeText} at ${formatLoad(weightKg, units)}` : volumeText;
 }
@@ -74,6 +77,14 @@ export function formatSet({ reps, weightKg, durationSeconds, distanceMeters }: S
   ].join(' in ');
   if (weightKg > 0) return `${formatLoad(weightKg, units)} × ${extentText || reps}`;
   return extentText || `${reps} ${reps === 1 ? 'rep' : 'reps'}`;
+}
+
+/** Returns "3 × 5 at 100 kg" for identical sets, and lists any others. */
+export function formatSets(sets: readonly SetValues[], units: UnitSystem): string {
+  const setTexts = sets.map((set) => `${formatSet(set, units)}${set.isWarmUp ? ' (warm-up)' : ''}`);
+  const [firstSet] = sets;
+  const isUniform = firstSet && !firstSet.distanceMeters && new Set(setTexts).size === 1;
+  return isUniform ? formatTarget({ ...firstSet, sets: sets.length }, units) : setTexts.join(', ');
 }
 
 export function formatRecordValue({ kind, value, set }: PersonalRecord, units: UnitSystem): string {

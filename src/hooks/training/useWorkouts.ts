@@ -29,3 +29,10 @@ export function useWorkouts(from: LocalDate, to: LocalDate): WorkoutProgress[] {
 export function useUpcomingPlanDays(): readonly PlanDay[] {
   return useRecordsBetween('workout-plan-days', useToday(), LAST_SUPPORTED_DATE);
 }
+
+/** Returns today's first unfinished workout, or a finished one when none is left. Null is a rest day. */
+export function useTodaysWorkout(): WorkoutProgress | null {
+  const today = useToday();
+  const workouts = useWorkouts(today, today).filter(({ day }) => !day.isSkipped);
+  return workouts.find((workout) => !workout.isComplete) ?? workouts[0] ?? null;
+}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { ChapterTimeline } from '@/components/plan/ChapterTimeline';
-import { SyncedScroll } from '@/components/shell/SyncedScroll';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { TabSegments } from '@/components/shell/TabSegments';
+import { HistorySegment } from '@/components/training/HistorySegment';
 import { LibrarySegment } from '@/components/training/library/LibrarySegment';
+import { PlanSegment } from '@/components/training/PlanSegment';
+import { TodaySegment } from '@/components/training/TodaySegment';
 import { Screen } from '@/components/ui/layout/Screen';
 import { useActiveGoal } from '@/hooks/plan/useGoal';
 import { useSegment } from '@/hooks/useSegment';
@@ -17,11 +18,9 @@ export default function TrainingRoute(): ReactElement {
   return (
     <Screen isTab header={<TabHeader overline={goal?.statement ?? 'No goal yet'} title="Training" />}>
       <TabSegments segments={SEGMENTS} value={segment} onChange={setSegment} />
-      {segment === 'plan' && goal && (
-        <SyncedScroll>
-          <ChapterTimeline goal={goal} />
-        </SyncedScroll>
-      )}
+      {segment === 'today' && <TodaySegment />}
+      {segment === 'plan' && <PlanSegment />}
+      {segment === 'history' && <HistorySegment />}
       {segment === 'library' && <LibrarySegment />}
     </Screen>
   );

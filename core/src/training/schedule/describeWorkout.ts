@@ -1,7 +1,7 @@
 import { roundToStep } from '../../math/rounding';
 import { sumValues } from '../../math/statistics';
-import type { PlanItem } from '../../records/schemas/workout';
 import { formatCount, formatMinutes } from '../../units/formatNumber';
+import { getLighterSetCount } from '../progression/prescribeWorkout';
 import { getRestSeconds } from '../session/nextSet';
 import type { PlanDay } from '../workoutRecords';
 import type { WorkoutProgress } from './workoutProgress';
@@ -24,10 +24,10 @@ export function describeProgress({ day, plannedAmount, doneAmount, isComplete }:
 }
 
 /** Estimates a strength workout's length, rest included, to the nearest five minutes. */
-export function estimateWorkoutMinutes(items: readonly PlanItem[]): number {
-  const exerciseSeconds = items.map(
-    (item) =>
-      EXERCISE_SETUP_SECONDS + item.sets * ((item.durationSeconds ?? TYPICAL_SET_SECONDS) + getRestSeconds(item)),
-  );
+export function estimateWorkoutMinutes({ day, isLighter }: WorkoutProgress): number {
+  const exerciseSeconds = day.items.map((item) => {
+    const setSeconds = (item.durationSeconds ?? TYPICAL_SET_SECONDS) + getRestSeconds(item);
+    return EXERCISE_SETUP_SECONDS + setSeconds * (isLighter ? getLighterSetCount(item.sets) : item.sets);
+  });
   return roundToStep(sumValues(exerciseSeconds) / 60, 5);
 }

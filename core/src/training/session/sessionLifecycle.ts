@@ -1,4 +1,4 @@
-import { getLocalDate, HOUR_MS, type LocalDate, MINUTE_MS } from '../../dates/localDate';
+import { getLocalDate, getLocalInstant, getTimeOfDay, HOUR_MS, type LocalDate, MINUTE_MS } from '../../dates/localDate';
 import type { RecordChange } from '../../records/entities';
 import { prescribeWorkout, type TrainingContext } from '../progression/prescribeWorkout';
 import type { ScheduledWorkout } from '../schedule/scheduledWorkouts';
@@ -25,6 +25,14 @@ export function createStartedSession(fields: Partial<Session> & { id: string }, 
     startedAt: now.toISOString(),
     localDate: getLocalDate(now),
   });
+}
+
+/** Returns a finished session that ended at `now`, or at that time of day on an earlier `fields.localDate`. */
+export function createPastSession(fields: Partial<Session> & { id: string }, now: Date): Session {
+  const localDate = fields.localDate ?? getLocalDate(now);
+  const startMs = getLocalInstant(localDate, getTimeOfDay(now)).getTime() - (fields.durationSeconds ?? 0) * 1000;
+  const startedAt = new Date(Math.max(startMs, getLocalInstant(localDate, '00:00').getTime())).toISOString();
+  return createSession({ ...fields, localDate, startedAt });
 }
 
 /** Returns the fields of a session for `workout`, and the change that brings a workout of another date to `today`. */

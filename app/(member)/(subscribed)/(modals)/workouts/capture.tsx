@@ -1,0 +1,1 @@
+export { WorkoutCaptureScreen as default } from '@/components/training/capture/WorkoutCaptureScreen';

@@ -1,0 +1,1 @@
+export { WorkoutDraftScreen as default } from '@/components/training/capture/WorkoutDraftScreen';

@@ -1,0 +1,12 @@
+import { useCallback, useState } from 'react';
+
+import { useAdapters } from '../useAdapters';
+import { useForegroundEffect } from '../useForegroundEffect';
+
+/** False once the member has refused location. It follows changes made in the system settings. */
+export function useCanUseGps(): boolean {
+  const { locationTracker } = useAdapters();
+  const [isRefused, setIsRefused] = useState(false);
+  useForegroundEffect(useCallback(() => locationTracker.isRefused().then(setIsRefused), [locationTracker]));
+  return !isRefused;
+}
