@@ -1,3 +1,0 @@
-export default function OnboardingRoute(): null {
-  return null;
-}
