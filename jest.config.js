@@ -1,5 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
+// A zone with daylight saving time and a UTC offset exposes date errors that UTC hides.
+process.env.TZ = 'America/New_York';
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@core/(.*)$': '<rootDir>/core/src/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'];
 const untranspiledPackages = [
@@ -26,10 +29,18 @@ module.exports = {
       modulePathIgnorePatterns,
     },
     {
+      displayName: 'sync',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/sync/**/*.test.ts'],
+      moduleNameMapper,
+      modulePathIgnorePatterns,
+    },
+    {
       displayName: 'app',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/test/sync/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
       transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
       transformIgnorePatterns: [`/node_modules/(?!(${untranspiledPackages.join('|')}))`],

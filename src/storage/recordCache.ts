@@ -7,7 +7,7 @@ import { createRecordIndex, getMonth } from './recordIndex';
 const KEY_PREFIX = 'records/';
 const CURSORS_KEY = 'cursors';
 /** Covers the longest window that Home reads. */
-const RECENT_DAY_COUNT = 30;
+export const RECENT_DAY_COUNT = 30;
 /** Start-up loads only the recent months of these entities. */
 const LARGE_ENTITIES: EntityName[] = [
   'food-entries',

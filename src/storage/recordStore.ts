@@ -60,8 +60,9 @@ export async function openRecordStore(storage: JsonStorage, getServerNow: () => 
     return new Date(Math.max(getServerNow().getTime(), earliestTime)).toISOString();
   }
 
-  function createWrite({ entity, record, isDeleted }: RecordChange): QueuedWrite {
-    const updatedAt = getNextUpdatedAt(view.getRecord(entity, record.id));
+  function createWrite({ entity, record, isDeleted, updatedAt: backdatedAt }: RecordChange): QueuedWrite {
+    const previousVersion = view.getRecord(entity, record.id);
+    const updatedAt = backdatedAt && !previousVersion ? backdatedAt : getNextUpdatedAt(previousVersion);
     return { entity, record: { ...record, updatedAt, deletedAt: isDeleted ? updatedAt : null }, error: null };
   }
 

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { OnboardingGate } from '@/components/account/onboarding/OnboardingGate';
 import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { getStackOptions } from '@/lib/navigation';
 
@@ -8,9 +9,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SubscribedLayout(): ReactElement {
   return (
-    <>
+    <OnboardingGate>
       <Stack screenOptions={getStackOptions} />
       <BackgroundTasks />
-    </>
+    </OnboardingGate>
   );
 }

@@ -18,6 +18,8 @@ export interface Session {
   api: ApiClient;
   /** Runs `sendRequest` with the access token, and once more after a refresh if the token has expired. */
   sendAuthorized: (sendRequest: (headers: HttpHeaders) => Promise<HttpResult>) => Promise<HttpResult>;
+  /** For a download, whose failure has no status to react to. Make an authorized request just before. */
+  getAuthorizationHeaders: () => HttpHeaders;
   /** Stops a refresh in flight from writing to the token store. */
   close: () => void;
 }
@@ -40,6 +42,10 @@ export function createSession(dependencies: SessionDependencies, initialCredenti
   let pendingRefresh: Promise<void> | null = null;
   let isClosed = false;
 
+  function getAuthorizationHeaders(): HttpHeaders {
+    return { Authorization: `Bearer ${credentials.accessToken}` };
+  }
+
   async function refreshTokens(): Promise<void> {
     try {
       const tokens = await readData(
@@ -56,8 +62,7 @@ export function createSession(dependencies: SessionDependencies, initialCredenti
   }
 
   async function sendWithRefresh(sendRequest: (headers: HttpHeaders) => Promise<HttpResult>): Promise<HttpResult> {
-    const sendWithCurrentToken = (): Promise<HttpResult> =>
-      requireSuccess(sendRequest({ Authorization: `Bearer ${credentials.accessToken}` }));
+    const sendWithCurrentToken = (): Promise<HttpResult> => requireSuccess(sendRequest(getAuthorizationHeaders()));
     const sentToken = credentials.accessToken;
     try {
       return await sendWithCurrentToken();
@@ -78,6 +83,7 @@ export function createSession(dependencies: SessionDependencies, initialCredenti
   return {
     state,
     sendAuthorized,
+    getAuthorizationHeaders,
     api: createApiClient(apiUrl, (request) =>
       sendAuthorized((headers) => transport({ ...request, headers: { ...request.headers, ...headers } })),
     ),

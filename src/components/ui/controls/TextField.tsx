@@ -26,6 +26,15 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+export function FieldError({ message }: { message?: string | null }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Text variant="caption" color="danger" role="alert">
+      {message}
+    </Text>
+  );
+}
+
 export function TextField({
   label,
   isLabelHidden,
@@ -82,11 +91,7 @@ export function TextField({
         {suffix ? <Text color="textTertiary">{suffix}</Text> : null}
         {trailing}
       </View>
-      {error ? (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <Text variant="caption" color="textTertiary">
           {hint}

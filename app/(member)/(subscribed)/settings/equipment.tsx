@@ -1,0 +1,1 @@
+export { EquipmentSettings as default } from '@/components/account/settings/EquipmentSettings';

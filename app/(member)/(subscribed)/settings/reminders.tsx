@@ -1,0 +1,1 @@
+export { ReminderSettings as default } from '@/components/account/settings/ReminderSettings';

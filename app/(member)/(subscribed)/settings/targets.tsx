@@ -1,0 +1,1 @@
+export { TargetSettings as default } from '@/components/account/settings/TargetSettings';

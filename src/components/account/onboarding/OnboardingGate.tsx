@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+
+import { StatusPage } from '@/components/shell/StatusPage';
+import { useSubscriptionStatus } from '@/hooks/account/useSubscriptionStatus';
+import { useDraft } from '@/hooks/useDraft';
+import { useRecords } from '@/hooks/useRecords';
+
+import { DisclaimerScreen } from './DisclaimerScreen';
+import { PaywallScreen } from './PaywallScreen';
+import { ProfileQuestions } from './ProfileQuestions';
+
+/** Shows the disclaimer, the paywall and the profile questions, each while it applies, and then its children. */
+export function OnboardingGate({ children }: PropsWithChildren): ReactNode {
+  const [profile] = useRecords('profiles');
+  const [subscriptionStatus, setSubscriptionStatus] = useSubscriptionStatus();
+  const [draftAcceptedAt, setDraftAcceptedAt] = useDraft<string>('disclaimer-accepted-at');
+  const [hasJustFinished, setHasJustFinished] = useState(false);
+  const disclaimerAcceptedAt = profile?.disclaimerAcceptedAt ?? draftAcceptedAt;
+
+  useEffect(() => {
+    if (hasJustFinished) router.push('/goal');
+  }, [hasJustFinished]);
+
+  if (!disclaimerAcceptedAt) return <DisclaimerScreen onAccept={() => setDraftAcceptedAt(new Date().toISOString())} />;
+  if (!subscriptionStatus) return <StatusPage title="One moment" message="Checking your subscription." />;
+  if (subscriptionStatus !== 'active')
+    return <PaywallScreen status={subscriptionStatus} onStatusChange={setSubscriptionStatus} />;
+  if (!profile)
+    return <ProfileQuestions disclaimerAcceptedAt={disclaimerAcceptedAt} onFinish={() => setHasJustFinished(true)} />;
+  return children;
+}
