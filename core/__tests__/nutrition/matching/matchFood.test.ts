@@ -58,6 +58,7 @@ describe('matchFood', () => {
     ['shares only a broad kind', 'white salad'],
     ['is only a USDA category', 'soup'],
     ['has an unknown word', 'coronation chicken'],
+    ['is a short word one letter from a food', 'perch'],
     ['is empty', ''],
   ])('returns null for a name that %s', (_, name) => {
     expect(matchFood(foodIndex, name)).toBeNull();

@@ -47,6 +47,7 @@ const MAX_EXTRA_TOKEN_COUNTS: Record<MatchContext, number> = { meal: 1, recipe: 
 const MIN_DESCRIPTION_COVERAGE = 0.5;
 const MAX_NAME_TOKEN_COUNT = 24;
 const MIN_CORRECTED_TOKEN_LENGTH = 5;
+const MIN_SUBSTITUTED_TOKEN_LENGTH = 7;
 /** A food of this energy density holds little water, so "dried" and "powdered" do not change it. */
 const DRY_FOOD_MIN_KCAL_PER_100G = 230;
 
@@ -160,10 +161,16 @@ function matchTokens(index: FoodIndex, tokens: string[], context: MatchContext):
   return plainMatch?.isComplete ? plainMatch : findBestMatch(index, entries, query);
 }
 
+/** In a short word, one replaced letter usually makes another word: "batter" is not a typo for "butter". */
+function isLikelyTypo(token: string, correction: string): boolean {
+  const isSubstitution = correction.length === token.length && !listTranspositions(token).includes(correction);
+  return !isSubstitution || token.length >= MIN_SUBSTITUTED_TOKEN_LENGTH;
+}
+
 function correctToken(index: FoodIndex, token: string): string {
   const isKnown = !isContentToken(token) || SIGNIFICANT_TOKENS.has(token) || findByToken(index, token).length > 0;
   if (isKnown || token.length < MIN_CORRECTED_TOKEN_LENGTH || getMaxEditDistance(token) === 0) return token;
-  const corrections = listCorrections(index, token, 1);
+  const corrections = listCorrections(index, token, 1).filter((correction) => isLikelyTypo(token, correction));
   return sortItems(corrections, (correction) => findByToken(index, correction).length, 'descending')[0] ?? token;
 }
 

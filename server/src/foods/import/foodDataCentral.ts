@@ -32,7 +32,7 @@ const portionSchema = z.object({
 });
 
 const recordSchema = z.object({
-  fdcId: z.int(),
+  fdcId: optionalNumberSchema.pipe(z.int()),
   description: optionalTextSchema,
   brandName: optionalTextSchema,
   brandOwner: optionalTextSchema,
@@ -49,7 +49,12 @@ const recordSchema = z.object({
 /** Streams the records of a download, which is one object with one array, such as `{"BrandedFoods": [...]}`. */
 export async function* readFoodDataCentralRecords(text: Readable): AsyncGenerator<unknown> {
   // A failure destroys the last stream, so the loop throws it.
-  const items = pipeline(text, Pick.withParser({ filter: /^\w+Foods$/ }), StreamArray.streamArray(), () => undefined);
+  const items = pipeline(
+    text,
+    Pick.withParser({ filter: /^\w+Foods$/, streamValues: false }),
+    StreamArray.streamArray(),
+    () => undefined,
+  );
   for await (const item of items as AsyncIterable<{ value: unknown }>) yield item.value;
 }
 
