@@ -31,13 +31,13 @@ const OUTLIER_LIMIT = 3;
 
 // Standard deviations. A share is relative to the prior, the day's intake or the body weight.
 const PRIOR_ERROR_SHARE = 0.11;
-const LOGGED_INTAKE_ERROR_SHARE = 0.1;
+const LOGGED_INTAKE_ERROR_SHARE = 0.13;
 const IMPUTED_INTAKE_ERROR_SHARE = 0.25;
 const DAILY_WATER_CHANGE_SHARE = 0.0045;
 const INITIAL_WATER_OFFSET_SHARE = 0.007;
 const INITIAL_MASS_ERROR_KG = 3;
 const SCALE_ERROR_KG = 0.1;
-const DAILY_EXPENDITURE_DRIFT_KCAL = 10;
+const DAILY_EXPENDITURE_DRIFT_KCAL = 14;
 
 /** The state is [tissue mass in kg, water offset in kg, expenditure in kcal a day]. */
 const EXPENDITURE_INDEX = 2;

@@ -30,13 +30,13 @@ function getPersistentNoise(name: string, daysAgo: number): number {
 
 /** Sleep, HRV, resting heart rate and mood move together, with one recovery level a day. */
 function listRecoveryReadings(daysAgo: number): DemoReading[] {
-  const level = getPersistentNoise('recovery', daysAgo);
+  const level = 0.35 * Math.cos(daysAgo * 0.7) + 0.3 * getNoise('recovery', daysAgo);
   const vary = (type: MetricType, mean: number, amplitude: number): number =>
     Math.round(mean + amplitude * (level + 0.4 * getNoise(type, daysAgo)));
   return [
     { type: 'sleep_min', value: vary('sleep_min', 440, 80), time: WAKE_TIME, source: 'oura' },
-    { type: 'hrv', value: vary('hrv', 60, 13), time: WAKE_TIME, source: 'health' },
-    { type: 'rhr', value: vary('rhr', 55, -4), time: WAKE_TIME, source: 'health' },
+    { type: 'hrv', value: vary('hrv', 61, 5), time: WAKE_TIME, source: 'health' },
+    { type: 'rhr', value: vary('rhr', 55, -2), time: WAKE_TIME, source: 'health' },
     { type: 'mood', value: clampValue(vary('mood', 3.8, 2), 1, 5), time: '09:15' },
   ];
 }

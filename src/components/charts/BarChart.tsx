@@ -13,6 +13,8 @@ import { type ChartSelection, PLOT_INSET, VALUE_TICK_COUNT } from './chartLayout
 import { sampleEvenly } from './downsample';
 
 const MAX_BAR_WIDTH = 40;
+/** Lets a round value just above the tallest bar have its grid line. */
+const HEADROOM_FACTOR = 1.08;
 const MIN_BAR_HEIGHT = 2;
 const LABEL_WIDTH = 60;
 /** An estimate that includes the gap between labels. */
@@ -61,7 +63,7 @@ export function BarChart({ label, bars, color, formatValue, formatTick, height =
   const [width, setWidth] = useState(0);
   const hasValues = bars.some((bar) => bar.value !== null);
   const maxValue = Math.max(1, ...bars.flatMap((bar) => [bar.value ?? 0, bar.target ?? 0]));
-  const yScale = scaleLinear([0, maxValue], [height, PLOT_INSET]);
+  const yScale = scaleLinear([0, maxValue * HEADROOM_FACTOR], [height, PLOT_INSET]);
   const slotWidth = width / Math.max(1, bars.length);
   const barWidth = Math.min(slotWidth * 0.76, MAX_BAR_WIDTH);
   const slots = bars.map((bar, index) => ({ bar, index, x: (index + 0.5) * slotWidth }));

@@ -15,7 +15,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Option } from '@/components/ui/controls/option';
 import { SelectChip } from '@/components/ui/controls/SelectChip';
-import { NumberField, type TextFieldProps } from '@/components/ui/controls/TextField';
+import { FieldError, NumberField, type TextFieldProps } from '@/components/ui/controls/TextField';
 import { Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
 import type { MetricForm } from '@/hooks/body/useMetricForm';
@@ -53,14 +53,6 @@ interface FieldsProps {
 
 function changeText({ values, changeValues }: MetricForm, field: keyof MetricTexts, text: string): void {
   changeValues({ texts: { ...values.texts, [field]: text } });
-}
-
-export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  return message ? (
-    <Text variant="caption" color="danger" role="alert">
-      {message}
-    </Text>
-  ) : null;
 }
 
 function ValueField({

@@ -14,6 +14,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/controls/Button';
 import { DateChip, TimeChip } from '@/components/ui/controls/DateTimeChips';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { FieldError } from '@/components/ui/controls/TextField';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Flex';
@@ -29,11 +30,11 @@ import { useToday } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecordsBetween } from '@/hooks/useRecords';
 import { closeScreen } from '@/lib/navigation';
+import { RECENT_DAY_COUNT } from '@/storage/recordCache';
 
 import { LOG_ACTION_LABELS, METRIC_KIND_HINTS, METRIC_KIND_ICONS } from '../metricAppearance';
-import { FieldError, MetricFields } from './MetricFields';
+import { MetricFields } from './MetricFields';
 
-const RECENT_DAY_COUNT = 30;
 const TIME_QUESTIONS: Partial<Record<MetricKind, string>> = { sleep: 'When did you wake up?', cycle: 'Which day?' };
 
 interface FormPartProps {
