@@ -1,6 +1,13 @@
 import { sortItems } from '../../collections/lists';
 import type { SearchableFood } from './commonFood';
-import { findByToken, getMaxEditDistance, listCorrections, type FoodIndex, type IndexedFood } from './foodIndex';
+import {
+  findByToken,
+  getMaxEditDistance,
+  listCorrections,
+  listTranspositions,
+  type FoodIndex,
+  type IndexedFood,
+} from './foodIndex';
 import { tokenizeFoodText } from './foodTokens';
 import { sortByCosts } from './sortByCosts';
 import {
