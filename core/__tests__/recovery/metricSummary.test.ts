@@ -48,6 +48,12 @@ test('blood pressure is outside the usual when only the diastolic value is', () 
   expect(getSummary('blood_pressure', metrics)).toMatchObject({ valueText: '121/95', readingText: 'Above your usual' });
 });
 
+test('glucose shows the latest reading, not the day’s median', () => {
+  expect(
+    getSummary('glucose', [createReading('glucose', 7.8, TODAY, '13:00'), createReading('glucose', 5)]).valueText,
+  ).toBe('7.8');
+});
+
 test('weight shows the true weight, the scale and the weekly rate in the member’s units', () => {
   const metrics = createSeries('weight', [80, null, null, 79.7, null, null, 79.4]);
   expect(getSummary('weight', metrics, IMPERIAL)).toMatchObject({

@@ -31,8 +31,8 @@ export interface ReconcileInput {
   sessions: readonly WorkoutSession[];
 }
 
-/** Older than any member's write, so that a new row loses to an edit or deletion that this phone has not pulled yet. */
-const NEW_ROW_UPDATED_AT = new Date(0).toISOString();
+/** Older than any member's write, so that an import loses to an edit or deletion that this phone has not pulled yet. */
+const IMPORT_UPDATED_AT = new Date(0).toISOString();
 
 function listTouchedSampleIds({ changedSamples, deletedSampleIds }: HealthChanges): string[] {
   return [...changedSamples.map((sample) => sample.id), ...deletedSampleIds];
@@ -74,7 +74,7 @@ function createRowChanges(
   if (!stored || stored.deletedAt) {
     const isDuplicate =
       change.entity === 'workout-sessions' && sessions.some((session) => isSameWorkout(session, change.record));
-    return isDuplicate ? [] : [{ ...change, updatedAt: NEW_ROW_UPDATED_AT }];
+    return isDuplicate ? [] : [change];
   }
   // A session is never overwritten, because its source does not show whether the member edited it.
   if (change.entity !== 'metrics' || !('at' in stored)) return [];
@@ -122,5 +122,8 @@ export function reconcileImport({ rows, storeChanges, links, getRecord, sessions
       changes.push(...createRowChanges(row, stored, remainingSessions));
     linksById.set(record.id, { entity, recordId: record.id, localDate: record.localDate, sampleIds, isRemoved: false });
   }
-  return { changes, links: [...linksById.values()] };
+  return {
+    changes: changes.map((change) => ({ ...change, updatedAt: IMPORT_UPDATED_AT })),
+    links: [...linksById.values()],
+  };
 }

@@ -1,4 +1,5 @@
 import { addDays, listDates, type LocalDate } from '../dates/localDate';
+import { roundToStep } from '../math/rounding';
 import type { Metric } from '../records/schemas/metric';
 import { WATER_GOAL_ML } from '../score/computeQScore';
 import { convertToDisplay, type DisplayUnit } from '../units/conversions';
@@ -6,6 +7,7 @@ import {
   formatCount,
   formatMinutes,
   formatNumber,
+  formatQuantity,
   formatSignedNumber,
   MISSING_VALUE_TEXT,
 } from '../units/formatNumber';
@@ -13,7 +15,7 @@ import { isInRange } from '../units/ranges';
 import { computeUsualCycleLength, getCycleDay, listCycleDays } from './cycle';
 import { type DailyValue, indexByDate, listDailyValues, listValues } from './dailyValues';
 import { formatMetricValue, getMetricUnit, type UnitPreferences } from './metricDisplay';
-import { formatPressure, listComparableMetrics } from './metricEntries';
+import { formatPressure, listComparableMetrics, listMetricEntries } from './metricEntries';
 import { METRIC_KIND_TYPES, type MetricKind } from './metricKinds';
 import type { MetricType } from './metricOptions';
 import { computeWeeklyRateKg, listTrueWeights } from './trueWeight';
@@ -21,6 +23,8 @@ import { computeUsualRange, type UsualRange } from './usualRange';
 
 const RECENT_VALUE_COUNT = 7;
 const LITER_UNIT: DisplayUnit = { symbol: 'L', storedPerUnit: 1000, decimalCount: 2 };
+/** These change within a day, so their card shows the latest reading in place of the day's median. */
+const MOMENTARY_KINDS: readonly MetricKind[] = ['mood', 'blood_pressure', 'glucose'];
 /** These types are formatted as words or durations, which include their unit. */
 const UNITLESS_TYPES: readonly MetricType[] = ['sleep_min', 'mood', 'cycle_day'];
 
@@ -67,10 +71,7 @@ function formatWithoutUnit(type: MetricType, value: number, preferences: UnitPre
   return formatInUnit(value, getMetricUnit(type, preferences));
 }
 
-function describeUsual(
-  latestValues: readonly Pick<LatestValue, 'type' | 'usual'>[],
-  preferences: UnitPreferences,
-): string | null {
+function describeUsual(latestValues: readonly LatestValue[], preferences: UnitPreferences): string | null {
   const [first, ...others] = latestValues.flatMap(({ type, usual }) =>
     usual ? [{ type, value: usual.mean, usual }] : [],
   );
@@ -95,12 +96,20 @@ function compareWithUsual(latestValues: readonly LatestValue[]): string {
 }
 
 function summarizeReadings(kind: MetricKind, { metrics, preferences }: SummaryInput): MetricSummary {
+  const [latestEntry] = MOMENTARY_KINDS.includes(kind) ? listMetricEntries(metrics, kind) : [];
   const latestValues = METRIC_KIND_TYPES[kind].flatMap((type): LatestValue[] => {
     const dailyValues = listDailyValues(metrics, type);
     const latest = dailyValues.at(-1);
     if (!latest) return [];
+    const value = latestEntry?.find((record) => record.type === type)?.value ?? latest.value;
     return [
-      { ...latest, type, usual: computeUsualRange(dailyValues, type), recentValues: listRecentValues(dailyValues) },
+      {
+        date: latest.date,
+        value,
+        type,
+        usual: computeUsualRange(dailyValues, type),
+        recentValues: listRecentValues(dailyValues),
+      },
     ];
   });
   const [primary] = latestValues;
@@ -153,7 +162,7 @@ function summarizeWater({ metrics, today, preferences }: SummaryInput): MetricSu
     unitText: `of ${formatInUnit(WATER_GOAL_ML, totalUnit)} ${totalUnit.symbol}`,
     date: today,
     readingText: remainingAmount > 0 ? `${formatNumber(remainingAmount)} ${unit.symbol} to go` : 'Goal met',
-    usualText: describeUsual([{ type: 'water_ml', usual }], preferences),
+    usualText: usual && `Usually about ${formatQuantity(roundToStep(usual.mean, 100), totalUnit)} a day`,
     recentValues: listDates(addDays(today, 1 - RECENT_VALUE_COUNT), today).map(
       (date) => totalsByDate.get(date) ?? null,
     ),

@@ -9,7 +9,7 @@ import { useTheme } from '@/theme/themeContext';
 import type { ColorName } from '@/theme/tokens';
 
 import { AxisLabel, ChartFrame } from './ChartFrame';
-import { type ChartSelection, PLOT_INSET, VALUE_TICK_COUNT } from './chartLayout';
+import { type ChartSelection, getTickCount, PLOT_INSET } from './chartLayout';
 import { sampleEvenly } from './downsample';
 
 const MAX_BAR_WIDTH = 40;
@@ -113,7 +113,7 @@ export function BarChart({ label, bars, color, formatValue, formatTick, height =
       summary={`${label} chart. ${summarizeBars(bars, formatValue)}.`}
       size={{ width, height }}
       onPlotWidthChange={setWidth}
-      ticks={hasValues ? yScale.ticks(VALUE_TICK_COUNT).map((value) => ({ value, y: yScale(value) })) : []}
+      ticks={hasValues ? yScale.ticks(getTickCount(height)).map((value) => ({ value, y: yScale(value) })) : []}
       formatTick={formatTick}
       findSelection={findSelection}
       bottomAxis={sampleEvenly(slots, Math.floor(width / labelSpacing)).map(({ bar, index, x }) => (

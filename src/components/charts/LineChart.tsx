@@ -4,11 +4,12 @@ import type { NumberRange } from '@core/units/ranges';
 import { type ReactElement, useId, useState } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { Row } from '@/components/ui/layout/Flex';
+import { Column, Row } from '@/components/ui/layout/Flex';
 import { useToday } from '@/hooks/useNow';
 import { useTheme } from '@/theme/themeContext';
 
 import { AxisLabel, ChartFrame } from './ChartFrame';
+import { ChartLegend } from './ChartLegend';
 import {
   computeLineLayout,
   findLineSelection,
@@ -33,6 +34,8 @@ interface LineChartProps {
   /** Fixes the value axis, which otherwise fits the data. */
   valueRange?: NumberRange;
   height?: number;
+  /** By default, a chart with several series has a legend. */
+  hasLegend?: boolean;
 }
 
 function SeriesShape({ series, hasArea }: { series: PlottedSeries; hasArea: boolean }): ReactElement | null {
@@ -70,6 +73,7 @@ export function LineChart({
   formatTick,
   valueRange,
   height = 150,
+  hasLegend = series.length > 1,
 }: LineChartProps): ReactElement {
   const today = useToday();
   const [width, setWidth] = useState(0);
@@ -84,24 +88,27 @@ export function LineChart({
   }
 
   return (
-    <ChartFrame
-      summary={`${label} chart, ${formatAxisDate(from)} to ${formatAxisDate(to)}. ${summarizeSeries(plottedSeries, formatValue)}`}
-      size={size}
-      onPlotWidthChange={setWidth}
-      ticks={ticks}
-      formatTick={formatTick}
-      findSelection={(x) => findLineSelection(plottedSeries, x, formatValue)}
-      bottomAxis={
-        <Row justify={axisDates.length > 1 ? 'space-between' : 'center'}>
-          {axisDates.map((date) => (
-            <AxisLabel key={date} text={formatAxisDate(date)} />
-          ))}
-        </Row>
-      }
-    >
-      {plottedSeries.map((entry) => (
-        <SeriesShape key={entry.label} series={entry} hasArea={lineCount === 1} />
-      ))}
-    </ChartFrame>
+    <Column gap={8}>
+      <ChartFrame
+        summary={`${label} chart, ${formatAxisDate(from)} to ${formatAxisDate(to)}. ${summarizeSeries(plottedSeries, formatValue)}`}
+        size={size}
+        onPlotWidthChange={setWidth}
+        ticks={ticks}
+        formatTick={formatTick}
+        findSelection={(x) => findLineSelection(plottedSeries, x, formatValue)}
+        bottomAxis={
+          <Row justify={axisDates.length > 1 ? 'space-between' : 'center'}>
+            {axisDates.map((date) => (
+              <AxisLabel key={date} text={formatAxisDate(date)} />
+            ))}
+          </Row>
+        }
+      >
+        {plottedSeries.map((entry) => (
+          <SeriesShape key={entry.label} series={entry} hasArea={lineCount === 1} />
+        ))}
+      </ChartFrame>
+      {hasLegend && ticks.length > 0 && <ChartLegend items={series} />}
+    </Column>
   );
 }

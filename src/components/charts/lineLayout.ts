@@ -7,7 +7,7 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 
 import type { ColorName } from '@/theme/tokens';
 
-import { type ChartSelection, PLOT_INSET, type PlotSize, VALUE_TICK_COUNT, type ValueTick } from './chartLayout';
+import { type ChartSelection, getTickCount, PLOT_INSET, type PlotSize, type ValueTick } from './chartLayout';
 import { downsampleLine, sampleEvenly } from './downsample';
 
 const MAX_LINE_POINT_COUNT = 240;
@@ -75,9 +75,9 @@ export function computeLineLayout({ series, from, to, size, valueRange }: LineLa
 
   const { min, max } = valueRange ?? getValueRange(values);
   const xScale = scaleLinear([Date.parse(from), Date.parse(to)], [PLOT_INSET / 2, size.width - PLOT_INSET]);
-  const yScale = scaleLinear([min, max], [size.height - PLOT_INSET, PLOT_INSET]).nice(VALUE_TICK_COUNT);
+  const yScale = scaleLinear([min, max], [size.height - PLOT_INSET, PLOT_INSET]).nice();
   return {
-    ticks: yScale.ticks(VALUE_TICK_COUNT).map((value) => ({ value, y: yScale(value) })),
+    ticks: yScale.ticks(getTickCount(size.height)).map((value) => ({ value, y: yScale(value) })),
     plottedSeries: visibleSeries.map((entry) => {
       const points = entry.points.map((point) => ({
         ...point,

@@ -54,7 +54,7 @@ export function useMetricForm(
     setErrors(result.errors);
     if (!result.records || isSubmittedRef.current) return;
     isSubmittedRef.current = true;
-    const message = `${METRIC_KIND_LABELS[kind]} ${entry ? 'updated' : 'logged'}: ${formatEntry(result.records, preferences)}`;
+    const message = `${METRIC_KIND_LABELS[kind]} saved: ${formatEntry(result.records, preferences)}`;
     isSubmittedRef.current = await saveChanges(result.records.map(createMetricChange), message);
     if (isSubmittedRef.current) onSaved(result.records);
   }

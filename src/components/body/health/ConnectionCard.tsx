@@ -46,7 +46,9 @@ function ConnectedCard({ connection }: { connection: HealthConnection }): ReactE
   const member = useMember();
   const { healthStore } = useAdapters();
   const refresh = useAsyncAction(() => refreshHealthData(member, healthStore));
-  const { readableKinds, failedKinds, checkedAt } = connection;
+  const { readableKinds, failedKinds, activity, checkedAt } = connection;
+  // HealthKit reports a refusal as an empty store.
+  const isStoreEmpty = checkedAt !== null && readableKinds.length > 0 && failedKinds.length + activity.length === 0;
   const refusedKinds = HEALTH_DATA_KINDS.filter((kind) => !readableKinds.includes(kind));
   const failedSubject = failedKinds.length === readableKinds.length ? 'your data' : joinKindLabels(failedKinds);
   return (
@@ -72,6 +74,13 @@ function ConnectedCard({ connection }: { connection: HealthConnection }): ReactE
               ? 'Quotient isn’t allowed to read anything yet. Allow it under Manage access, or keep logging by hand.'
               : `Not shared with Quotient: ${joinKindLabels(refusedKinds)}.`
           }
+        />
+      )}
+      {isStoreEmpty && (
+        <Notice
+          icon={Lock}
+          color="body"
+          message="Nothing has arrived yet. If you expected data, look at what Quotient may read under Manage access."
         />
       )}
       <Button label="Check now" isLoading={refresh.isPending || checkedAt === null} onPress={refresh.run} />

@@ -9,8 +9,9 @@ import {
 import { type Muscle, MUSCLE_LABELS } from '@core/training/exerciseOptions';
 import { formatNumber } from '@core/units/formatNumber';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { ChartLegend } from '@/components/charts/ChartLegend';
 import { Button } from '@/components/ui/controls/Button';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
@@ -21,7 +22,7 @@ import { useExerciseLookup } from '@/hooks/training/library/useExerciseLookup';
 import { useCurrentMinute } from '@/hooks/useNow';
 import { useRecordsBetween } from '@/hooks/useRecords';
 import { useTheme } from '@/theme/themeContext';
-import { RADII, TOUCH_TARGET } from '@/theme/tokens';
+import { TOUCH_TARGET } from '@/theme/tokens';
 
 import { MuscleFigure } from '../MuscleFigure';
 import { MuscleSheet } from './MuscleSheet';
@@ -35,22 +36,6 @@ function summarizeBands(recoveries: readonly MuscleRecovery[]): string {
     return names.length > 0 ? `${BAND_APPEARANCE[band].label}: ${names.join(', ')}.` : [];
   });
   return `Muscle map. ${sentences.join(' ')}`;
-}
-
-function BandLegend(): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Row aria-hidden gap={14} justify="center" wrap>
-      {Object.values(BAND_APPEARANCE).map(({ label, fill }) => (
-        <Row key={label} gap={5}>
-          <View style={[styles.swatch, { backgroundColor: colors[fill] }]} />
-          <Text variant="badge" color="textTertiary">
-            {label}
-          </Text>
-        </Row>
-      ))}
-    </Row>
-  );
 }
 
 function MuscleRow({
@@ -106,7 +91,9 @@ export function MuscleRecoveryCard(): ReactElement {
         fills={Object.fromEntries(recoveries.map(({ muscle, band }) => [muscle, colors[BAND_APPEARANCE[band].fill]]))}
         onPressMuscle={setSelectedMuscle}
       />
-      <BandLegend />
+      <ChartLegend
+        items={Object.values(BAND_APPEARANCE).map(({ label, fill }) => ({ label, color: fill, variant: 'fill' }))}
+      />
       {trainedRecoveries.length === 0 && (
         <Text variant="caption" color="textSecondary" align="center">
           Everything is fresh. Sets you log show up here for three days.
@@ -137,7 +124,6 @@ export function MuscleRecoveryCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 4 },
-  swatch: { width: 9, height: 9, borderRadius: RADII.round },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TOUCH_TARGET },
   name: { minWidth: 82 },
   percent: { minWidth: 42 },

@@ -1,6 +1,6 @@
 import { formatMetricValue, METRIC_LABELS } from '@core/recovery/metricDisplay';
 import { getMetricKind } from '@core/recovery/metricKinds';
-import { READINESS_REQUIRED_DAYS, READINESS_SIGNAL_TYPES } from '@core/recovery/readiness';
+import { NEUTRAL_READINESS_SCORE, READINESS_REQUIRED_DAYS, READINESS_SIGNAL_TYPES } from '@core/recovery/readiness';
 import { formatNumber, formatSignedNumber, MISSING_VALUE_TEXT } from '@core/units/formatNumber';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -57,7 +57,16 @@ export function ReadinessCard(): ReactElement {
         <Divider />
       )}
       <Column gap={1}>
-        <Text variant="label">{status}</Text>
+        <Row>
+          <Text variant="label" fill>
+            {status}
+          </Text>
+          {readiness.score !== null && (
+            <Text variant="caption" color="textTertiary">
+              Starts at {NEUTRAL_READINESS_SCORE}
+            </Text>
+          )}
+        </Row>
         <Text variant="caption" color="textTertiary">
           {explanation}
         </Text>

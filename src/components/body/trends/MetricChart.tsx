@@ -28,11 +28,12 @@ interface MetricChartProps {
   kind: MetricKind;
   metrics: readonly Metric[];
   range: ChartRange;
-  height: number;
+  /** Lower, and without a legend. */
+  isCompact?: boolean;
 }
 
 /** Returns series in stored units. The first holds the unsmoothed daily values. */
-function listSeries({ kind, metrics, range }: Omit<MetricChartProps, 'height'>, today: LocalDate): LineSeries[] {
+function listSeries({ kind, metrics, range }: MetricChartProps, today: LocalDate): LineSeries[] {
   const [type] = METRIC_KIND_TYPES[kind];
   const points = kind === 'cycle' ? listCycleDays(metrics, today) : listDailyValues(metrics, type);
   const dailySeries: LineSeries = { label: METRIC_LABELS[type], points, color: 'body' };
@@ -68,7 +69,7 @@ function createBars(points: readonly DailyValue[], dates: readonly LocalDate[], 
   });
 }
 
-export function MetricChart({ kind, metrics, range, height }: MetricChartProps): ReactElement {
+export function MetricChart({ kind, metrics, range, isCompact }: MetricChartProps): ReactElement {
   const profile = useProfile();
   const today = useToday();
   const [type] = METRIC_KIND_TYPES[kind];
@@ -93,7 +94,7 @@ export function MetricChart({ kind, metrics, range, height }: MetricChartProps):
     return formatNumber(value, 1) + (kind === 'sleep' ? ' h' : '');
   }
 
-  const chartProps = { label: METRIC_KIND_LABELS[kind], height, formatValue, formatTick };
+  const chartProps = { label: METRIC_KIND_LABELS[kind], height: isCompact ? 130 : 170, formatValue, formatTick };
   if (BAR_KINDS.includes(kind) && countDaysBetween(from, today) < MAX_BAR_COUNT) {
     const target = kind === 'water' ? convertToDisplay(WATER_GOAL_ML, unit) : null;
     return <BarChart {...chartProps} color="body" bars={createBars(dailyPoints, listDates(from, today), target)} />;
@@ -102,6 +103,7 @@ export function MetricChart({ kind, metrics, range, height }: MetricChartProps):
     <LineChart
       {...chartProps}
       series={series}
+      hasLegend={!isCompact && series.length > 1}
       from={from}
       to={today}
       valueRange={kind === 'mood' ? METRIC_RANGES.mood : undefined}

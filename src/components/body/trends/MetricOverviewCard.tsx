@@ -54,7 +54,7 @@ export function MetricOverviewCard({ kind, metrics }: { kind: MetricKind; metric
       <Column>
         <Row justify="space-between">
           <Text variant="overline" color="textTertiary">
-            {VALUE_TITLES[kind] ?? 'Latest day'}
+            {VALUE_TITLES[kind] ?? 'Latest'}
           </Text>
           <Badge label={summary.readingText} color="body" />
         </Row>
@@ -65,7 +65,7 @@ export function MetricOverviewCard({ kind, metrics }: { kind: MetricKind; metric
           </Text>
         )}
       </Column>
-      <MetricChart kind={kind} metrics={comparableMetrics} range={range} height={170} />
+      <MetricChart kind={kind} metrics={comparableMetrics} range={range} />
       <RangeSelector value={range} onChange={setRange} />
       {kind !== 'cycle' &&
         METRIC_KIND_TYPES[kind].map((type) => (

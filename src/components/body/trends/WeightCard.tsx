@@ -52,7 +52,7 @@ export function WeightCard({ range, onRangeChange }: RangeProps): ReactElement {
         </Row>
         <SummaryValue summary={summary} variant="numberLarge" />
       </Touchable>
-      <MetricChart kind="weight" metrics={weights} range={range} height={130} />
+      <MetricChart kind="weight" metrics={weights} range={range} isCompact />
       <RangeSelector value={range} onChange={onRangeChange} />
     </Card>
   );
