@@ -11,12 +11,11 @@ export function isTaken(log: Pick<DoseLog, 'status'>): boolean {
   return log.status === 'taken';
 }
 
+/** The phone and the server both write instants with `toISOString`, so they compare as strings. */
 export function findLastTakenDose(logs: readonly DoseLog[]): DoseLog | null {
   let lastDose: DoseLog | null = null;
-  let lastTime = -Infinity;
-  for (const log of logs.filter(isTaken)) {
-    const time = Date.parse(log.takenAt);
-    if (time > lastTime) [lastDose, lastTime] = [log, time];
+  for (const log of logs) {
+    if (isTaken(log) && (!lastDose || log.takenAt > lastDose.takenAt)) lastDose = log;
   }
   return lastDose;
 }

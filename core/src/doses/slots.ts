@@ -63,7 +63,7 @@ export function selectCurrentTime(times: readonly TimeOfDay[], timeOfDay: TimeOf
 /** False for a log that precedes a next-dose date which the member chose afterwards. */
 export function isScheduleAnchor(intake: Intake, schedule: IntakeSchedule, log: DoseLog): boolean {
   if (!intake.rescheduledAt || log.localDate >= schedule.startDate) return true;
-  return Date.parse(log.takenAt) > Date.parse(intake.rescheduledAt);
+  return log.takenAt > intake.rescheduledAt;
 }
 
 /** Returns the first dose day after `lastLoggedDate`, or the start date if nothing is logged. */

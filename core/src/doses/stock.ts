@@ -13,8 +13,7 @@ type StockFields = Pick<Intake, 'stockCount' | 'stockCountedAt'>;
 /** Derived from the logs, because a stored counter would lose a dose when two phones write it. Null when untracked. */
 export function getDosesLeft({ stockCount, stockCountedAt }: StockFields, logs: readonly DoseLog[]): number | null {
   if (stockCount === null) return null;
-  const countTime = stockCountedAt ? Date.parse(stockCountedAt) : -Infinity;
-  const takenCount = logs.filter((log) => isTaken(log) && Date.parse(log.takenAt) > countTime).length;
+  const takenCount = logs.filter((log) => isTaken(log) && log.takenAt > (stockCountedAt ?? '')).length;
   return Math.max(0, stockCount - takenCount);
 }
 

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/controls/IconButton';
 import type { Option } from '@/components/ui/controls/option';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
-import { Row } from '@/components/ui/layout/Flex';
+import { Column, Row } from '@/components/ui/layout/Flex';
 import { Screen } from '@/components/ui/layout/Screen';
 import { useCaptureMethods } from '@/hooks/capture/useCaptureMethods';
 import type { PhotoDraft } from '@/hooks/capture/usePhotoDraft';
@@ -75,7 +75,18 @@ export function PhotoCamera({
       {canPan && canUseCamera && !hasCollectedPhotos && (
         <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
       )}
-      {hasCollectedPhotos && <PhotoStrip photos={draft.photos} onRemove={draft.removePhoto} />}
+      {hasCollectedPhotos && (
+        <Row>
+          <Column fill>
+            <PhotoStrip photos={draft.photos} onRemove={draft.removePhoto} />
+          </Column>
+          <Button
+            label={`Use ${formatCount(draft.photos.length, 'photo')}`}
+            isLoading={draft.isAdding}
+            onPress={() => onSubmit('photo')}
+          />
+        </Row>
+      )}
       {canUseCamera ? (
         <Row justify="space-around">
           <IconButton icon={Images} label="Choose from library" disabled={isDisabled} onPress={pickPhotos} />
@@ -94,13 +105,6 @@ export function PhotoCamera({
           variant="secondary"
           disabled={isDisabled}
           onPress={pickPhotos}
-        />
-      )}
-      {hasCollectedPhotos && (
-        <Button
-          label={`Use ${formatCount(draft.photos.length, 'photo')}`}
-          isLoading={draft.isAdding}
-          onPress={() => onSubmit('photo')}
         />
       )}
     </>

@@ -43,6 +43,14 @@ interface VoiceCaptureScreenProps {
 
 function RecordingPrompt({ voice, example }: { voice: VoiceInput; example: string }): ReactElement {
   const isRecording = voice.status === 'recording';
+  if (voice.status === 'saved' || voice.status === 'transcribing') {
+    return (
+      <Card fill gap={20} style={styles.prompt}>
+        <IconTile icon={AudioLines} color="success" size={METER_HEIGHT} />
+        <Text variant="title">Recorded</Text>
+      </Card>
+    );
+  }
   return (
     <Card fill gap={20} style={styles.prompt}>
       {isRecording ? (

@@ -46,7 +46,7 @@ export function MedsSegment(): ReactElement {
       <IntakeList title="Archived" summaries={summaries.filter(({ intake }) => intake.archivedAt)} logger={logger} />
       {summaries.length > 0 && <ShareHistoryButton items={summaries} />}
       <Text variant="caption" color="textTertiary" align="center">
-        Quotient keeps your log. It never recommends or changes a dose.
+        Quotient never recommends or changes a dose.
       </Text>
       <DosePromptSheet logger={logger} />
     </SyncedScroll>

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/controls/Button';
 import type { Option } from '@/components/ui/controls/option';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { Card } from '@/components/ui/layout/Card';
+import { Column } from '@/components/ui/layout/Flex';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAdapters } from '@/hooks/useAdapters';
@@ -18,6 +19,23 @@ const PERIOD_OPTIONS: Option<number>[] = [
   { value: 90, label: '90 days' },
   { value: 365, label: '1 year' },
 ];
+
+/** The first of several lines is a title. */
+function ReportParagraph({ paragraph }: { paragraph: string }): ReactElement {
+  const lines = paragraph.split('\n');
+  return (
+    <Column gap={5}>
+      {lines.map((line, index) => {
+        const isTitle = index === 0 && lines.length > 1;
+        return (
+          <Text key={index} variant={isTitle ? 'titleSmall' : 'caption'} color={isTitle ? 'text' : 'textSecondary'}>
+            {line}
+          </Text>
+        );
+      })}
+    </Column>
+  );
+}
 
 function ShareHistorySheet({
   items,
@@ -42,10 +60,10 @@ function ShareHistorySheet({
   );
   return (
     <Sheet visible title="Share history" onClose={onClose} footer={footer}>
-      <Card>
-        <Text variant="caption" color="textSecondary" selectable>
-          {report}
-        </Text>
+      <Card gap={16}>
+        {report.split('\n\n').map((paragraph, index) => (
+          <ReportParagraph key={index} paragraph={paragraph} />
+        ))}
       </Card>
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import {
+  changeFormValues,
   type IntakeFormDraft,
   type IntakeFormErrors,
   type IntakeFormValues,
@@ -26,8 +27,7 @@ export function useIntakeForm(initialDraft: IntakeFormDraft, onChange?: (draft: 
     ...draft,
     errors: showsErrors ? errors : {},
     changeValues(changes) {
-      const missingFields = draft.missingFields.filter((name) => !(name in changes));
-      const nextDraft = { ...draft, values: { ...draft.values, ...changes }, missingFields };
+      const nextDraft = changeFormValues(draft, changes);
       setDraft(nextDraft);
       onChange?.(nextDraft);
     },

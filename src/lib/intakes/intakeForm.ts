@@ -44,6 +44,8 @@ export interface IntakeFormDraft {
   source: IntakeSource | null;
   /** The fields that `source` did not state and the member has not edited. */
   missingFields: IntakeFieldName[];
+  /** True while `values.frequency` is the form's own default. */
+  hasDefaultFrequency: boolean;
 }
 
 export const INTAKE_FORM_DRAFT_NAME = 'intake-form';
@@ -63,6 +65,7 @@ export const EMPTY_FORM_DRAFT: IntakeFormDraft = {
   },
   source: null,
   missingFields: [],
+  hasDefaultFrequency: true,
 };
 
 function getIntervalValues(everyNDays: number): Partial<IntakeFormValues> {
@@ -89,7 +92,12 @@ export function createCapturedFormDraft(draft: IntakeDraft, source: IntakeSource
   const values: IntakeFormValues = { ...EMPTY_FORM_DRAFT.values, frequency: null, ...getStatedValues(draft) };
   const emptyFields = (['name', 'kind', 'doseText', 'frequency', 'stockText'] as const).filter((name) => !values[name]);
   const hasDefaultTimes = values.timesOfDay.length > draft.timesOfDay.length;
-  return { values, source, missingFields: hasDefaultTimes ? [...emptyFields, 'timesOfDay'] : emptyFields };
+  return {
+    values,
+    source,
+    hasDefaultFrequency: false,
+    missingFields: hasDefaultTimes ? [...emptyFields, 'timesOfDay'] : emptyFields,
+  };
 }
 
 export function createEditFormDraft({ intake, dosesLeft }: IntakeSummary): IntakeFormDraft {
@@ -105,7 +113,7 @@ export function createEditFormDraft({ intake, dosesLeft }: IntakeSummary): Intak
     hasReminders,
     stockText: formatInputNumber(dosesLeft),
   };
-  return { ...EMPTY_FORM_DRAFT, values };
+  return { ...EMPTY_FORM_DRAFT, values, hasDefaultFrequency: false };
 }
 
 export function readWholeNumber(text: string, range: NumberRange): NumberInputResult {
@@ -117,6 +125,15 @@ export function readWholeNumber(text: string, range: NumberRange): NumberInputRe
 
 export function getFormKind({ kind, name, doseText }: IntakeFormValues): IntakeKind {
   return kind ?? inferIntakeKind(`${name} ${doseText}`) ?? 'supplement';
+}
+
+/** An injection gets no default frequency, because daily reminders for a weekly one would be harmful. */
+export function changeFormValues(draft: IntakeFormDraft, changes: Partial<IntakeFormValues>): IntakeFormDraft {
+  const values = { ...draft.values, ...changes };
+  const hasDefaultFrequency = draft.hasDefaultFrequency && !changes.frequency;
+  if (hasDefaultFrequency) values.frequency = getFormKind(values) === 'injection' ? null : 'daily';
+  const missingFields = draft.missingFields.filter((name) => !(name in changes));
+  return { ...draft, values, missingFields, hasDefaultFrequency };
 }
 
 export function validateIntakeForm(values: IntakeFormValues): IntakeFormErrors {

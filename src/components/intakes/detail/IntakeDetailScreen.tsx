@@ -1,7 +1,7 @@
 import { sortNewestFirst } from '@core/doses/doseLogs';
 import type { IntakeSummary } from '@core/doses/intakeSummary';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/ui/layout/Card';
@@ -42,13 +42,14 @@ export function IntakeDetailScreen({ summary }: { summary: IntakeSummary }): Rea
   );
   return (
     <Screen header={<ScreenHeader title={summary.intake.name} trailing={<IntakeMenu item={summary} />} />}>
-      <FlashList
+      <FlatList
         {...refreshProps}
         data={history}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HistoryRow log={item} />}
         ListHeaderComponent={overview}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={4}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: insets.bottom + GUTTER }}
       />

@@ -22,13 +22,13 @@ import { applyOpacity, RADII, TOUCH_TARGET } from '@/theme/tokens';
 const FIGURE_SCALE = 1.25;
 const FIGURE_WIDTH = 200 * FIGURE_SCALE;
 /** The map shows the figure from the head to the knees. */
-const FIGURE_TOP = -28;
+const FIGURE_TOPS = { male: -28, female: -4 };
 const MAP_HEIGHT = 322;
 
 /** Points from the figure's midline and the map's top. The figure faces the member, so their left is on the right. */
 const SITE_POSITIONS: { site: InjectionSite; x: number; y: number }[] = [
-  { site: 'arm_R', x: -58, y: 126 },
-  { site: 'arm_L', x: 58, y: 126 },
+  { site: 'arm_R', x: -54, y: 126 },
+  { site: 'arm_L', x: 54, y: 126 },
   { site: 'abdomen_R', x: -22, y: 178 },
   { site: 'abdomen_L', x: 22, y: 178 },
   { site: 'thigh_R', x: -28, y: 256 },
@@ -46,9 +46,12 @@ const Figure = memo(function Figure(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const gender = useProfile().sex === 'female' ? 'female' : 'male';
-  const parts = FRONT_SLUGS.flat().map((slug) => ({ slug, color: colors.border }));
+  const parts = FRONT_SLUGS.flat().map((slug) => ({
+    slug,
+    color: slug === 'hair' ? applyOpacity(colors.textTertiary, 0.45) : colors.border,
+  }));
   return (
-    <View aria-hidden style={styles.figure}>
+    <View aria-hidden style={[styles.figure, { top: FIGURE_TOPS[gender] }]}>
       <Body side="front" gender={gender} data={parts} border="none" scale={FIGURE_SCALE} />
     </View>
   );
@@ -124,7 +127,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     map: { alignItems: 'center' },
     sides: { position: 'absolute', top: 4, width: '100%' },
     sites: { width: FIGURE_WIDTH, height: MAP_HEIGHT, overflow: 'hidden' },
-    figure: { position: 'absolute', top: FIGURE_TOP, pointerEvents: 'none' },
+    figure: { position: 'absolute', pointerEvents: 'none' },
     target: { ...circle, position: 'absolute', width: TOUCH_TARGET, height: TOUCH_TARGET },
     selectedTarget: { backgroundColor: applyOpacity(colors.intake, 0.25) },
     marker: {

@@ -9,6 +9,7 @@ import { ChipGroup } from '@/components/ui/controls/Chip';
 import { DateChip, TimeChip } from '@/components/ui/controls/DateTimeChips';
 import type { Option } from '@/components/ui/controls/option';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
+import { FieldError } from '@/components/ui/controls/TextField';
 import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
@@ -33,6 +34,8 @@ export function TimingCard({ form: { changeValues }, intake, previewLog, isInFut
   const { status, localDate, slotTime } = previewLog;
   const takenAt = new Date(previewLog.takenAt);
   const [date, time] = [getLocalDate(takenAt), getTimeOfDay(takenAt)];
+  const precedesCount =
+    status === 'taken' && intake.stockCountedAt !== null && takenAt <= new Date(intake.stockCountedAt);
   const slotOptions = (getScheduleOnDate(intake, localDate)?.timesOfDay ?? []).map((value) => ({
     value,
     label: `${formatTimeOfDay(value)} dose`,
@@ -66,14 +69,15 @@ export function TimingCard({ form: { changeValues }, intake, previewLog, isInFut
             />
           )}
         </Row>
-        {isInFuture && (
-          <Text variant="caption" color="danger" role="alert">
-            That time hasn’t come yet. Choose an earlier one.
-          </Text>
-        )}
+        {isInFuture && <FieldError message="That time hasn’t come yet. Choose an earlier one." />}
         {localDate !== date && (
           <Text variant="caption" color="textTertiary">
             It counts for {describeDay(localDate, today)}.
+          </Text>
+        )}
+        {precedesCount && (
+          <Text variant="caption" color="textTertiary">
+            That’s before you last counted your doses, so it isn’t subtracted.
           </Text>
         )}
         {slotOptions.length > 1 && (

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { FieldError } from '@/components/ui/controls/TextField';
 import { Badge } from '@/components/ui/feedback/Badge';
 import { Column, Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
@@ -25,11 +26,7 @@ export function FormField({ form, name, label, error, children }: FormFieldProps
         {form.missingFields.includes(name) && <Badge label="Not found" color="warning" />}
       </Row>
       {children}
-      {error ? (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </Column>
   );
 }
