@@ -8,6 +8,10 @@ CREATE TABLE recipes (
   source_url text,
   servings integer NOT NULL CHECK (servings > 0),
   ingredients jsonb NOT NULL,
+  steps text[] NOT NULL,
+  cooked_weight_g double precision CHECK (cooked_weight_g > 0),
+  stated_nutrients jsonb,
+  meals text[] NOT NULL,
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON recipes (user_id, version);
@@ -23,6 +27,7 @@ CREATE TABLE meal_plan_entries (
   recipe_id text,
   food_item_id text,
   servings double precision NOT NULL CHECK (servings > 0),
+  serving jsonb,
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON meal_plan_entries (user_id, version);
@@ -38,6 +43,8 @@ CREATE TABLE grocery_items (
   name text NOT NULL,
   qty text NOT NULL,
   checked boolean NOT NULL,
+  is_from_plan boolean NOT NULL,
+  checked_grams double precision CHECK (checked_grams >= 0),
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON grocery_items (user_id, version);

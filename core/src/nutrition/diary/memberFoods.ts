@@ -1,4 +1,5 @@
 import { sortItems } from '../../collections/lists';
+import { convertRecipeToFood } from '../../meals/recipes/recipeServing';
 import type { UnsavedRecord } from '../../records/entities';
 import type { FoodItem } from '../../records/schemas/food';
 import type { Recipe } from '../../records/schemas/meals';
@@ -15,8 +16,8 @@ export function convertFoodItemToFood(foodItem: UnsavedRecord<FoodItem>): Food {
 }
 
 /** Lists everything of the member's own that search and the parser can find. */
-export function listMemberFoods({ foodItems }: MemberFoodRecords): Food[] {
-  return foodItems.map(convertFoodItemToFood);
+export function listMemberFoods({ foodItems, recipes }: MemberFoodRecords): Food[] {
+  return [...foodItems.map(convertFoodItemToFood), ...recipes.flatMap((recipe) => convertRecipeToFood(recipe) ?? [])];
 }
 
 /** Returns the 6 to 14 digits of a typed code, or null. The check digit is not verified, so store codes are accepted. */
