@@ -3,6 +3,7 @@ import { createHttpTranscriber } from '../src/coach/model/transcriber';
 import { getCoachModelEndpoint, getTranscriberEndpoint, readSettingsWithoutMail } from '../src/config';
 import { createPool } from '../src/db/pool';
 import { createLogger } from '../src/logger';
+import { createPageFetcher } from '../src/recipes/pageFetcher';
 import { runCommand } from '../src/runCommand';
 import { startServer } from '../src/startServer';
 import { createFakeTranscriber } from '../test/fakes/fakeTranscriber';
@@ -21,6 +22,7 @@ runCommand(async () => {
     mailer: createFakeMailer((mail) => console.log(`Mail to ${mail.to}: ${mail.text.split('\n')[0]}`)),
     coachModel: coachModelEndpoint ? createHttpCoachModel(coachModelEndpoint) : fakeCoachModel,
     transcriber: transcriberEndpoint ? createHttpTranscriber(transcriberEndpoint) : createFakeTranscriber(),
+    pageFetcher: createPageFetcher(),
     mediaDirectory: settings.MEDIA_DIRECTORY,
     getNow: (): Date => new Date(),
   };

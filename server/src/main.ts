@@ -5,6 +5,7 @@ import { getCoachModelEndpoint, getTranscriberEndpoint, readSettings } from './c
 import { createApp } from './createApp';
 import { createPool } from './db/pool';
 import { createLogger } from './logger';
+import { createPageFetcher } from './recipes/pageFetcher';
 import { runCommand } from './runCommand';
 import type { Services } from './services';
 import { startServer } from './startServer';
@@ -20,6 +21,7 @@ runCommand(async () => {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     coachModel: coachModelEndpoint && createHttpCoachModel(coachModelEndpoint),
     transcriber: transcriberEndpoint && createHttpTranscriber(transcriberEndpoint),
+    pageFetcher: createPageFetcher(),
     mediaDirectory: settings.MEDIA_DIRECTORY,
     getNow: () => new Date(),
   };

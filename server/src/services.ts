@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Mailer } from './auth/mailer';
 import type { CoachModel } from './coach/model/coachModel';
 import type { Transcriber } from './coach/model/transcriber';
+import type { PageFetcher } from './recipes/pageFetcher';
 
 /** The dependencies that an entry point passes to the routes. */
 export interface Services {
@@ -14,6 +15,7 @@ export interface Services {
   coachModel: CoachModel | null;
   /** Null when no transcriber is configured. */
   transcriber: Transcriber | null;
+  pageFetcher: PageFetcher;
   mediaDirectory: string;
   getNow: () => Date;
 }

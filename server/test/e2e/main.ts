@@ -21,6 +21,7 @@ import { definePublicRoute } from '../../src/http/route';
 import { createLogger } from '../../src/logger';
 import type { Services } from '../../src/services';
 import { startServer } from '../../src/startServer';
+import { createFakePageFetcher } from '../fakes/fakePageFetcher';
 import { createFakeTranscriber } from '../fakes/fakeTranscriber';
 
 const databaseUrl = replaceDatabaseName(readDatabaseUrl(process.env), `quotient_e2e_${randomUUID()}`);
@@ -33,6 +34,7 @@ const services: Services & { mailer: FakeMailer } = {
   mailer: createFakeMailer(),
   coachModel: fakeCoachModel,
   transcriber: createFakeTranscriber(),
+  pageFetcher: createFakePageFetcher(),
   mediaDirectory: await mkdtemp(path.join(tmpdir(), 'quotient-media-')),
   getNow: () => new Date(),
 };

@@ -17,6 +17,7 @@ import { createApp } from '../../src/createApp';
 import { createPool } from '../../src/db/pool';
 import { createLogger } from '../../src/logger';
 import type { Services } from '../../src/services';
+import { createFakePageFetcher } from '../fakes/fakePageFetcher';
 import { createFakeTranscriber } from '../fakes/fakeTranscriber';
 
 /**
@@ -37,6 +38,7 @@ export async function startTestServer() {
     mailer,
     coachModel: fakeCoachModel,
     transcriber: createFakeTranscriber(),
+    pageFetcher: createFakePageFetcher(),
     mediaDirectory: await mkdtemp(path.join(tmpdir(), 'quotient-media-')),
     getNow: () => new Date(Date.now() + clockOffsetMs),
   };

@@ -1,0 +1,27 @@
+import { combineLabels, inferLabels } from '@core/meals/dietLabels';
+import { createItemName } from '@core/nutrition/diary/draftItems';
+import type { FoodIndex } from '@core/nutrition/matching/foodIndex';
+import type { DraftItem } from '@core/records/schemas/food';
+
+import { resolveExtractedFood } from '../food/resolveExtractedFood';
+import type { ExtractedDish } from './tasks';
+
+/**
+ * Returns one portion of `dish` under its printed name. It is an estimate even with the table's nutrients, because the
+ * kitchen's recipe is unknown. The model's labels are extended with those of every food that the menu mentions.
+ */
+export function resolveDish(index: FoodIndex, dish: ExtractedDish): DraftItem {
+  const item = resolveExtractedFood(index, dish);
+  const mentionedLabels = [dish.menuName, dish.name, ...dish.ingredients].map((text) => inferLabels(index, text));
+  const portion = item.grams === null ? null : { label: 'portion', grams: item.grams };
+  return {
+    ...item,
+    ...combineLabels([dish, item, ...mentionedLabels]),
+    name: createItemName(dish.menuName),
+    foodItemId: null,
+    portion,
+    portions: portion ? [portion] : [],
+    isEstimate: true,
+    isAmountGuessed: false,
+  };
+}
