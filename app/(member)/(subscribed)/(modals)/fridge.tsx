@@ -1,0 +1,1 @@
+export { FridgeScreen as default } from '@/components/meals/fridge/FridgeScreen';

@@ -1,0 +1,1 @@
+export { AddToPlanScreen as default } from '@/components/meals/planner/AddToPlanScreen';

@@ -1,0 +1,1 @@
+export { WeekDraftScreen as default } from '@/components/meals/planner/WeekDraftScreen';

@@ -1,0 +1,1 @@
+export { ImportRecipeScreen as default } from '@/components/meals/editor/ImportRecipeScreen';

@@ -1,0 +1,1 @@
+export { GroceriesScreen as default } from '@/components/meals/groceries/GroceriesScreen';

@@ -1,0 +1,1 @@
+export { RecipeLibraryScreen as default } from '@/components/meals/recipes/RecipeLibraryScreen';

@@ -1,0 +1,40 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { TextField } from '@/components/ui/controls/TextField';
+import { Section } from '@/components/ui/layout/Section';
+
+interface StepFieldsProps {
+  steps: readonly string[];
+  onChange: (steps: string[]) => void;
+}
+
+export function StepFields({ steps, onChange }: StepFieldsProps): ReactElement {
+  return (
+    <Section title="Steps">
+      {steps.map((step, stepIndex) => (
+        <TextField
+          key={stepIndex}
+          multiline
+          autoFocus={step === ''}
+          label={`Step ${stepIndex + 1}`}
+          value={step}
+          trailing={
+            <IconButton
+              icon={X}
+              variant="plain"
+              color="textTertiary"
+              label={`Remove step ${stepIndex + 1}`}
+              onPress={() => onChange(steps.filter((_, index) => index !== stepIndex))}
+            />
+          }
+          onChangeText={(text) => onChange(steps.map((current, index) => (index === stepIndex ? text : current)))}
+        />
+      ))}
+      <Button icon={Plus} label="Add a step" variant="secondary" onPress={() => onChange([...steps, ''])} />
+    </Section>
+  );
+}
