@@ -27,7 +27,8 @@ const MISSED_WORKOUT_SHARE = 0.07;
 /** The member does every workout of the last days, so that the recovery map has something to show. */
 const COMPLETE_DAY_COUNT = 7;
 const DAILY_STRENGTH_GAIN = 0.0028;
-const SET_INTERVAL_MS = 3.2 * MINUTE_MS;
+/** The latest sessions are rated easier, so that today's targets show increases. */
+const RECENT_RPE_LIMIT = 8;
 const FIX_INTERVAL_SECONDS = 10;
 const STARTING_LOADS_KG: Record<string, number> = {
   'back-squat': 75,
@@ -55,6 +56,7 @@ function performSet(item: SessionItem, session: Session, setIndex: number, dayIn
 }
 
 function performSets(session: Session, dayIndex: number): LoggedSet[] {
+  const intervalMs = (3 + 0.8 * getSeededFraction('rest', session.localDate)) * MINUTE_MS;
   return session.items
     .flatMap((item) => Array.from({ length: item.sets }, (_, setIndex) => ({ item, setIndex })))
     .map(({ item, setIndex }, index) =>
@@ -63,7 +65,7 @@ function performSets(session: Session, dayIndex: number): LoggedSet[] {
         id: randomUUID(),
         exerciseId: item.exerciseId,
         setIndex,
-        loggedAt: new Date(Date.parse(session.startedAt) + (index + 1) * SET_INTERVAL_MS).toISOString(),
+        loggedAt: new Date(Date.parse(session.startedAt) + (index + 1) * intervalMs).toISOString(),
       }),
     );
 }
@@ -76,11 +78,11 @@ function performRun(session: Session, dayIndex: number): Session {
   const startMs = Date.parse(session.startedAt);
   const fixes = Array.from({ length: stepCount + 1 }, (_, index): LocationFix => {
     const angle = (2 * Math.PI * index) / stepCount;
-    const shape = 1 + 0.2 * Math.sin(3 * angle + phase) + 0.05 * Math.sin(8 * angle);
+    const shape = 1 + 0.1 * Math.sin(3 * angle + phase) + 0.06 * Math.sin(5 * angle) + 0.03 * Math.sin(13 * angle);
     const radiusDegrees = durationSeconds * (3.2e-6 + 4e-9 * dayIndex) * shape;
     return {
-      latitude: 40.66 + radiusDegrees * Math.sin(angle) * 0.8,
-      longitude: -73.97 + radiusDegrees * Math.cos(angle) * 1.6,
+      latitude: 40.66 + radiusDegrees * Math.sin(angle) * 0.95,
+      longitude: -73.97 + radiusDegrees * Math.cos(angle) * 1.45,
       accuracyMeters: 5,
       timestampMs: startMs + index * FIX_INTERVAL_SECONDS * 1000,
     };
@@ -96,8 +98,8 @@ export function createTrainingHistory({ goal, profile, today }: DemoContext): Re
   const setLogs: LoggedSet[] = [];
 
   for (const day of planDays.filter(({ date }) => date < today)) {
-    const canBeMissed = countDaysBetween(day.date, today) > COMPLETE_DAY_COUNT;
-    if (canBeMissed && getSeededFraction('missed', day.date) < MISSED_WORKOUT_SHARE) continue;
+    const isRecent = countDaysBetween(day.date, today) <= COMPLETE_DAY_COUNT;
+    if (!isRecent && getSeededFraction('missed', day.date) < MISSED_WORKOUT_SHARE) continue;
     const context = {
       findExercise: findBuiltInExercise,
       getHistory: createHistoryLookup(sessions, setLogs),
@@ -110,7 +112,9 @@ export function createTrainingHistory({ goal, profile, today }: DemoContext): Re
       startedAt: getLocalInstant(day.date, day.kind === 'cardio' ? '07:30' : '18:00').toISOString(),
     });
     const dayIndex = countDaysBetween(goal.startDate, day.date);
-    const sets = performSets(session, dayIndex);
+    const sets = performSets(session, dayIndex).map((set) =>
+      isRecent ? { ...set, rpe: Math.min(set.rpe ?? 0, RECENT_RPE_LIMIT) } : set,
+    );
     setLogs.push(...sets);
     sessions.push(
       day.kind === 'cardio' ? performRun(session, dayIndex) : { ...session, endedAt: sets.at(-1)?.loggedAt ?? null },

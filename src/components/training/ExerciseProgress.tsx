@@ -1,5 +1,5 @@
 import { formatRelativeDate } from '@core/dates/formatDate';
-import { formatRecordValue, formatSet } from '@core/training/formatTraining';
+import { formatRecordValue, formatSets } from '@core/training/formatTraining';
 import type { ExercisePerformance } from '@core/training/history/exerciseHistory';
 import { findPersonalRecords, listOneRepMaxTrend, RECORD_LABELS } from '@core/training/history/personalRecords';
 import { convertToDisplay, WEIGHT_UNITS } from '@core/units/conversions';
@@ -91,7 +91,7 @@ export function ExerciseProgress({ exerciseId }: { exerciseId: string }): ReactE
             <ListRow
               key={session.id}
               title={formatRelativeDate(session.localDate, today)}
-              subtitle={sets.map((set) => formatSet(set, units)).join(' · ')}
+              subtitle={formatSets(sets, units)}
               onPress={() => openSession(session.id)}
             />
           ))}

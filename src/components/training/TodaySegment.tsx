@@ -20,7 +20,8 @@ import { PlanReviewCard } from './schedule/PlanReviewCard';
 import { WorkoutList } from './schedule/WorkoutList';
 import { WorkoutChoices } from './WorkoutChoices';
 
-const UPCOMING_WORKOUT_COUNT = 2;
+const UPCOMING_WORKOUT_COUNT = 3;
+const LOOKAHEAD_DAY_COUNT = 365;
 
 function FreeDayCard(): ReactElement {
   const today = useToday();
@@ -45,8 +46,8 @@ function FreeDayCard(): ReactElement {
 export function TodaySegment(): ReactElement {
   const today = useToday();
   const workout = useTodaysWorkout();
-  const upcomingWorkouts = useWorkouts(today, addDays(today, 6))
-    .filter(({ day, isComplete }) => day.id !== workout?.day.id && !day.isSkipped && !isComplete)
+  const upcomingWorkouts = useWorkouts(today, addDays(today, LOOKAHEAD_DAY_COUNT))
+    .filter(({ day, isComplete }) => day.id !== workout?.day.id && !isComplete)
     .slice(0, UPCOMING_WORKOUT_COUNT);
   const otherSessions = useRecordsBetween('workout-sessions', today, today).filter(
     (session) => session.status !== 'in_progress' && session.id !== workout?.sessions[0]?.id,

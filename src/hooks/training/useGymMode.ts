@@ -1,3 +1,4 @@
+import { sumValues } from '@core/math/statistics';
 import type { RecordChange } from '@core/records/entities';
 import type { Exercise } from '@core/training/exerciseOptions';
 import type { TrainingContext } from '@core/training/progression/prescribeWorkout';
@@ -11,7 +12,6 @@ import {
   listExerciseLogs,
 } from '@core/training/session/exerciseLogs';
 import { getRestSeconds } from '@core/training/session/nextSet';
-import { sumValues } from '@core/math/statistics';
 import {
   createSessionChange,
   createSetChange,
@@ -43,6 +43,7 @@ export interface GymMode {
   logSet: (log: ExerciseLog, values: SetValues) => Promise<void>;
   addSet: (log: ExerciseLog) => void;
   skipSets: (log: ExerciseLog, setCount: number) => Promise<void>;
+  removeExercise: (log: ExerciseLog) => void;
   /** Adds `exercise`, or puts it in the place of `replacedLog`. */
   insertExercise: (exercise: Exercise, replacedLog: ExerciseLog | null) => Promise<void>;
 }
@@ -89,6 +90,11 @@ export function useGymMode(session: Session): GymMode {
     selectExercise(setCount < log.remainingCount ? log.item.exerciseId : null);
   }
 
+  function removeExercise({ item }: ExerciseLog): void {
+    const items = session.items.filter((other) => other !== item);
+    void saveChanges([createSessionChange({ ...session, items })], 'Exercise removed');
+  }
+
   async function insertExercise(exercise: Exercise, replacedLog: ExerciseLog | null): Promise<void> {
     const problem = findAdditionProblem(session.items, exercise.id);
     if (problem) return showToast({ message: problem });
@@ -110,6 +116,7 @@ export function useGymMode(session: Session): GymMode {
     logSet,
     addSet,
     skipSets,
+    removeExercise,
     insertExercise,
   };
 }

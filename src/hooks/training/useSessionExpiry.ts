@@ -18,8 +18,7 @@ function useAbandonment(openSessions: readonly Session[]): void {
   const { units } = useProfile();
   const saveChanges = useSaveChanges();
   const [recording] = useCardioRecording();
-  const now = useCurrentMinute();
-  const expiredId = openSessions.find((session) => hasTimedOut(session, now))?.id;
+  const currentMinute = useCurrentMinute();
 
   async function readRoute(session: Session): Promise<Partial<Session>> {
     if (recording?.sessionId !== session.id || !session.cardioActivity) return {};
@@ -39,8 +38,9 @@ function useAbandonment(openSessions: readonly Session[]): void {
   });
 
   useEffect(() => {
-    if (expiredId) void expireSession(expiredId);
-  }, [expiredId]);
+    const expiredSession = openSessions.find((session) => hasTimedOut(session, new Date()));
+    if (expiredSession) void expireSession(expiredSession.id);
+  }, [openSessions, currentMinute]);
 }
 
 /** Stops the timers and the GPS of a session that was finished, discarded or abandoned, on this phone or another. */

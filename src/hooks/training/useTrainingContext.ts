@@ -1,8 +1,9 @@
 import type { TrainingContext } from '@core/training/progression/prescribeWorkout';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import { createTableHistoryLookup } from '@/lib/training/createTableHistoryLookup';
+import { combineMonthLookups, listMonthLookups } from '@/lib/training/monthLookups';
 
 import { useMember } from '../useMember';
 import { useProfile } from '../useProfile';
@@ -10,13 +11,11 @@ import { useExerciseLookup } from './library/useExerciseLookup';
 
 /** Returns what progression reads. Its history covers only recent months until `useIsHistoryLoaded` is true. */
 export function useTrainingContext(): TrainingContext {
-  const { state } = useMember().recordStore;
-  const sessionTable = useStore(state, ({ tables }) => tables['workout-sessions']);
-  const setTable = useStore(state, ({ tables }) => tables['set-logs']);
+  const monthLookups = useStore(useMember().recordStore.state, useShallow(listMonthLookups));
   const findExercise = useExerciseLookup();
   const loadSettings = useProfile();
   return useMemo(
-    () => ({ findExercise, loadSettings, getHistory: createTableHistoryLookup(sessionTable, setTable) }),
-    [findExercise, loadSettings, sessionTable, setTable],
+    () => ({ findExercise, loadSettings, getHistory: combineMonthLookups(monthLookups) }),
+    [findExercise, loadSettings, monthLookups],
   );
 }

@@ -5,7 +5,7 @@ export function getSessionRoute(sessionId: string): string {
 }
 
 export function openSession(sessionId: string): void {
-  router.push(getSessionRoute(sessionId));
+  router.navigate(getSessionRoute(sessionId));
 }
 
 /** Opens the next step of a task in place of the current one, so that closing it returns to the tab. */

@@ -13,10 +13,12 @@ const VOLUME_PATTERN =
   /\b(\d{1,3})\s*(?:[x×*]|sets? (?:of|x))\s*(\d{1,3})\s*(?:(s|secs?|seconds?)|(mins?|minutes?)|reps?)?\b/i;
 /** "100kg", "@ 62,5" or "at 225 lbs". */
 const LOAD_PATTERN = /(?:@|\bat\b|\bwith\b)?\s*(\d[\d.,]*)\s*(?:(kgs?|kilos?)\b|(lbs?|pounds?)\b|$)/i;
+/** A rep range, an effort or a rest time, whose number would otherwise be read as a load. */
+const OTHER_NUMBER_PATTERN = /\d[-–/]\d|\b(?:rpe|rir|rest|tempo|to)\s*\d/i;
 
 function parseLine(line: string, units: UnitSystem, locale?: string): WrittenExercise | null {
   const volume = line.length <= MAX_LINE_LENGTH ? VOLUME_PATTERN.exec(line) : null;
-  if (!volume) return null;
+  if (!volume || OTHER_NUMBER_PATTERN.test(line)) return null;
   const [volumeText, setCountText, amountText, secondsUnit, minutesUnit] = volume;
   const remainder = line.replace(volumeText, ' ').trim();
   const [loadText = '', loadNumberText = '0', metricUnit, imperialUnit] = LOAD_PATTERN.exec(remainder) ?? [];

@@ -14,11 +14,20 @@ export interface ExercisePerformance {
 /** Returns an exercise's performances, newest first. */
 export type HistoryLookup = (exerciseId: string) => ExercisePerformance[];
 
+/** Returns the same array for an exercise on every call, so that results derived from it can be cached. */
+export function memoizeLookup(listPerformances: HistoryLookup): HistoryLookup {
+  const historiesByExerciseId = new Map<string, ExercisePerformance[]>();
+  return (exerciseId) => {
+    const history = historiesByExerciseId.get(exerciseId) ?? listPerformances(exerciseId);
+    historiesByExerciseId.set(exerciseId, history);
+    return history;
+  };
+}
+
 /** Indexes the working sets of finished and abandoned sessions by exercise. */
 export function createHistoryLookup(sessions: readonly Session[], setLogs: readonly LoggedSet[]): HistoryLookup {
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
   const setsByExerciseId = groupItems(setLogs.filter(isWorkingSet), (setLog) => setLog.exerciseId);
-  const historiesByExerciseId = new Map<string, ExercisePerformance[]>();
 
   function listPerformances(exerciseId: string): ExercisePerformance[] {
     const setsBySessionId = groupItems(setsByExerciseId.get(exerciseId) ?? [], (setLog) => setLog.sessionId);
@@ -31,11 +40,7 @@ export function createHistoryLookup(sessions: readonly Session[], setLogs: reado
     return sortItems(performances, ({ session }) => getSessionOrder(session), 'descending');
   }
 
-  return (exerciseId) => {
-    const history = historiesByExerciseId.get(exerciseId) ?? listPerformances(exerciseId);
-    historiesByExerciseId.set(exerciseId, history);
-    return history;
-  };
+  return memoizeLookup(listPerformances);
 }
 
 /** Returns a key that sorts sessions chronologically. */
@@ -43,10 +48,12 @@ export function getSessionOrder({ localDate, startedAt }: Session): string {
   return `${localDate} ${startedAt}`;
 }
 
+/** Returns `history` itself when all of it precedes `session`. */
 export function listPerformancesBefore(
   history: readonly ExercisePerformance[],
   session: Session,
-): ExercisePerformance[] {
-  const order = getSessionOrder(session);
-  return history.filter((performance) => getSessionOrder(performance.session) < order);
+): readonly ExercisePerformance[] {
+  const isEarlier = (performance: ExercisePerformance): boolean =>
+    getSessionOrder(performance.session) < getSessionOrder(session);
+  return history[0] && isEarlier(history[0]) ? history : history.filter(isEarlier);
 }

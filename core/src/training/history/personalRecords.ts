@@ -54,8 +54,13 @@ function findBestSets(sets: readonly LoggedSet[]): PersonalRecord[] {
   });
 }
 
+/** Saves scanning an exercise's whole history after each logged set. */
+const recordsByHistory = new WeakMap<readonly ExercisePerformance[], PersonalRecord[]>();
+
 export function findPersonalRecords(history: readonly ExercisePerformance[]): PersonalRecord[] {
-  return findBestSets([...history].reverse().flatMap(({ sets }) => sets));
+  const records = recordsByHistory.get(history) ?? findBestSets([...history].reverse().flatMap(({ sets }) => sets));
+  recordsByHistory.set(history, records);
+  return records;
 }
 
 /** Returns the records that `sets` beat. An exercise's first result of a kind is a baseline, not a record. */

@@ -19,7 +19,7 @@ const ACTIVITY_FACTORS: Record<CardioActivity, number> = { run: 1, walk: 1.25, r
 const ENDURANCE_BUILD = { growthFactor: 1.09, maxFactor: 2.5 };
 const SUPPORTING_BUILD = { growthFactor: 1.05, maxFactor: 1.6 };
 /** How much longer than the others the week's last session is. */
-const LONG_SESSION_SURPLUS = 0.4;
+const LONG_SESSION_SURPLUS = 0.6;
 /** The last and second-to-last seven days of an endurance plan. */
 const TAPER_FACTORS = [0.5, 0.7];
 const MIN_INTERVAL_SESSION_MINUTES = 20;

@@ -28,10 +28,10 @@ function describeOutcome(outcome: Outcome, sets: readonly SetValues[]): string {
   const highestRpe = getHighestRpe(sets);
   const isUniform = sets.every((set) => set.rpe === highestRpe);
   const descriptions: Record<Outcome, string> = {
-    passed: isUniform ? `last time was all RPE ${highestRpe}` : `last time stayed within RPE ${highestRpe}`,
+    passed: isUniform ? `last time was all RPE ${highestRpe}` : `last time was up to RPE ${highestRpe}`,
     failed: 'last time fell short',
-    too_hard: `last time reached RPE ${highestRpe}`,
-    unrated: 'last time had no effort rating',
+    too_hard: `last time was RPE ${highestRpe}`,
+    unrated: 'last time wasn’t rated',
     incomplete: 'finish every set first',
   };
   return descriptions[outcome];
@@ -49,19 +49,19 @@ function progressDuration(item: PlanItem, { sets, target }: ExercisePerformance)
   const increment = outcome === 'passed' ? DURATION_INCREMENT_SECONDS : 0;
   const durationSeconds = Math.min(DURATION_SECONDS_RANGE.max, Math.max(targetSeconds, lowestSeconds) + increment);
   if (durationSeconds < (item.durationSeconds ?? 0)) return {};
-  const change = increment > 0 ? `Up ${increment} s` : 'Same time';
+  const change = increment > 0 ? `Up ${increment} s` : 'Holds';
   return { durationSeconds, reason: `${change}: ${describeOutcome(outcome, sets)}` };
 }
 
 function progressReps(item: PlanItem, { sets, target }: ExercisePerformance): TargetChanges {
-  // A changed rep count in the plan is the member's choice, and progression restarts from it.
-  if (target && (target.plannedReps ?? target.reps) !== item.reps) return {};
+  // Progression restarts from a changed rep count in the plan. A `weightKg` of 0 marks a target chosen for one day only.
+  if (target && target.weightKg !== 0 && (target.plannedReps ?? target.reps) !== item.reps) return {};
   const targetReps = target?.reps ?? item.reps;
   const outcome = judgeSets(sets, { sets: target?.sets ?? 1, reps: targetReps, durationSeconds: null });
   const reps = Math.max(targetReps, Math.min(...sets.map((set) => set.reps)));
   return outcome === 'passed' && reps < REPS_RANGE.max
-    ? { reps: reps + 1, reason: `One more rep: ${describeOutcome(outcome, sets)}` }
-    : { reps, reason: `Same reps: ${describeOutcome(outcome, sets)}` };
+    ? { reps: reps + 1, reason: `Up 1 rep: ${describeOutcome(outcome, sets)}` }
+    : { reps, reason: `Holds: ${describeOutcome(outcome, sets)}` };
 }
 
 function progressLoad(
@@ -74,13 +74,13 @@ function progressLoad(
   const weightKg = normalizeLoad(getWorkingLoadKg(performance), exercise, settings);
   const reps = target?.weightKg ? target.reps : item.reps;
   const outcome = judgeSets(sets, { sets: target?.sets ?? 1, reps, durationSeconds: null });
-  if (outcome !== 'passed') return { weightKg, reps, reason: `Same weight: ${describeOutcome(outcome, sets)}` };
+  if (outcome !== 'passed') return { weightKg, reps, reason: `Holds: ${describeOutcome(outcome, sets)}` };
 
   const nextWeightKg = increaseLoad(weightKg, exercise, settings);
   const lowestReps = Math.min(...sets.map((set) => set.reps));
   const hasFixedSteps = exercise.equipment !== 'barbell' && exercise.equipment !== 'smith';
   if (hasFixedSteps && nextWeightKg / weightKg > MAX_LOAD_RATIO && lowestReps < MAX_REPS_BEFORE_LOAD_INCREASE) {
-    const reason = `One more rep: ${formatLoad(nextWeightKg, settings.units)} comes after ${MAX_REPS_BEFORE_LOAD_INCREASE}`;
+    const reason = `Up 1 rep: ${formatLoad(nextWeightKg, settings.units)} comes after ${MAX_REPS_BEFORE_LOAD_INCREASE}`;
     return { weightKg, reps: lowestReps + 1, reason };
   }
   const reason = `Up ${formatLoad(nextWeightKg - weightKg, settings.units)}: ${describeOutcome(outcome, sets)}`;

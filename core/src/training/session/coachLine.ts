@@ -41,7 +41,7 @@ function describeProgress(session: Session, log: ExerciseLog, context: TrainingC
   if (outcome === 'unrated')
     return `Rate your effort: RPE ${MAX_PASSING_RPE} or easier on every set earns ${earnedText}.`;
   if (remainingCount === 0) return `That earns ${earnedText} next time.`;
-  return `${remainingCount === 1 ? 'One' : remainingCount} more like that earns ${earnedText} next time.`;
+  return `${remainingCount === 1 ? 'One more like that' : 'Keeping that up'} earns ${earnedText} next time.`;
 }
 
 function describeRecord(session: Session, log: ExerciseLog, set: LoggedSet, context: TrainingContext): string {

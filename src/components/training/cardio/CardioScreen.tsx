@@ -85,13 +85,14 @@ export function CardioScreen({ session }: { session: Session }): ReactElement {
   const durationSeconds = Math.round(getActiveSeconds(periods, useCurrentSecond()));
   const measuredSession = { ...session, ...route, durationSeconds };
 
-  function toggleTimer(): void {
-    setRecording({ ...recording, periods: togglePause(periods, Date.now()) });
+  function toggleTimer(now: Date): void {
+    setRecording({ ...recording, periods: togglePause(periods, now.getTime()) });
   }
 
   function reviewSession(): void {
-    if (!isPaused(periods)) toggleTimer();
-    setFinishedSession(finishSession(measuredSession, [], new Date()));
+    const now = new Date();
+    if (!isPaused(periods)) toggleTimer(now);
+    setFinishedSession(finishSession(measuredSession, [], now));
   }
 
   async function saveSession(editedSession: Session): Promise<void> {
@@ -109,7 +110,7 @@ export function CardioScreen({ session }: { session: Session }): ReactElement {
         {...(isPaused(periods) ? { label: 'Resume', icon: Play } : { label: 'Pause', icon: Pause })}
         variant="secondary"
         fill
-        onPress={toggleTimer}
+        onPress={() => toggleTimer(new Date())}
       />
       <Button label="Finish" fill onPress={reviewSession} />
     </Row>

@@ -16,7 +16,7 @@ import { FormSheet } from './FormSheet';
 interface TargetSheetProps {
   exercise: Exercise;
   target: ItemTarget;
-  /** Receives only what the member changed, so that an untouched weight keeps following progression. */
+  /** Receives the weight, reps and time only after an edit to one of them, because they then override progression. */
   onSave: (changes: Partial<ItemTarget>) => void;
   onClose: () => void;
 }
@@ -30,11 +30,10 @@ export function TargetSheet({ exercise, target, onSave, onClose }: TargetSheetPr
   function saveTarget(): void {
     if (!values) return;
     onClose();
+    const weightKg = values.weightKg === 0 && exercise.measure === 'weight_reps' ? null : values.weightKg;
     onSave({
-      ...(setCount !== target.sets && { sets: setCount }),
-      ...(values.reps !== reps && { reps: values.reps }),
-      ...(values.durationSeconds !== durationSeconds && { durationSeconds: values.durationSeconds }),
-      ...(values.weightKg !== prefill.weightKg && { weightKg: values.weightKg || null }),
+      sets: setCount,
+      ...(isEdited && { weightKg, reps: values.reps, durationSeconds: values.durationSeconds }),
     });
   }
 

@@ -2,6 +2,7 @@ import type { SessionItem } from '@core/records/schemas/workout';
 import type { Exercise } from '@core/training/exerciseOptions';
 import { formatTarget } from '@core/training/formatTraining';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { Badge } from '@/components/ui/feedback/Badge';
@@ -9,7 +10,6 @@ import { Card } from '@/components/ui/layout/Card';
 import { Column, Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/useProfile';
-import { StyleSheet } from 'react-native';
 
 import { ExerciseDemo } from '../demo/ExerciseDemo';
 import { openExercise } from '../library/openExercise';

@@ -4,7 +4,7 @@ import type { ExerciseLog } from '@core/training/session/exerciseLogs';
 import { prefillWarmUpSet, prefillWorkingSet } from '@core/training/session/nextSet';
 import type { Session } from '@core/training/workoutRecords';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Card } from '@/components/ui/layout/Card';
@@ -51,7 +51,6 @@ function SetEntryCard({ form, log, exercise }: CurrentExercise & { form: SetForm
 
 function ExerciseScreen({ gym, log, exercise }: CurrentExercise & { gym: GymMode }): ReactElement {
   const { session, sessionSets, logs, context } = gym;
-  const scrollRef = useRef<ComponentRef<typeof ScreenScroll>>(null);
   const setKey = `${exercise.id}/${log.sets.length}`;
   const [warmUpSetKey, setWarmUpSetKey] = useState<string | null>(null);
   const isWarmUp = warmUpSetKey === setKey;
@@ -65,13 +64,9 @@ function ExerciseScreen({ gym, log, exercise }: CurrentExercise & { gym: GymMode
   );
   const [previousPerformance] = listPerformancesBefore(context.getHistory(exercise.id), session);
 
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0 });
-  }, [exercise.id]);
-
   return (
     <Screen header={<GymHeader gym={gym} />} footer={<GymFooter gym={gym} log={log} values={form.values} />}>
-      <ScreenScroll ref={scrollRef}>
+      <ScreenScroll key={exercise.id}>
         <ExerciseHeading
           exercise={exercise}
           item={log.item}

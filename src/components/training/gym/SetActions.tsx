@@ -5,6 +5,7 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import Flame from 'lucide-react-native/icons/flame';
 import Plus from 'lucide-react-native/icons/plus';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 
 import { Chip } from '@/components/ui/controls/Chip';
@@ -37,7 +38,11 @@ export function SetActions({ gym, log, isWarmUp, onToggleWarmUp }: SetActionsPro
         <>
           <Chip label="Skip set" icon={SkipForward} onPress={() => gym.skipSets(log, 1)} />
           <Chip label="Swap exercise" icon={ArrowLeftRight} onPress={() => setIsSwapping(true)} />
-          <Chip label="Skip exercise" icon={ChevronsRight} onPress={() => gym.skipSets(log, log.remainingCount)} />
+          {log.sets.length > 0 ? (
+            <Chip label="Skip exercise" icon={ChevronsRight} onPress={() => gym.skipSets(log, log.remainingCount)} />
+          ) : (
+            <Chip label="Remove exercise" icon={X} onPress={() => gym.removeExercise(log)} />
+          )}
         </>
       )}
       <ExercisePicker

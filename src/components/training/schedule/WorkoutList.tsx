@@ -1,4 +1,5 @@
 import { formatDate } from '@core/dates/formatDate';
+import { countDaysBetween } from '@core/dates/localDate';
 import { formatWorkoutAmount } from '@core/training/schedule/describeWorkout';
 import { getWorkoutStatus, type WorkoutProgress } from '@core/training/schedule/workoutProgress';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -28,7 +29,7 @@ function WorkoutRow({ workout }: { workout: WorkoutProgress }): ReactElement {
   return (
     <Touchable onPress={() => openPlanDay(day.id)} style={styles.row}>
       <Text variant="overline" color="textTertiary" style={styles.weekday}>
-        {formatDate(day.date, 'EEE')}
+        {formatDate(day.date, countDaysBetween(today, day.date) < 7 ? 'EEE' : 'EEE d')}
       </Text>
       <Text variant="bodyStrong" numberOfLines={2} fill>
         {day.title}
@@ -51,5 +52,5 @@ export function WorkoutList({ workouts }: { workouts: readonly WorkoutProgress[]
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 46, paddingVertical: 6 },
-  weekday: { minWidth: 38 },
+  weekday: { minWidth: 50 },
 });

@@ -9,6 +9,7 @@ import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Card, ListCard } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Flex';
 import { useSetForm } from '@/hooks/training/useSetForm';
+import { useRecord } from '@/hooks/useRecords';
 import { useSaveChanges } from '@/hooks/useSaveChanges';
 
 import { FormSheet } from '../common/FormSheet';
@@ -21,9 +22,10 @@ interface SetEditSheetProps {
   onClose: () => void;
 }
 
-/** Edits or deletes a saved set. Saving a skipped set completes it. */
+/** Adds, edits or deletes a set. Saving a skipped set completes it. */
 export function SetEditSheet({ set, exercise, onClose }: SetEditSheetProps): ReactElement {
   const saveChanges = useSaveChanges();
+  const isSaved = useRecord('set-logs', set.id) !== null;
   const form = useSetForm(set, exercise);
   const [isWarmUp, setIsWarmUp] = useState(set.isWarmUp);
 
@@ -37,7 +39,9 @@ export function SetEditSheet({ set, exercise, onClose }: SetEditSheetProps): Rea
 
   const footer = (
     <Row>
-      <Button label="Delete" accessibilityLabel="Delete set" icon={Trash} variant="danger" onPress={deleteSet} />
+      {isSaved && (
+        <Button label="Delete" accessibilityLabel="Delete set" icon={Trash} variant="danger" onPress={deleteSet} />
+      )}
       <Button label="Save set" fill disabled={!form.values} onPress={saveSet} />
     </Row>
   );

@@ -3,12 +3,13 @@ import { createDefaultItem } from '@core/training/schedule/planItems';
 import { getNextSetIndex } from '@core/training/session/exerciseLogs';
 import { summarizeExercises } from '@core/training/session/summarizeSession';
 import { createSetLog, isWorkingSet, type LoggedSet, type Session } from '@core/training/workoutRecords';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { randomUUID } from 'expo-crypto';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
 
-import { Notice } from '@/components/ui/feedback/Notice';
 import { Skeleton } from '@/components/ui/feedback/Skeleton';
+import { ListCard } from '@/components/ui/layout/Card';
+import { ListRow } from '@/components/ui/layout/ListRow';
 import { Section } from '@/components/ui/layout/Section';
 import { useTrainingContext } from '@/hooks/training/useTrainingContext';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
@@ -18,6 +19,9 @@ import { getExerciseName } from '../common/WorkoutExerciseRow';
 import { SetEditSheet } from '../sets/SetEditSheet';
 import { ExerciseResultCard } from './ExerciseResultCard';
 import { WorkedMuscles } from './WorkedMuscles';
+
+/** iOS refuses to present a sheet until the exercise picker has slid away. */
+const PICKER_DISMISSAL_MS = 550;
 
 export function StrengthResults({ session, sets }: { session: Session; sets: readonly LoggedSet[] }): ReactElement {
   const context = useTrainingContext();
@@ -42,12 +46,14 @@ export function StrengthResults({ session, sets }: { session: Session; sets: rea
   return (
     <>
       {recordNames.length > 0 && (
-        <Notice
-          icon={Trophy}
-          color="intake"
-          title={recordNames.length === 1 ? 'New record' : 'New records'}
-          message={recordNames.join(', ')}
-        />
+        <ListCard>
+          <ListRow
+            icon={Trophy}
+            iconColor="intake"
+            title={recordNames.length === 1 ? 'New record' : 'New records'}
+            subtitle={recordNames.join(', ')}
+          />
+        </ListCard>
       )}
       <WorkedMuscles sets={sets} />
       <Section title="Exercises">
@@ -59,7 +65,7 @@ export function StrengthResults({ session, sets }: { session: Session; sets: rea
             onAddSet={() => addSet(context.findExercise(summary.exerciseId))}
           />
         ))}
-        <AddExerciseButton onAdd={addSet} />
+        <AddExerciseButton onAdd={(exercise) => setTimeout(() => addSet(exercise), PICKER_DISMISSAL_MS)} />
       </Section>
       {editedSet && editedExercise && (
         <SetEditSheet set={editedSet} exercise={editedExercise} onClose={() => setEditedSet(null)} />
