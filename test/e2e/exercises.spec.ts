@@ -1,4 +1,5 @@
 import { createRecord, expect, test } from './support/fixtures';
+import { createPlanRecords } from './support/training';
 
 const LIBRARY = { path: '/training?segment=library' };
 const VIDEO_URL = 'https://videos.example/tire-flip.webm';
@@ -125,4 +126,17 @@ test('a link that is not a video file can be opened outside the app', async ({ a
   await app.openAsMember({ exercises: [exercise] }, { path: `/exercises/${exercise.id}` });
 
   await expect(app.getButton('Open link')).toBeVisible();
+});
+
+test('an exercise created in the picker joins the workout', async ({ app }) => {
+  await app.openAsMember(createPlanRecords(), { path: '/training' });
+  await app.tapButton('Add exercise');
+
+  await app.tapButton('Add custom');
+  await app.getField('Name').fill('Log press');
+  await app.tapOption('Shoulders');
+  await app.tapOption('Other');
+  await app.tapButton('Save exercise');
+
+  await expect(app.getButton('Options for Log press')).toBeVisible();
 });

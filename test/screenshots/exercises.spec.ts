@@ -1,4 +1,5 @@
 import { expect, test } from '../e2e/support/fixtures';
+import { createPlanRecords } from '../e2e/support/training';
 import { captureScreen } from './captureScreen';
 
 const LIBRARY = { path: '/training?segment=library' };
@@ -44,4 +45,12 @@ test('adding a custom exercise', async ({ app, page }) => {
   await app.tapButton('Save exercise');
   await expect(app.getButton('Open link')).toBeVisible();
   await captureScreen(page, 'exercises-custom-detail');
+});
+
+test('picking a replacement exercise', async ({ app, page }) => {
+  await app.openAsMember(createPlanRecords(), { path: '/training' });
+  await app.tapButton('Options for Back squat');
+  await app.tapButton('Swap for this workout');
+  await expect(app.getHeading('Similar to Back squat')).toBeVisible();
+  await captureScreen(page, 'exercises-picker');
 });
