@@ -17,7 +17,9 @@ function renderText(node: HtmlNode, keepsNewlines: boolean): string {
   if (!('children' in node) || SKIPPED_TAG_PATTERN.test(tagName)) return '';
   const text = node.children.map((child) => renderText(child, keepsNewlines)).join('');
   if (BLOCK_TAG_PATTERN.test(tagName)) return `\n${text}\n`;
-  return CELL_TAG_PATTERN.test(tagName) ? ` ${text} ` : text;
+  if (CELL_TAG_PATTERN.test(tagName)) return ` ${text} `;
+  // Adjacent spans, such as an amount, a unit and a food, are spaced by the page's styles.
+  return tagName === 'span' && node.prev?.nodeType === 1 && /^[\p{L}\p{N}(]/u.test(text) ? ` ${text}` : text;
 }
 
 function renderSelection(selection: Selection, keepsNewlines: boolean): string {

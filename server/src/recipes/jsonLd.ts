@@ -2,15 +2,21 @@ import type { CheerioAPI } from 'cheerio/slim';
 
 import { isSchemaNode, listValues, normalizeTerm, type SchemaNode } from './schemaNodes';
 
+/** A quote ends a string only before JSON punctuation; any other was left unescaped by the page's template. */
+const STRING_SOURCE = String.raw`"[^"\\]*(?:(?:\\[^]|"(?!\s*(?:[:}\]]|\/[/*]|,\s*[-"{}[\]/\d]|,\s*(?:null|true|false)\b)))[^"\\]*)*"?`;
 /** A string, a comment, a trailing comma or a bracket. An unterminated token runs to the end, which keeps matching linear. */
-const JSON_TOKEN_PATTERN = /"[^"\\]*(?:\\[^][^"\\]*)*"?|\/\*[^]*?(?:\*\/|$)|\/\/.*|,(?=\s*[\]}])|[[\]{}]/g;
+const JSON_TOKEN_PATTERN = new RegExp(String.raw`${STRING_SOURCE}|/\*[^]*?(?:\*/|$)|//.*|,(?=\s*[\]}])|[[\]{}]`, 'g');
+/** A backslash that starts no valid escape is dropped, and a bare quote is escaped. */
+const ESCAPE_REPAIRS: Record<string, string> = { '\\': '', '"': '\\"' };
 const REFERENCE_PROPERTIES = ['recipeingredient', 'recipeinstructions', 'recipeyield', 'nutrition'];
 
 function repairToken(token: string): string {
   if (!token.startsWith('"')) return /^[,/]/.test(token) ? '' : token;
-  return token
-    .replace(/\\(["\\/bfnrt]|u[\da-fA-F]{4})?/g, (escape, validSuffix) => (validSuffix ? escape : ''))
+  const content = token
+    .slice(1, -1)
+    .replace(/\\(["\\/bfnrt]|u[\da-fA-F]{4})?|"/g, (match) => ESCAPE_REPAIRS[match] ?? match)
     .replace(/\p{Control}/gu, (character) => (character === '\n' ? '\\n' : ' '));
+  return `"${content}"`;
 }
 
 /** Returns each top-level object or array, without what surrounds it, such as a semicolon. */

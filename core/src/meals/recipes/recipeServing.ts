@@ -1,8 +1,10 @@
 import { sumValues } from '../../math/statistics';
 import { type ServingTotals, sumServings } from '../../nutrition/diary/servingTotals';
-import type { Food, Nutrients } from '../../nutrition/food';
+import type { Food, Nutrients, Portion } from '../../nutrition/food';
+import { GRAMS_RANGE } from '../../nutrition/foodOptions';
 import type { UnsavedRecord } from '../../records/entities';
 import type { Ingredient, Recipe } from '../../records/schemas/meals';
+import { isInRange } from '../../units/ranges';
 import { combineLabels } from '../dietLabels';
 
 /** A member's recipe, a built-in one or a suggestion. */
@@ -34,10 +36,16 @@ export function computeServingTotals(recipe: NutrientSource): ServingTotals {
   };
 }
 
-/** Returns one serving. Its weight is a share of the cooked weight or, without one, of the known ingredient weights. */
-export function createRecipeServing(recipe: RecipeContent): Ingredient {
+/** Returns a share of the cooked weight or, without one, of the known ingredient weights. */
+function computeServingPortion(recipe: RecipeContent): Portion {
   const totalGrams = recipe.cookedWeightG ?? sumValues(recipe.ingredients.map(({ grams }) => grams ?? 0));
-  const portion = totalGrams > 0 ? { label: 'serving', grams: totalGrams / recipe.servings } : null;
+  return { label: 'serving', grams: totalGrams / recipe.servings };
+}
+
+/** Returns one serving. A weight that is unknown, or outside the range of an entry, is null. */
+export function createRecipeServing(recipe: RecipeContent): Ingredient {
+  const servingPortion = computeServingPortion(recipe);
+  const portion = isInRange(servingPortion.grams, GRAMS_RANGE) ? servingPortion : null;
   return {
     foodItemId: recipe.id,
     name: recipe.name,
@@ -51,8 +59,9 @@ export function createRecipeServing(recipe: RecipeContent): Ingredient {
 
 /** Returns null for a recipe without any weight or calories, which has no nutrient density. */
 export function convertRecipeToFood(recipe: RecipeContent): Food | null {
-  const { portion, kcal, proteinG, carbG, fatG, allergens, diet } = createRecipeServing(recipe);
-  if (portion === null || kcal === null) return null;
+  const portion = computeServingPortion(recipe);
+  const { kcal, proteinG, carbG, fatG, allergens, diet } = createRecipeServing(recipe);
+  if (portion.grams === 0 || kcal === null) return null;
   const factor = 100 / portion.grams;
   return {
     id: recipe.id,
