@@ -1,3 +1,34 @@
-import type { Route } from '../http/route';
+import { MAX_IMPORT_BYTES } from '@core/imports/importOptions';
+import { type ImportPreview, importPreviewSchema } from '@core/imports/previewSchema';
 
-export const importRoutes: Route[] = [];
+import { getUploadedFile, MEGABYTE } from '../http/requestBody';
+import { defineRoute, type Route } from '../http/route';
+import { notationSchema } from './csv/detectNotation';
+import { previewImport } from './previewImport';
+
+const LARGE_FILE_BYTES = MEGABYTE;
+
+let lastQueuedPreview: Promise<void> = Promise.resolve();
+
+/** Runs large previews one at a time, so that concurrent uploads do not multiply the heap in use. */
+function enqueuePreview(createPreview: () => Promise<ImportPreview>): Promise<ImportPreview> {
+  const preview = lastQueuedPreview.then(createPreview);
+  lastQueuedPreview = Promise.allSettled([preview]).then(() => undefined);
+  return preview;
+}
+
+export const importRoutes: Route[] = [
+  defineRoute({
+    method: 'post',
+    path: '/imports/preview',
+    summary: 'Parse a CSV export of Strong, Hevy, MyFitnessPal or Cronometer, without storing anything',
+    maxUploadBytes: MAX_IMPORT_BYTES,
+    body: notationSchema,
+    response: importPreviewSchema.meta({ id: 'ImportPreview' }),
+    async handle({ request, body, services }) {
+      const file = getUploadedFile(request);
+      const createPreview = (): Promise<ImportPreview> => previewImport(file, body, services.getNow());
+      return file.length > LARGE_FILE_BYTES ? enqueuePreview(createPreview) : createPreview();
+    },
+  }),
+];
