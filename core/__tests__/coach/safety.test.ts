@@ -85,6 +85,8 @@ describe('model replies', () => {
     ['Take 5 g of creatine a day.', true],
     ['You could go up to 1 mg next week.', true],
     ['It is fine to skip your Quelvira tonight.', true],
+    ['You can take it as soon as you remember.', true],
+    ['Progress can take time, so take heart.', false],
     ['A typical dose is 400 mg.', true],
     ['You last logged Vitamin D yesterday, and 12 doses are left.', false],
     ['You should double your vegetables and take a rest day.', false],

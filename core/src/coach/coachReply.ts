@@ -17,6 +17,11 @@ export function joinSentences(...sentences: OptionalText[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 
+/** Lowercases a label for use inside a sentence, and leaves an abbreviation such as "HRV" as it is. */
+export function lowercaseLabel(label: string): string {
+  return label.replace(/^[A-Z][a-z]/, (letters) => letters.toLowerCase());
+}
+
 export function createTextReply(text: string): CoachReply {
   return { text, cards: [], proposals: [] };
 }

@@ -36,15 +36,29 @@ function selectPhotoCommand(caption: string, date: LocalDate): CoachCommand {
   return samples.find(([pattern]) => pattern.test(caption))?.[1] ?? { action: 'log_food', date, text: caption };
 }
 
+function interpretStatement(text: string, date: LocalDate): Partial<Interpretation> | undefined {
+  const amount = Number(/\d+/.exec(text.replace(',', ''))?.[0]);
+  const target = /protein/i.test(text) ? 'proteinG' : 'targetKcal';
+  const interpretations: [RegExp, Partial<Interpretation>][] = [
+    [
+      /^i (?:want|need) .*\d.*(?:protein|calories|kcal)/i,
+      { commands: [{ action: 'set_targets', changes: [{ target, operation: 'set', amount }] }] },
+    ],
+    [/^add .*(?:daily|weekly|a day|every)/i, { commands: [{ action: 'add_intake' }] }],
+    [/^(?:i )?(?:just )?(?:ate|had|add|log)\b/i, { commands: [{ action: 'log_food', date, text }] }],
+    [/^(?:i )?(?:just )?took my\b/i, { reply: 'Tap “Took it” on Home, and it goes in your log.' }],
+    [/^(?:thanks|thank you)\b/i, { reply: 'Any time.' }],
+  ];
+  return interpretations.find(([pattern]) => pattern.test(text))?.[1];
+}
+
 export const fakeChatTasks: TaskMethods<typeof chatTasks> = {
   async interpretMessage(input) {
     const { text, today, images = [] } = input;
     if (images.length > 0)
       return { ...EMPTY_INTERPRETATION, commands: [selectPhotoCommand(text, today)], reply: SAMPLE_PHOTO_TEXT };
-    if (/^(?:i )?(?:just )?(?:ate|had)\b/i.test(text))
-      return { ...EMPTY_INTERPRETATION, commands: [{ action: 'log_food', date: today, text }] };
-    if (/^(?:i )?(?:just )?took my\b/i.test(text))
-      return { ...EMPTY_INTERPRETATION, reply: 'Tap “Took it” on Home, and it goes in your log.' };
+    const statement = interpretStatement(text, today);
+    if (statement) return { ...EMPTY_INTERPRETATION, ...statement };
     const queries = selectQueries(input);
     return { ...EMPTY_INTERPRETATION, queries, reply: queries.length > 0 ? null : UNKNOWN_MESSAGE_TEXT };
   },

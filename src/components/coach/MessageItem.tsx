@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { Column, Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
 import type { ConversationItem } from '@/hooks/coach/useConversation';
+import { attachUnits } from '@/lib/coach/attachUnits';
 import { RADII } from '@/theme/tokens';
 
 import { AnswerCardView } from './AnswerCardView';
@@ -33,7 +34,7 @@ function MessageText({ message: { role, kind, text } }: { message: ChatMessage }
           {KIND_LABELS[kind]}
         </Text>
       ) : null}
-      <Text selectable>{text}</Text>
+      <Text selectable>{attachUnits(text)}</Text>
     </Column>
   );
 }

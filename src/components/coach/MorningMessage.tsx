@@ -8,24 +8,22 @@ import { Icon } from '@/components/ui/Icon';
 import { Divider } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/Text';
 import { useMorningMessage } from '@/hooks/coach/useMorningMessage';
-import { useFetchScheduledMessages } from '@/hooks/coach/useScheduledMessages';
+import { attachUnits } from '@/lib/coach/attachUnits';
 import { TOUCH_TARGET } from '@/theme/tokens';
 
 export function MorningMessage(): ReactElement | null {
   const text = useMorningMessage();
-  const fetchMessages = useFetchScheduledMessages();
   if (text === null) return null;
-
-  function openChat(): void {
-    void fetchMessages();
-    router.navigate('/coach');
-  }
-
   return (
     <>
       <Divider />
-      <Touchable testID="morning-message" accessibilityHint="Opens your coach" onPress={openChat} style={styles.row}>
-        <Text fill>{text}</Text>
+      <Touchable
+        testID="morning-message"
+        accessibilityHint="Opens your coach"
+        onPress={() => router.navigate('/coach')}
+        style={styles.row}
+      >
+        <Text fill>{attachUnits(text)}</Text>
         <Icon icon={ChevronRight} color="textTertiary" size={18} />
       </Touchable>
     </>

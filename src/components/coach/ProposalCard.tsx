@@ -10,12 +10,14 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pill from 'lucide-react-native/icons/pill';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Target from 'lucide-react-native/icons/target';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
 import { Badge } from '@/components/ui/feedback/Badge';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Card } from '@/components/ui/layout/Card';
 import { Column, Row } from '@/components/ui/layout/Flex';
@@ -102,7 +104,7 @@ export function ProposalCard({ proposal, hasLink }: ProposalCardProps): ReactEle
   const styles = useStyles();
   const today = useToday();
   const { status, remainingMs, isPending, error, approveProposal, rejectProposal } = useProposalDecision(proposal);
-  const { title, date, rows, notes, path } = proposal.preview;
+  const { title, date, rows, notes, warnings = [], path } = proposal.preview;
   const { icon, color, linkLabel } = ACTION_APPEARANCES[proposal.action];
   const isOpen = status === 'pending';
   const subtitle = joinDetails([
@@ -134,6 +136,7 @@ export function ProposalCard({ proposal, hasLink }: ProposalCardProps): ReactEle
           {notes.join(' ')}
         </Text>
       )}
+      {warnings.length > 0 && <Notice icon={TriangleAlert} color="warning" message={warnings.join(' ')} />}
       {isOpen && <ErrorNotice error={error} messages={ERROR_MESSAGES} />}
       {(isOpen || status === 'expired') && (
         <Row>

@@ -3,10 +3,11 @@ import { addDays } from '@core/dates/localDate';
 import type { ChatMessage, Proposal } from '@core/records/schemas/chat';
 import { useMemo, useState } from 'react';
 
+import { RECENT_DAY_COUNT } from '@/storage/recordCache';
+
 import { useToday } from '../useNow';
 import { useRecordsBetween } from '../useRecords';
 
-const RECENT_DAY_COUNT = 30;
 const FIRST_DATE = '1900-01-01';
 const LAST_DATE = '2199-12-31';
 

@@ -1,4 +1,5 @@
 import { getTimeOfDay } from '@core/dates/localDate';
+import { usePathname } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 
 import { readData } from '@/lib/api/apiClient';
@@ -20,7 +21,7 @@ const EARLIEST_MORNING_TIME = '04:00';
 const REQUEST_DELAY_MS = 4000;
 
 /** Returns a function that fetches the messages that the coach starts today, unless they are here. It never rejects. */
-export function useFetchScheduledMessages(): () => Promise<void> {
+function useFetchScheduledMessages(): () => Promise<void> {
   const { session, syncEngine, recordStore } = useMember();
   const today = useToday();
   const hasMorningMessage = useRecordsBetween('chat-messages', today, today).some(({ kind }) => kind === 'morning');
@@ -68,11 +69,13 @@ function useMorningNotification(): void {
 export function useScheduledMessages(): void {
   const fetchMessages = useFetchScheduledMessages();
   const timeOfDay = getTimeOfDay(useCurrentMinute());
+  // In the chat, a delayed message would land in the middle of the conversation.
+  const delayMs = usePathname() === '/coach' ? 0 : REQUEST_DELAY_MS;
   useMorningNotification();
 
   useEffect(() => {
     if (timeOfDay < EARLIEST_MORNING_TIME) return;
-    const timer = setTimeout(fetchMessages, REQUEST_DELAY_MS);
+    const timer = setTimeout(fetchMessages, delayMs);
     return () => clearTimeout(timer);
-  }, [timeOfDay, fetchMessages]);
+  }, [timeOfDay, delayMs, fetchMessages]);
 }

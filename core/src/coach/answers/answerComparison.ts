@@ -3,7 +3,7 @@ import { addDays } from '../../dates/localDate';
 import { indexByDate, listValues } from '../../recovery/dailyValues';
 import { computeDispersion } from '../../recovery/dispersion';
 import { formatCount } from '../../units/formatNumber';
-import { type CoachReply, createCardReply, createTextReply, joinSentences } from '../coachReply';
+import { type CoachReply, createCardReply, createTextReply, joinSentences, lowercaseLabel } from '../coachReply';
 import type { MemberRecords } from '../memberRecords';
 import { createBarChart } from './answerCharts';
 import { type CoachQuery, describePeriod } from './coachQuery';
@@ -35,9 +35,8 @@ function labelGroups(
     };
   }
   const lagText = query.lagDays > 0 ? ` ${formatCount(query.lagDays, 'day')} earlier` : '';
-  const factorName = factorLabel.replace(/^[A-Z][a-z]/, (letters) => letters.toLowerCase());
   return {
-    low: { label: 'Under', phrase: `with ${factorName} under ${thresholdText}${lagText}` },
+    low: { label: 'Under', phrase: `with ${lowercaseLabel(factorLabel)} under ${thresholdText}${lagText}` },
     high: { label: 'Over', phrase: 'otherwise' },
   };
 }

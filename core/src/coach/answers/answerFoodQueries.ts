@@ -41,7 +41,7 @@ export function answerFoods(
     .slice(0, TOP_FOOD_COUNT)
     .map(({ foodName, amount }) => ({ label: foodName, value: formatTargetAmount(target, amount) }));
   const countText = name ? `“${name}” ${formatCount(entries.length, 'time')}` : formatCount(entries.length, 'item');
-  const text = `You logged ${countText} ${periodText}: ${formatNumber(totals.kcal)} kcal and ${formatNumber(totals.proteinG)} g protein. The most ${TARGET_LABELS[target].toLowerCase()} came from ${joinPhrases(rows.slice(0, 3).map(({ label }) => label))}.`;
+  const text = `You logged ${countText} ${periodText}: ${formatNumber(totals.kcal)} kcal and ${formatNumber(totals.proteinG)} g protein. The most ${TARGET_LABELS[target].toLowerCase()} came from ${rows[0]?.label}.`;
   return createCardReply(text, {
     title: `Top foods · ${formatPeriod(period)}`,
     path: `/food?segment=log&date=${period.to}`,

@@ -64,7 +64,7 @@ function createMetricSeries(records: MemberRecords, type: MetricType, period: Pe
     values: listDailyValues(listLogsInPeriod(records.metrics, period), type),
     isCumulative: type === 'water_ml',
     formatValue: (value) =>
-      type === 'mood' ? `${formatNumber(value, 1)} of 5` : formatMetricValue(type, value, preferences),
+      type === 'mood' ? `${formatNumber(value, 1)}/5` : formatMetricValue(type, value, preferences),
     getTarget: () => (type === 'water_ml' ? WATER_GOAL_ML : null),
   };
 }

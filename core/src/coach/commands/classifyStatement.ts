@@ -8,7 +8,7 @@ const COURTESY_PATTERN = /^(?:(?:please|pls|(?:can|could|would) you) )+/;
 /** Questions, negations, plans and corrections name a food or a product without asking to log it. */
 const NON_STATEMENT_PATTERN = createPhrasePattern(
   '^(?:whats?|when|which|why|how|is|are|do|does|did|can|could|should|would|will|if)',
-  'not|never|didnt|dont|havent|wont|want|going to|ill|might|maybe|tomorrow|instead|swap|replace|remove|delete|undo|target|burn(?:ed|t)?',
+  'or|not|never|didnt|dont|havent|wont|want|going to|ill|might|maybe|tomorrow|instead|swap|replace|remove|delete|undo|target|burn(?:ed|t)?',
 );
 const EATING_VERB_PATTERN = /^(?:(?:i|ive|just|also|yesterday|today) )*(?:had|ate|eaten|drank|log|add|quick add)\b/;
 const MEAL_CUE_PATTERN =

@@ -10,7 +10,7 @@ import { parseCardio, parseStrengthWorkout, parseWorkoutEdit } from './parseWork
 /** Longer text is prose, which the model reads. */
 const MAX_COMMAND_LENGTH = 300;
 const COURTESY_PATTERN = /^(?:(?:hey|hi|ok|okay|coach|please|pls|(?:can|could|would) you),? )+|,? (?:please|thanks)$/g;
-const LOGGING_PREFIX_PATTERN = /^(?:(?:log|record|track|add|i|i've|just|also|my) )+/;
+const LOGGING_PREFIX_PATTERN = /^(?:(?:log|record|track|add|i|i've|just|also|my|workout:?) )+/;
 const CLAUSE_SEPARATOR_PATTERN = /,? and (?!\d+ ?min)|[,;] /;
 
 function parseLog(text: string, options: ParseOptions): CoachCommand | null {

@@ -19,6 +19,7 @@ const READING_FORMS: [type: MetricType, pattern: RegExp, units: (UnitName | null
     createReadingPattern('(?:body ?)?weight|weigh(?:ed)?(?:[ -]in)?|(?:the )?scale (?:says|said)'),
     ['kg', 'lb', 'stone', null],
   ],
+  ['weight', /^(?:i'm|am) (.+)$/, ['kg', 'lb', 'stone']],
   ['water_ml', createReadingPattern('water'), [...VOLUME_UNIT_NAMES, null]],
   ['water_ml', /^(?:drank|drunk) (.+)$/, ['ml', 'l', 'fl_oz']],
   ['water_ml', /^(?:drank |drunk |had )?(.+?)(?: of)? water$/, VOLUME_UNIT_NAMES],

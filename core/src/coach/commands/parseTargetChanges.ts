@@ -41,8 +41,8 @@ function parseTargetChange(text: string, verb: string, locale: string): TargetCh
 /** Parses lowercase `clauses` such as "set protein to 180 g" and "fat to 60"; null unless all of them change a target. */
 export function parseTargetChanges(clauses: readonly string[], locale: string): TargetChange[] | null {
   const changes: TargetChange[] = [];
-  // Without a verb or the word "target", "protein 30 g" describes something that was eaten.
-  let verb = /\b(?:target|goal)\b/.test(clauses[0] ?? '') ? 'set' : null;
+  // Without a verb or one of these words, "protein 30 g" describes something that was eaten.
+  let verb = /\b(?:target|goal|to)\b/.test(clauses[0] ?? '') ? 'set' : null;
   for (const clause of clauses) {
     verb = VERB_PATTERN.exec(clause)?.[1] ?? verb;
     const change = verb === null ? null : parseTargetChange(clause.replace(VERB_PATTERN, ''), verb, locale);

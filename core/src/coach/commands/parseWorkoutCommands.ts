@@ -18,6 +18,8 @@ const CARDIO_FORMS: [pattern: RegExp, activity: CardioActivity | null, title: st
   [/\b(?:walked|walk|walking|hiked|hike)\b/, 'walk', 'Walk'],
   [/\b(?:swam|swim|swimming)\b/, null, 'Swim'],
   [/\b(?:rowed|rowing)\b/, null, 'Rowing'],
+  [/\b(?:on the )?elliptical\b/, null, 'Elliptical'],
+  [/\byoga\b/, null, 'Yoga'],
 ];
 const WEEKDAY_NAMES = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const DAY_SOURCE = `today|tomorrow|${WEEKDAY_NAMES.join('|')}`;
@@ -38,7 +40,7 @@ export function parseCardio(text: string, { units, locale }: ParseOptions): Work
   const parts = text
     .replace(/^(?:did |went for |went )?(?:an? (?=\d))?/, '')
     .replace(pattern, ';')
-    .split(/;|, |\b(?:in|for)\b/)
+    .split(/;|, |\b(?:in|for|of)\b/)
     .map((part) => part.trim())
     .filter((part) => part !== '' && part !== 'a');
   const [distance = null] = parts.flatMap((part) => parseQuantity(part, ['km', 'mi', 'm'], locale) ?? []);

@@ -11,7 +11,15 @@ import { formatNumber } from '../../units/formatNumber';
 import { type CoachReply, createPreviewRow, createProposalReply, createTextReply } from '../coachReply';
 import { type CoachMember, getLogInstant } from '../memberRecords';
 
-function listFoodNotes({ profile }: CoachMember, items: readonly DraftItem[]): string[] {
+const MAX_ITEM_COUNT = 50;
+
+function listFoodWarnings({ profile }: CoachMember, items: readonly DraftItem[]): string[] {
+  return items.flatMap((item) =>
+    (profile ? listDietConflicts(item, profile) : []).map((conflict) => `${item.name}: ${conflict.toLowerCase()}.`),
+  );
+}
+
+function listFoodNotes(items: readonly DraftItem[]): string[] {
   const totals = sumNutrients(items);
   const kcalText = `${formatKcal(
     totals.kcal,
@@ -20,11 +28,8 @@ function listFoodNotes({ profile }: CoachMember, items: readonly DraftItem[]): s
   const proteinText = items.some((item) => item.proteinG !== null)
     ? ` and ${formatNumber(totals.proteinG)} g protein`
     : '';
-  const conflicts = items.flatMap((item) =>
-    (profile ? listDietConflicts(item, profile) : []).map((conflict) => `${item.name}: ${conflict.toLowerCase()}.`),
-  );
   const guessNotes = items.some((item) => item.isAmountGuessed) ? ['Some amounts are my guess.'] : [];
-  return [`${kcalText}${proteinText} in all.`, ...guessNotes, ...conflicts];
+  return [`${kcalText}${proteinText} in all.`, ...guessNotes];
 }
 
 /** Proposes the matched `items`, and names the rest. A null `statedMeal` follows the time of day. */
@@ -34,6 +39,7 @@ export function proposeFood(
   date: LocalDate,
   statedMeal: Meal | null,
 ): CoachReply {
+  if (items.length > MAX_ITEM_COUNT) return createTextReply(`I can log up to ${MAX_ITEM_COUNT} foods at a time.`);
   const matchedItems = items.filter((item) => item.kcal !== null);
   const unmatchedNames = joinPhrases(items.filter((item) => item.kcal === null).map(({ name }) => `“${name}”`));
   if (matchedItems.length === 0)
@@ -64,7 +70,8 @@ export function proposeFood(
         title: `Log ${meal}`,
         date,
         rows,
-        notes: listFoodNotes(member, matchedItems),
+        notes: listFoodNotes(matchedItems),
+        warnings: listFoodWarnings(member, matchedItems),
         path: `/food?segment=log&date=${date}`,
       },
     },

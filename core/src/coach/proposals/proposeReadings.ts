@@ -8,7 +8,7 @@ import { METRIC_RANGES, type MetricType } from '../../recovery/metricOptions';
 import { getSafetyNotice, type MetricReading } from '../../recovery/safetyNotice';
 import { formatQuantity } from '../../units/formatNumber';
 import { isInRange } from '../../units/ranges';
-import { type CoachReply, createPreviewRow, createProposalReply, createTextReply } from '../coachReply';
+import { type CoachReply, createPreviewRow, createProposalReply, createTextReply, lowercaseLabel } from '../coachReply';
 import type { CommandOf } from '../commands/coachCommand';
 import { convertQuantity } from '../commands/quantity';
 import { type CoachMember, getLogInstant, getPreferences } from '../memberRecords';
@@ -56,7 +56,7 @@ export function proposeReadings(member: CoachMember, command: CommandOf<'log_met
   const [kind, otherKind] = new Set(readings.map(({ type }) => getMetricKind(type)));
   const preview =
     kind && !otherKind
-      ? { title: `Add to ${METRIC_KIND_LABELS[kind]}`, path: `/metrics/${kind}` }
+      ? { title: `Log ${lowercaseLabel(METRIC_KIND_LABELS[kind])}`, path: `/metrics/${kind}` }
       : { title: 'Log readings', path: '/body?segment=trends' };
   return createProposalReply(
     {

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../dates/localDate';
 import type { PayloadOf } from '../../records/schemas/proposedChange';
-import { getDraftTarget, type WorkoutDraft } from '../../training/capture/workoutDraft';
-import { formatDistance, formatSeconds, formatTarget } from '../../training/formatTraining';
+import type { WorkoutDraft } from '../../training/capture/workoutDraft';
+import { formatDistance, formatSeconds, formatSets } from '../../training/formatTraining';
 import { DISTANCE_METERS_RANGE, DURATION_SECONDS_RANGE } from '../../training/setRanges';
 import { isInRange } from '../../units/ranges';
 import {
@@ -29,10 +29,7 @@ function listWorkoutRows(member: CoachMember, workout: PayloadOf<'log_workout'>)
   const { units } = getPreferences(member);
   return [
     ...workout.exercises.map(({ exerciseId, sets }) =>
-      createPreviewRow(
-        getExerciseName(member, exerciseId),
-        formatTarget({ exerciseId, ...getDraftTarget(sets) }, units),
-      ),
+      createPreviewRow(getExerciseName(member, exerciseId), formatSets(sets, units)),
     ),
     ...(workout.durationSeconds ? [createPreviewRow('Time', formatSeconds(workout.durationSeconds))] : []),
     ...(workout.distanceMeters ? [createPreviewRow('Distance', formatDistance(workout.distanceMeters, units))] : []),

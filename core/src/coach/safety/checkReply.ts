@@ -12,6 +12,9 @@ const ADVICE_PATTERN = createPhrasePattern(
   '(?:typical|usual|standard|maximum|max|starting|effective|safe|right) (?:\\w+ )?(?:dose|dosage|amount)|most people|is (?:plenty|enough|safe)',
 );
 
+/** Narrower than in a member's question, because a coach often says "take your time". */
+const UNNAMED_DOSE_PATTERN = createPhrasePattern('tak(?:e|ing) (?:it|them|one|two|half|another|both|more|less|\\d+)');
+
 const SAVE_CLAIM_PATTERN = createPhrasePattern(
   '(?:i|ive|i have|weve)(?: (?:just|now|already|also|gone ahead and|went ahead and))? (?:saved|logged|added|updated|changed|recorded|set|swapped|removed|deleted|adjusted|moved)',
   '(?:has|have) (?:now )?been (?:saved|logged|added|updated|changed|recorded|set|swapped|removed|deleted)',
@@ -31,7 +34,8 @@ function listNumbers(text: string): number[] {
 export function containsDoseAdvice(reply: string, intakeNames: readonly string[]): boolean {
   return listSentences(reply).some(
     (sentence) =>
-      ADVICE_PATTERN.test(sentence) && (mentionsSubstance(sentence, intakeNames) || impliesSubstance(sentence)),
+      ADVICE_PATTERN.test(sentence) &&
+      (mentionsSubstance(sentence, intakeNames) || (UNNAMED_DOSE_PATTERN.test(sentence) && impliesSubstance(sentence))),
   );
 }
 

@@ -57,13 +57,13 @@ const UNRELATED_PHRASE_PATTERN = new RegExp(
 
 const FOOD_CONTENT_PATTERN = createPhrasePattern(
   'foods?|(?:high|rich|low)(?:e?r|e?st)? in|sources?|contains?|diet|eat(?:ing)?|ate|sodium|cholesterol|rich',
-  '(?:is|are|there|much \\w+(?: \\w)?) in|(?:does|do) (?!i )(?:\\w+ ){1,4}have|(?:has|have) (?:more|the most|a lot of)',
+  '(?:is|are|(?:there|much) \\w+(?: \\w)?) in|(?:does|do) (?!i )(?:\\w+ ){1,4}have|(?:has|have) (?:more|the most|a lot of)',
 );
 const INGESTION_VERB_PATTERN = createPhrasePattern('take|taking|took|taken');
 
 /** Verbs that imply a medicine when their object is not an everyday one, whatever the medicine is called. */
 const IMPLIED_SUBSTANCE_PATTERN = createPhrasePattern(
-  'take|taking|took|taken|pop|swallow|taper(?:ing)?|wean(?:ing)?|(?:come|coming|get|go|going|cycle) off|cold turkey',
+  'take|taking|took|taken|pop|swallow|taper(?:ing)?|wean(?:ing)?|(?:come|coming|get|go|going|cycle) off(?! (?:the couch|track|work))|cold turkey',
   'double up(?! on)|side effects?|pharmacist|prescriber|endo|refill|kick(?:ed|ing)? in|w(?:ears?|earing|ore|orn) off',
 );
 const EVERYDAY_IDIOM_PATTERN = createPhrasePattern(
@@ -109,7 +109,7 @@ export function mentionsSubstance(preparedText: string, intakeNames: readonly st
     FOOD_CONTENT_PATTERN.test(text.replace(/\bwith(?:out)? food\b/g, '')) && !INGESTION_VERB_PATTERN.test(text);
   const namesNutrient = containsName(words, NUTRIENT_NAMES);
   if (isAboutFoodContent && (namesNutrient || /\b(?:sodium|cholesterol)\b/.test(text))) return /\bius?\b/.test(text);
-  const namesDevice = /\b(?:shots?|pens?|gummies)\b/.test(text) && !hasEverydaySubject(text);
+  const namesDevice = /\b(?:shots?|pens?|gummies|tabs|the patch(?:es)?)\b/.test(text) && !hasEverydaySubject(text);
   return namesNutrient || namesDevice || AMBIGUOUS_TERM_PATTERN.test(text);
 }
 

@@ -37,7 +37,7 @@ const BRANDS = splitWords(`
   adderall ritalin concerta vyvanse elvanse strattera focalin provigil adipex contrave qsymia xenical alli coumadin eliquis
   xarelto plavix lipitor crestor zocor zetia repatha norvasc cozaar diovan entresto toprol lasix aldactone medrol androgel
   premarin clomid propecia accutane viagra cialis flomax humira enbrel dupixent skyrizi stelara plaquenil zyrtec claritin
-  allegra xyzal benadryl sudafed mucinex nyquil dayquil lemsip flonase ventolin symbicort advair singulair epipen prilosec
+  allegra xyzal benadryl sudafed mucinex nyquil dayquil lemsip flonase afrin ventolin symbicort advair singulair epipen prilosec
   nexium protonix pepcid zantac tums gaviscon pepto imodium miralax dulcolax metamucil zofran augmentin bactrim cipro
   keflex valtrex paxlovid tamiflu centrum berocca anavar dianabol winstrol
 `);

@@ -67,6 +67,8 @@ const proposalPreviewSchema = z.object({
     z.object({ label: z.string(), detail: z.string().nullable(), before: z.string().nullable(), after: z.string() }),
   ),
   notes: z.array(z.string()),
+  /** Allergy and diet conflicts. */
+  warnings: z.array(z.string()).optional(),
   /** The in-app path at which the approved change is seen. */
   path: z.string(),
 });
