@@ -21,6 +21,11 @@ test('a dose shortly before the evening slot fills that slot', () => {
   expect(selectDoseTarget(twiceDaily, [], getLocalInstant(MONDAY, '19:40')).time).toBe('20:00');
 });
 
+test('a dose at 23:50 fills the midnight slot of the next day', () => {
+  const intake = createScheduledIntake(1, ['00:00', '08:00', '16:00']);
+  expect(selectDoseTarget(intake, [], getLocalInstant(MONDAY, '23:50'))).toEqual({ date: TUESDAY, time: '00:00' });
+});
+
 describe('the question after midnight', () => {
   const nightly = createScheduledIntake(1, ['22:00']);
 

@@ -33,7 +33,7 @@ export function listAgenda(summaries: readonly IntakeSummary[], today: LocalDate
   return sortItems(entries, ({ slot }) => slot.date + slot.time);
 }
 
-export interface HomeDose {
+interface HomeDose {
   summary: IntakeSummary;
   nextDose: DoseSlot;
   /** The dose taken in the last few minutes, if any. */

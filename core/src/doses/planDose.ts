@@ -6,6 +6,7 @@ import { getScheduleOnDate } from './scheduleHistory';
 import {
   DAY_MINUTES,
   type DoseSlot,
+  EARLY_DOSE_MINUTES,
   getMinuteOfDay,
   listRemainingTimes,
   type MatchedSlot,
@@ -28,6 +29,14 @@ export function listSlotsOnDate(intake: Intake, logs: readonly DoseLog[], date: 
   return schedule ? matchSlots(schedule, dayLogs) : [];
 }
 
+/** Returns the next day's first slot if `takenAt`, just before midnight, is early for it. */
+function findSlotAfterMidnight(intake: Intake, takenAt: Date): DoseSlot | null {
+  const latestInstant = new Date(takenAt.getTime() + EARLY_DOSE_MINUTES * MINUTE_MS);
+  const date = getLocalDate(latestInstant);
+  const [firstSlot] = date > getLocalDate(takenAt) ? listSlotsOnDate(intake, [], date) : [];
+  return firstSlot && firstSlot.time <= getTimeOfDay(latestInstant) ? { date, time: firstSlot.time } : null;
+}
+
 /** Returns the slot that a dose at `takenAt` fills: the one then due if it is open, else the day's next open one. */
 export function selectDoseTarget(intake: Intake, logs: readonly DoseLog[], takenAt: Date): DoseTarget {
   const date = getLocalDate(takenAt);
@@ -35,7 +44,8 @@ export function selectDoseTarget(intake: Intake, logs: readonly DoseLog[], taken
   const times = slots.map(({ time }) => time);
   const dueTime = selectCurrentTime(times, getTimeOfDay(takenAt));
   const isOpen = slots.some(({ time, log }) => time === dueTime && !log);
-  return { date, time: isOpen ? dueTime : (listRemainingTimes(slots)[0] ?? dueTime) };
+  const time = isOpen ? dueTime : (listRemainingTimes(slots)[0] ?? dueTime);
+  return findSlotAfterMidnight(intake, takenAt) ?? { date, time };
 }
 
 /** Returns yesterday's last slot if a daily dose at `now`, before 04:00, could be meant for it. */

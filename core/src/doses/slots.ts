@@ -5,7 +5,7 @@ import { isTaken } from './doseLogs';
 
 export const DAY_MINUTES = 1440;
 /** A dose this close before a slot is early for that slot, and not late for the previous one. */
-const EARLY_DOSE_MINUTES = 60;
+export const EARLY_DOSE_MINUTES = 60;
 
 /** One scheduled dose, on the member's wall clock. */
 export interface DoseSlot {

@@ -143,7 +143,7 @@ export function PhotoCaptureScreen<Result>({
     <>
       <Button label={submission.error ? 'Retry' : 'Continue'} onPress={() => submission.run(submittedMode)} />
       <Row>
-        <Button fill label="Discard" variant="secondary" onPress={discardCapture} />
+        <Button label="Discard" variant="secondary" onPress={discardCapture} />
         <Button fill label="Type it instead" variant="secondary" onPress={onTypeInstead} />
       </Row>
     </>

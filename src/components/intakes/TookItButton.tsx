@@ -10,16 +10,14 @@ interface TookItButtonProps {
   logger: DoseLogger;
   summary: IntakeSummary;
   slot: DoseSlot | null;
-  fill?: boolean;
 }
 
 /** It is the primary button only for a dose that is due. */
-export function TookItButton({ logger, summary, slot, fill }: TookItButtonProps): ReactElement {
+export function TookItButton({ logger, summary, slot }: TookItButtonProps): ReactElement {
   const today = useToday();
   return (
     <Button
       isCompact
-      fill={fill}
       label="Took it"
       accessibilityLabel={`Took it: ${summary.intake.name}`}
       variant={slot && slot.date <= today ? 'primary' : 'secondary'}

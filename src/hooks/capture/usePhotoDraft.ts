@@ -30,8 +30,6 @@ export interface PhotoDraft {
   pickPhotos: (maxCount: number) => Promise<boolean>;
   removePhoto: (photo: DraftPhoto) => void;
   discardPhotos: () => void;
-  /** Empties the draft and returns its photos, whose files the caller must delete. */
-  detachPhotos: () => DraftPhoto[];
   /** Uploads the photos that have no media id, and resolves with the ids of all. */
   uploadPhotos: () => Promise<string[]>;
 }
@@ -77,12 +75,6 @@ export function usePhotoDraft(draftName: string): PhotoDraft {
     void fileStore.deleteFile(photo.file);
   }
 
-  function detachPhotos(): DraftPhoto[] {
-    const detachedPhotos = getPhotos();
-    setPhotos([]);
-    return detachedPhotos;
-  }
-
   async function uploadPhotos(): Promise<string[]> {
     const queuedPhotos = getPhotos();
     const mediaIds: string[] = [];
@@ -111,7 +103,6 @@ export function usePhotoDraft(draftName: string): PhotoDraft {
     pickPhotos: (maxCount) => addImages(() => pickLibraryImages(maxCount)),
     removePhoto,
     discardPhotos: () => getPhotos().forEach(removePhoto),
-    detachPhotos,
     uploadPhotos,
   };
 }

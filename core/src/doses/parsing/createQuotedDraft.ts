@@ -9,7 +9,7 @@ import { readSchedule } from './readSchedule';
 const TOKEN_PATTERN = /(?:(?<![\p{L}\d])\.)?\p{N}+(?:[.,/–-]\p{N}+)*|\p{L}+/gu;
 
 /** The passages of a label or a sentence that a model selected. */
-export interface IntakeQuotes {
+interface IntakeQuotes {
   name: string | null;
   kind: IntakeKind | null;
   strength: string | null;

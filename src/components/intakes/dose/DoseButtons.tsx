@@ -1,6 +1,7 @@
 import type { IntakeSummary } from '@core/doses/intakeSummary';
 import type { DoseSlot } from '@core/doses/slots';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
 import { Row } from '@/components/ui/layout/Flex';
@@ -22,11 +23,12 @@ export function DoseButtons({ logger, summary, slot }: DoseButtonsProps): ReactE
   const { id, name } = summary.intake;
   const dueSlot = slot && slot.date <= today ? slot : undefined;
   return (
-    <Row gap={6}>
-      <TookItButton fill logger={logger} summary={summary} slot={slot} />
+    <Row wrap gap={4}>
+      <View style={styles.primaryButton}>
+        <TookItButton logger={logger} summary={summary} slot={slot} />
+      </View>
       <Button
         isCompact
-        fill={!dueSlot}
         variant="secondary"
         label="Earlier"
         accessibilityLabel={`Took it earlier: ${name}`}
@@ -44,3 +46,5 @@ export function DoseButtons({ logger, summary, slot }: DoseButtonsProps): ReactE
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ primaryButton: { flexGrow: 1 } });

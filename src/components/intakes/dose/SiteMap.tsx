@@ -27,8 +27,8 @@ const MAP_HEIGHT = 322;
 
 /** Points from the figure's midline and the map's top. The figure faces the member, so their left is on the right. */
 const SITE_POSITIONS: { site: InjectionSite; x: number; y: number }[] = [
-  { site: 'arm_R', x: -54, y: 126 },
-  { site: 'arm_L', x: 54, y: 126 },
+  { site: 'arm_R', x: -54, y: 133 },
+  { site: 'arm_L', x: 54, y: 133 },
   { site: 'abdomen_R', x: -22, y: 178 },
   { site: 'abdomen_L', x: 22, y: 178 },
   { site: 'thigh_R', x: -28, y: 256 },

@@ -44,7 +44,7 @@ export function IntakeFields({ form, nameNotice, nextDoseDate }: IntakeFieldsPro
             isLabelHidden
             label="Dose"
             variant="inset"
-            placeholder="As on your label or prescription"
+            placeholder="As written on your label"
             autoCapitalize="none"
             autoCorrect={false}
             value={values.doseText}

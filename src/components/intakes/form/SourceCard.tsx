@@ -20,16 +20,19 @@ function CaptureButtons(): ReactElement | null {
   return (
     <Row>
       {canUseCamera && (
-        <Button
-          fill
-          icon={Camera}
-          label="Scan label"
-          variant="secondary"
-          onPress={() => router.replace('/intakes/photo')}
-        />
+        <Column style={styles.button}>
+          <Button
+            icon={Camera}
+            label="Scan label"
+            variant="secondary"
+            onPress={() => router.replace('/intakes/photo')}
+          />
+        </Column>
       )}
       {canUseMicrophone && (
-        <Button fill icon={Mic} label="Say it" variant="secondary" onPress={() => router.replace('/intakes/voice')} />
+        <Column style={styles.button}>
+          <Button icon={Mic} label="Say it" variant="secondary" onPress={() => router.replace('/intakes/voice')} />
+        </Column>
       )}
     </Row>
   );
@@ -57,4 +60,7 @@ export function SourceCard({ source }: { source: IntakeSource | null }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: 60, height: 72, borderRadius: RADII.control } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  photo: { width: 60, height: 72, borderRadius: RADII.control },
+});
