@@ -2,10 +2,10 @@ import { createImportChanges } from '../../src/imports/createImportChanges';
 import { applyExerciseMatches, listExerciseMatches } from '../../src/imports/exerciseMatches';
 import { type ImportItem, listImportItems, selectNewItems } from '../../src/imports/importItems';
 import { applyFileUnits, listUnitlessExamples } from '../../src/imports/importUnits';
-import type { ImportedFoodEntry, ImportedSet, ImportPreview } from '../../src/imports/previewSchema';
 import { summarizeItems } from '../../src/imports/summarizeItems';
 import type { RecordChange } from '../../src/records/entities';
 import { ENTITY_SCHEMAS } from '../../src/records/schemas/entitySchemas';
+import type { ImportedFoodEntry, ImportedSet, ImportPreview } from '../../src/records/schemas/importPreview';
 
 const PEAR: ImportedFoodEntry = { localDate: '2025-05-06', meal: 'lunch', name: 'Pear', amount: '1 medium', kcal: 101 };
 const SQUAT_SET = { exerciseIndex: 0, weightKg: 100, reps: 5 };

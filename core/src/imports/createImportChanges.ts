@@ -1,6 +1,7 @@
 import { getLocalInstant, type TimeOfDay } from '../dates/localDate';
 import type { Meal } from '../nutrition/foodOptions';
 import type { RecordChange } from '../records/entities';
+import type { ImportedSet } from '../records/schemas/importPreview';
 import { createMetric, createMetricChange } from '../recovery/createMetric';
 import {
   createSession,
@@ -17,7 +18,6 @@ import {
   type WeightItem,
   type WorkoutItem,
 } from './importItems';
-import type { ImportedSet } from './previewSchema';
 
 /** An imported record must lose to any edit or deletion on another phone. */
 const IMPORT_UPDATED_AT = new Date(0).toISOString();

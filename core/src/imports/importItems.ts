@@ -2,7 +2,6 @@ import { groupItems } from '../collections/lists';
 import { deriveRecordId } from '../records/deriveRecordId';
 import type { EntityName } from '../records/entities';
 import type { BaseRecord } from '../records/schemas/fields';
-import { normalizeText } from '../text/normalizeText';
 import type {
   ImportedExercise,
   ImportedFoodEntry,
@@ -10,7 +9,8 @@ import type {
   ImportedWeight,
   ImportedWorkout,
   ImportPreview,
-} from './previewSchema';
+} from '../records/schemas/importPreview';
+import { normalizeText } from '../text/normalizeText';
 
 interface KeyedItem {
   /** The input of the record's id. It holds nothing that a spreadsheet reformats or that the member chooses. */

@@ -1,9 +1,9 @@
+import type { ImportedSet, SkippedRow } from '../records/schemas/importPreview';
 import { METRIC_RANGES } from '../recovery/metricOptions';
 import { DISTANCE_METERS_RANGE, LOAD_KG_RANGE } from '../training/setRanges';
 import { convertToStored, DISTANCE_UNITS, UNIT_SYSTEMS, type UnitSystem, WEIGHT_UNITS } from '../units/conversions';
 import { isInRange, type NumberRange } from '../units/ranges';
 import type { ImportItem } from './importItems';
-import type { ImportedSet, SkippedRow } from './previewSchema';
 
 const UNITLESS_QUANTITIES = ['weight', 'distance'] as const;
 export type UnitlessQuantity = (typeof UNITLESS_QUANTITIES)[number];

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 
 import { addDays } from '@core/dates/localDate';
-import type { ImportPreview, SkippedRow } from '@core/imports/previewSchema';
+import type { ImportPreview, SkippedRow } from '@core/records/schemas/importPreview';
 
 import { Problem } from '../http/problem';
 import { createFoodCollector } from './collectors/foodCollector';

@@ -1,5 +1,5 @@
 import { MAX_IMPORT_BYTES } from '@core/imports/importOptions';
-import { type ImportPreview, importPreviewSchema } from '@core/imports/previewSchema';
+import { type ImportPreview, importPreviewSchema } from '@core/records/schemas/importPreview';
 
 import { getUploadedFile, MEGABYTE } from '../http/requestBody';
 import { defineRoute, type Route } from '../http/route';

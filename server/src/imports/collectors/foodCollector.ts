@@ -1,7 +1,7 @@
 import type { TimeOfDay } from '@core/dates/localDate';
-import type { ImportedFoodEntry } from '@core/imports/previewSchema';
 import { getDefaultMeal, MEAL_LABELS } from '@core/nutrition/diary/meals';
 import { ENTRY_KCAL_RANGE, ENTRY_MACRO_RANGE, type Meal, MEALS } from '@core/nutrition/foodOptions';
+import type { ImportedFoodEntry } from '@core/records/schemas/importPreview';
 import { normalizeText } from '@core/text/normalizeText';
 
 import type { DataRow } from '../csv/dataRow';

@@ -1,5 +1,5 @@
 import type { LocalDate, TimeOfDay } from '@core/dates/localDate';
-import type { ImportedSet } from '@core/imports/previewSchema';
+import type { ImportedSet } from '@core/records/schemas/importPreview';
 import {
   DISTANCE_METERS_RANGE,
   DURATION_SECONDS_RANGE,

@@ -1,4 +1,4 @@
-import type { ImportPreview } from '@core/imports/previewSchema';
+import type { ImportPreview } from '@core/records/schemas/importPreview';
 
 import type { DataRow } from '../csv/dataRow';
 

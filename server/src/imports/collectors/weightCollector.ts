@@ -1,5 +1,5 @@
 import { isInRangeInEveryUnit } from '@core/imports/importUnits';
-import type { ImportedWeight } from '@core/imports/previewSchema';
+import type { ImportedWeight } from '@core/records/schemas/importPreview';
 import { METRIC_RANGES } from '@core/recovery/metricOptions';
 
 import type { RowCollector } from './rowCollector';

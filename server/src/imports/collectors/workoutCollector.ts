@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { getNameKey } from '@core/imports/importItems';
 import { isInRangeInEveryUnit } from '@core/imports/importUnits';
-import type { ImportedExercise, ImportedSet, ImportedWorkout } from '@core/imports/previewSchema';
+import type { ImportedExercise, ImportedSet, ImportedWorkout } from '@core/records/schemas/importPreview';
 import { matchExercise } from '@core/training/matchExercise';
 import { LOAD_KG_RANGE } from '@core/training/setRanges';
 import { DEFAULT_WORKOUT_TITLE } from '@core/training/workoutRecords';

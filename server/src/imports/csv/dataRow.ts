@@ -1,5 +1,5 @@
 import type { LocalDate, TimeOfDay } from '@core/dates/localDate';
-import type { SkippedRow } from '@core/imports/previewSchema';
+import type { SkippedRow } from '@core/records/schemas/importPreview';
 import { isInRange, type NumberRange } from '@core/units/ranges';
 
 import { Problem } from '../../http/problem';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { MEALS } from '../nutrition/foodOptions';
-import { localDateSchema, timeOfDaySchema } from '../records/schemas/fields';
-import { IMPORT_SOURCES } from './importOptions';
+import { IMPORT_SOURCES } from '../../imports/importOptions';
+import { MEALS } from '../../nutrition/foodOptions';
+import { localDateSchema, timeOfDaySchema } from './fields';
 
 const weightFields = {
   weightKg: z.number().optional(),
