@@ -16,6 +16,7 @@ import { Problem } from '../http/problem';
 import type { Services } from '../services';
 import { extractPageText } from './htmlText';
 import { type ParsedRecipe, parseRecipePage } from './parseRecipePage';
+import { runPageParser } from './runPageParser';
 
 interface RecipeDraft extends Omit<ParsedRecipe, 'ingredientLines'> {
   sourceUrl: string;
@@ -23,7 +24,7 @@ interface RecipeDraft extends Omit<ParsedRecipe, 'ingredientLines'> {
 }
 
 async function readRecipeWithModel(services: Services, userId: string, html: string): Promise<ParsedRecipe | null> {
-  const pageText = extractPageText(html);
+  const pageText = runPageParser(() => extractPageText(html));
   if (!services.coachModel || pageText === '') return null;
   const { name, servings, ingredientLines, steps } = await callCoachModel(services, userId, (model) =>
     model.extractRecipe({ pageText }),
@@ -46,7 +47,7 @@ export async function importRecipe(
   locale?: string,
 ): Promise<RecipeDraft> {
   const html = await services.pageFetcher.fetchPage(url);
-  const recipe = parseRecipePage(html) ?? (await readRecipeWithModel(services, userId, html));
+  const recipe = runPageParser(() => parseRecipePage(html)) ?? (await readRecipeWithModel(services, userId, html));
   if (!recipe?.ingredientLines.length)
     throw new Problem(422, 'recipe_not_found', 'The page at url lists no ingredients');
 

@@ -5,6 +5,7 @@ import { createRecord } from '../../../core/__tests__/support/createRecord';
 import { fakeCoachModel } from '../../dev/fakeCoachModel';
 import type { ExtractedDish } from '../../src/coach/meals/tasks';
 import type { CoachModel } from '../../src/coach/model/coachModel';
+import { createFakePageFetcher } from '../fakes/fakePageFetcher';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -73,6 +74,13 @@ describe('POST /recipes/import', () => {
     expect((await importPage('about').expect(422)).body.code).toBe('recipe_not_found');
   });
 
+  test('rejects a page that is nested too deeply to parse', async () => {
+    server.services.pageFetcher = createFakePageFetcher({
+      'https://recipes.invalid/nested': '<div>'.repeat(1_000_000),
+    });
+    expect((await importPage('nested').expect(422)).body.code).toBe('page_too_large');
+  });
+
   test('rejects text that is not a web URL', async () => {
     const { body } = await member.request.post('/recipes/import').send({ url: 'tomato pasta' }).expect(400);
     expect(body.detail).toBe('url: URL must start with http:// or https://');
@@ -88,6 +96,10 @@ describe('POST /coach/menu', () => {
 
   test("takes a known dish's nutrients from the table", async () => {
     expect((await scanMenu({ name: 'Boiled egg' })).dishes).toMatchObject([{ kcal: 310, allergens: ['egg'] }]);
+  });
+
+  test('does not count a whole plate as the one food that its name mentions', async () => {
+    expect((await scanMenu({ name: 'Souvlaki plate' })).dishes).toMatchObject([{ kcal: 500 }]);
   });
 
   test('adds the allergens and diet that the model missed', async () => {

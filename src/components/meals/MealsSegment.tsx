@@ -42,7 +42,10 @@ export function MealsSegment(): ReactElement {
       {isWeekLoaded ? (
         <>
           {isUnplannedWeek ? (
-            <PlanWeekCard weekStart={weekStart} />
+            <>
+              <PlanWeekCard weekStart={weekStart} />
+              <PlanActions date={date} weekMeals={weekMeals} />
+            </>
           ) : (
             <PlannedTotalsCard date={date} totals={totalsByDate.get(date)} />
           )}
@@ -55,7 +58,7 @@ export function MealsSegment(): ReactElement {
             />
           ))}
           {weekMeals.length > 0 && <WeekOverview weekStart={weekStart} totalsByDate={totalsByDate} />}
-          <PlanActions date={date} weekMeals={weekMeals} />
+          {!isUnplannedWeek && <PlanActions date={date} weekMeals={weekMeals} />}
         </>
       ) : (
         <Skeleton height={320} />

@@ -1,6 +1,7 @@
 import { HOUR_MS, type LocalDate } from '@core/dates/localDate';
 import { draftWeek } from '@core/meals/plan/draftWeek';
 import {
+  hasEntryInSlot,
   listRemainingDates,
   type PlanEntryFields,
   type PlannedMeal,
@@ -29,6 +30,7 @@ interface WeekDraft {
   days: DraftDay[];
   entries: PlanEntryFields[];
   redraftWeek: () => void;
+  /** Redrafts only the meals that hold the recipe or food of `entry`. */
   excludeEntry: (entry: PlanEntryFields) => void;
 }
 
@@ -40,32 +42,43 @@ export function useWeekDraft(catalog: MealCatalogState, weekStart: LocalDate): W
   const plannedMeals = usePlannedWeek(catalog, weekStart);
   const [seed, setSeed] = useState(Date.parse(weekStart) / HOUR_MS);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const [keptEntries, setKeptEntries] = useState<PlanEntryFields[]>([]);
 
   const draft = useMemo(() => {
     const planDays = listRemainingDates(weekStart, today).flatMap((date) => {
       const targets = getTargetsOnDate(goals, date);
       return targets ? { date, targets } : [];
     });
-    const entries = draftWeek({
+    const newEntries = draftWeek({
       days: planDays,
-      plannedMeals,
+      plannedMeals: [...plannedMeals, ...keptEntries.map((entry) => resolvePlanEntry(catalog, entry))],
       recipes: catalog.recipes,
       index: catalog.index,
       profile,
       excludedIds,
       seed,
     });
+    const entries = [...keptEntries, ...newEntries];
     const days = planDays.map((day) => ({
       ...day,
       existingMeals: plannedMeals.filter(({ entry }) => entry.date === day.date),
       draftedMeals: entries.filter(({ date }) => date === day.date).map((entry) => resolvePlanEntry(catalog, entry)),
     }));
     return { days, entries };
-  }, [catalog, excludedIds, goals, plannedMeals, profile, seed, today, weekStart]);
+  }, [catalog, excludedIds, goals, keptEntries, plannedMeals, profile, seed, today, weekStart]);
 
-  return {
-    ...draft,
-    redraftWeek: () => setSeed(seed + 1),
-    excludeEntry: ({ recipeId, foodItemId }) => setExcludedIds(excludedIds.concat(recipeId ?? foodItemId ?? [])),
-  };
+  function redraftWeek(): void {
+    setKeptEntries([]);
+    setSeed(seed + 1);
+  }
+
+  function excludeEntry({ recipeId, foodItemId }: PlanEntryFields): void {
+    const excludedEntries = draft.entries.filter(
+      (entry) => entry.recipeId === recipeId && entry.foodItemId === foodItemId,
+    );
+    setKeptEntries(draft.entries.filter((entry) => !hasEntryInSlot(excludedEntries, entry)));
+    setExcludedIds(excludedIds.concat(recipeId ?? foodItemId ?? []));
+  }
+
+  return { ...draft, redraftWeek, excludeEntry };
 }

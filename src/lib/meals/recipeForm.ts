@@ -71,7 +71,7 @@ export function createRecipeForm(recipe: RecipeContent, index: FoodIndex): Recip
 }
 
 /** Returns the line that `item` came from, unless the member has changed the amount that the line states. */
-export function getSourceText(form: RecipeForm, item: ReviewItem): string | null {
+function getSourceText(form: RecipeForm, item: ReviewItem): string | null {
   const line = form.sourceLinesByItemId[item.id];
   return line && (line.grams === null || line.grams === item.grams) ? line.text : null;
 }

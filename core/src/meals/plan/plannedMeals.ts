@@ -65,6 +65,13 @@ export function listRemainingDates(weekStart: LocalDate, today: LocalDate): Loca
   return listDates(weekStart, addDays(weekStart, 6)).filter((date) => date >= today);
 }
 
+export function hasEntryInSlot(
+  entries: readonly PlanEntryFields[],
+  slot: Pick<MealPlanEntry, 'date' | 'meal'>,
+): boolean {
+  return entries.some(({ date, meal }) => date === slot.date && meal === slot.meal);
+}
+
 /** Returns `previousEntries` a week later, for those meals of `dates` that `currentEntries` leave empty. */
 export function repeatPreviousWeek(
   previousEntries: readonly PlanEntryFields[],
@@ -73,6 +80,5 @@ export function repeatPreviousWeek(
 ): PlanEntryFields[] {
   return previousEntries
     .map((entry) => ({ ...entry, date: addDays(entry.date, 7) }))
-    .filter(({ date }) => dates.includes(date))
-    .filter(({ date, meal }) => !currentEntries.some((entry) => entry.date === date && entry.meal === meal));
+    .filter((entry) => dates.includes(entry.date) && !hasEntryInSlot(currentEntries, entry));
 }

@@ -1,17 +1,23 @@
 import { combineLabels, inferLabels } from '@core/meals/dietLabels';
 import { createItemName } from '@core/nutrition/diary/draftItems';
-import type { FoodIndex } from '@core/nutrition/matching/foodIndex';
+import { createFoodIndex, type FoodIndex } from '@core/nutrition/matching/foodIndex';
+import { tokenizeFoodText } from '@core/nutrition/matching/foodTokens';
+import { findFoodMatch } from '@core/nutrition/matching/matchFood';
 import type { DraftItem } from '@core/records/schemas/food';
 
 import { resolveExtractedFood } from '../food/resolveExtractedFood';
 import type { ExtractedDish } from './tasks';
+
+const EMPTY_INDEX = createFoodIndex([]);
 
 /**
  * Returns one portion of `dish` under its printed name. It is an estimate even with the table's nutrients, because the
  * kitchen's recipe is unknown. The model's labels are extended with those of every food that the menu mentions.
  */
 export function resolveDish(index: FoodIndex, dish: ExtractedDish): DraftItem {
-  const item = resolveExtractedFood(index, dish);
+  // A partial match would count a whole "souvlaki plate", with its bread and salad, as meat.
+  const isTableDish = findFoodMatch(index, dish.name, 'meal')?.phrase.length === tokenizeFoodText(dish.name).length;
+  const item = resolveExtractedFood(isTableDish ? index : EMPTY_INDEX, dish);
   const mentionedLabels = [dish.menuName, dish.name, ...dish.ingredients].map((text) => inferLabels(index, text));
   const portion = item.grams === null ? null : { label: 'portion', grams: item.grams };
   return {

@@ -17,7 +17,7 @@ export type ExtractedDish = z.infer<typeof extractedDishSchema>;
 
 const extractMenu: CoachTask<TaskInput, { dishes: ExtractedDish[] }> = {
   outputSchema: z.object({ dishes: z.array(extractedDishSchema).max(80) }),
-  instructions: `The images are pages of a restaurant menu. List each dish once, as one restaurant portion with its sides, sauce and cooking fat. Omit drinks. List no dishes when the images do not show a menu.
+  instructions: `The images are pages of a restaurant menu. List each dish once, as one restaurant portion with its sides, sauce and cooking fat, and mention any sides in "name". Omit drinks. List no dishes when the images do not show a menu.
 - menuName: the dish's name as printed.
 - ingredients: the plain English name of each ingredient that the menu mentions for the dish.
 ${EXTRACTED_FOOD_INSTRUCTIONS}`,

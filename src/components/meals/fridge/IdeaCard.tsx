@@ -81,10 +81,10 @@ export function IdeaCard({ catalog, idea }: IdeaCardProps): ReactElement {
         onPress={() => setOpenSheet('details')}
       />
       {idea.available.length > 0 && (
-        <IngredientNote icon={Check} color="success" text={`Uses your ${joinShoppingNames(idea.available)}`} />
+        <IngredientNote icon={Check} color="success" text={`You have: ${joinShoppingNames(idea.available)}`} />
       )}
       {idea.missing.length > 0 ? (
-        <IngredientNote icon={ShoppingBasket} color="warning" text={`Missing ${joinShoppingNames(idea.missing)}`} />
+        <IngredientNote icon={ShoppingBasket} color="warning" text={`Missing: ${joinShoppingNames(idea.missing)}`} />
       ) : (
         <IngredientNote icon={Check} color="success" text="Nothing missing" />
       )}

@@ -31,15 +31,14 @@ function DraftNotice({ catalog }: { catalog: MealCatalogState }): ReactElement {
   const profile = useProfile();
   const restrictions = [
     ...(profile.diet === 'omnivore' ? [] : [profile.diet]),
-    ...profile.allergies.map((allergen) => `no ${allergen.replace('_', ' ')}`),
+    ...profile.allergies.map((allergen) => `without ${allergen.replace('_', ' ')}`),
   ];
   const skippedCount = catalog.recipes.filter(
     (recipe) => !isBuiltInRecipe(recipe) && !canSuggestIngredients(catalog.index, recipe.ingredients, profile),
   ).length;
   const sentences = [
-    'Swap anything you don’t fancy. Nothing is saved until you approve.',
-    restrictions.length > 0 &&
-      `Going by typical ingredients, I kept to: ${restrictions.join(', ')}. Check the labels when you shop.`,
+    'Swap anything you like, then approve.',
+    restrictions.length > 0 && `I planned it ${restrictions.join(', ')}, but check labels when you shop.`,
     skippedCount > 0 &&
       `I left out ${formatCount(skippedCount, 'recipe')} of yours with a conflict or an ingredient I can’t check.`,
   ];

@@ -22,6 +22,14 @@ import { joinFoodNames } from '@/lib/food/describeLog';
 import { BadgeRow } from '../BadgeRow';
 import { RecipeBadges } from './RecipeBadges';
 
+/** Prefers the written line, which states the amount for the original servings only. */
+function describeAmount(ingredient: Ingredient, isScaled: boolean): string | null {
+  const { text, grams } = ingredient;
+  if (grams === null) return text;
+  if (text === null || isScaled) return formatServing(ingredient);
+  return text.includes(formatGrams(grams)) ? text : `${text} · ${formatGrams(grams)}`;
+}
+
 function IngredientRow({
   index,
   ingredient,
@@ -33,18 +41,11 @@ function IngredientRow({
 }): ReactElement {
   const profile = useProfile();
   const scaled = scaleItem(ingredient, factor);
-  const amountText = formatServing(scaled);
-  // The written line states the amount for the original servings.
-  const showsLine = ingredient.text !== null && (factor === 1 || amountText === null);
   const kcalText = formatKcal(scaled.kcal, scaled.isEstimate);
   return (
     <ListRow
       title={ingredient.name}
-      subtitle={
-        showsLine
-          ? [ingredient.text, scaled.grams && formatGrams(scaled.grams)].filter(Boolean).join(' · ')
-          : amountText
-      }
+      subtitle={describeAmount(scaled, factor !== 1)}
       trailing={
         <Text variant="numberSmall" accessibilityLabel={`${kcalText} kcal`}>
           {kcalText}
