@@ -55,14 +55,14 @@ export async function openRecordStore(storage: JsonStorage, getServerNow: () => 
   }
 
   /** An edit is always later than the version that it edits, whatever the clock says. */
-  function getNextUpdatedAt(previousVersion: EntityRecord | null): string {
+  function getNextUpdatedAt(previousVersion: EntityRecord | null, editTime = getServerNow()): string {
     const earliestTime = previousVersion ? Date.parse(previousVersion.updatedAt) + 1 : 0;
-    return new Date(Math.max(getServerNow().getTime(), earliestTime)).toISOString();
+    return new Date(Math.max(editTime.getTime(), earliestTime)).toISOString();
   }
 
   function createWrite({ entity, record, isDeleted, updatedAt: backdatedAt }: RecordChange): QueuedWrite {
     const previousVersion = view.getRecord(entity, record.id);
-    const updatedAt = backdatedAt && !previousVersion ? backdatedAt : getNextUpdatedAt(previousVersion);
+    const updatedAt = getNextUpdatedAt(previousVersion, backdatedAt ? new Date(backdatedAt) : getServerNow());
     return { entity, record: { ...record, updatedAt, deletedAt: isDeleted ? updatedAt : null }, error: null };
   }
 

@@ -43,7 +43,7 @@ export type RecordChange = {
     entity: Name;
     record: UnsavedRecord<EntityRecord<Name>>;
     isDeleted?: boolean;
-    /** Backdates a new record, so that an import loses to an edit or a deletion made on another phone. */
+    /** Backdates the change, so that an import loses to an edit or a deletion made on another phone. */
     updatedAt?: string;
   };
 }[EntityName];

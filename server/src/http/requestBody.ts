@@ -8,7 +8,22 @@ import { Problem } from './problem';
 export const MEGABYTE = 1024 * 1024;
 const MAX_JSON_BYTES = 5 * MEGABYTE;
 
+/** Validation reports each invalid item, so a longer list could exhaust the heap before its length is refused. */
+const MAX_LIST_LENGTH = 5000;
+
 const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
+
+function hasOversizedList(body: unknown): boolean {
+  const pendingValues = [body];
+  while (pendingValues.length > 0) {
+    const value = pendingValues.pop();
+    if (typeof value !== 'object' || value === null) continue;
+    const children = Object.values(value);
+    if (children.length > MAX_LIST_LENGTH) return true;
+    pendingValues.push(...children);
+  }
+  return false;
+}
 
 async function readJsonBody(request: Request, response: Response): Promise<void> {
   try {
@@ -19,6 +34,8 @@ async function readJsonBody(request: Request, response: Response): Promise<void>
     }
     throw new Problem(400, 'invalid_json', 'The body is not valid JSON');
   }
+  if (hasOversizedList(request.body))
+    throw new Problem(400, 'invalid_request', `A list in the body exceeds ${MAX_LIST_LENGTH} items`);
 }
 
 async function readMultipartBody(request: Request, response: Response, maxUploadBytes: number): Promise<void> {
