@@ -6,8 +6,9 @@ import {
   RECIPE_SERVINGS_RANGE,
 } from '@core/meals/mealOptions';
 import { type DraftIngredient, matchIngredientLine } from '@core/meals/recipes/ingredients';
-import { cleanIngredientLines, cleanStepLines, truncateText } from '@core/meals/recipes/recipeText';
+import { cleanIngredientLines, cleanStepLines } from '@core/meals/recipes/recipeText';
 import { createItemName } from '@core/nutrition/diary/draftItems';
+import { truncateText } from '@core/text/truncateText';
 import { isInRange } from '@core/units/ranges';
 
 import { loadMemberFoodIndex } from '../coach/food/memberFoodIndex';

@@ -5,9 +5,9 @@ import type { FoodIndex } from '../../nutrition/matching/foodIndex';
 import { resolveIngredientLine } from '../../nutrition/matching/resolveIngredientLine';
 import type { DraftItem } from '../../records/schemas/food';
 import type { Ingredient } from '../../records/schemas/meals';
+import { truncateText } from '../../text/truncateText';
 import { isInRange } from '../../units/ranges';
 import { MAX_INGREDIENT_TEXT_LENGTH } from '../mealOptions';
-import { truncateText } from './recipeText';
 
 /** An ingredient under review. */
 export type DraftIngredient = DraftItem & Pick<Ingredient, 'text'>;

@@ -3,11 +3,6 @@ const HEADING_PATTERN = /^(?:[^\d]*:|for (?:the|serving)\b[^\d:,]*|#+ .*|ingredi
 const BULLET_PATTERN = /^(?:[•·▢□☐✓]\s*|[-–*]\s+)/;
 const STEP_NUMBER_PATTERN = /^(?:step \d{1,3}[.:)]?(?:\s+|$)|\d{1,3}[.)](?:\s+|$))/i;
 
-/** Shortens `text` without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
-}
-
 export function splitLines(text: string): string[] {
   return text
     .split(/[\r\n]+/)
