@@ -1,15 +1,9 @@
-import {
-  convertToUnit,
-  createAmount,
-  getUnitLabel,
-  listServingUnits,
-  stepAmount,
-} from '../../../src/nutrition/diary/servingUnits';
+import { convertToUnit, createAmount, listServingUnits, stepAmount } from '../../../src/nutrition/diary/servingUnits';
 import { LARGE, SMALL } from './sampleFoods';
 
 test('the units are the portions, grams, ounces and the current measure', () => {
   const units = listServingUnits({ portions: [LARGE, SMALL], portion: { label: 'ml', grams: 1.03 } });
-  expect(units.map(getUnitLabel)).toEqual(['large', 'small', 'g', 'oz', 'ml']);
+  expect(units.map((unit) => unit?.label ?? 'g')).toEqual(['large', 'small', 'g', 'oz', 'ml']);
 });
 
 test('switching to grams keeps the weight', () => {

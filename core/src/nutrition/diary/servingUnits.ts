@@ -16,7 +16,7 @@ const MEASURING_STEPS = new Map([
 ]);
 const FRACTIONAL_COUNTS = [0.25, 0.5];
 
-export function getUnitLabel(unit: ServingUnit): string {
+function getUnitLabel(unit: ServingUnit): string {
   return unit?.label ?? 'g';
 }
 

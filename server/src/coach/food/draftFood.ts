@@ -27,7 +27,7 @@ interface DraftedItems {
   modelErrorCode: string | null;
 }
 
-export interface FoodDraft extends DraftedItems {
+interface FoodDraft extends DraftedItems {
   /** The meal that the text names. */
   meal: Meal | null;
   /** The request's date, moved back when the text names an earlier day. */

@@ -2,7 +2,7 @@ import { formatRelativeDate } from '@core/dates/formatDate';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { TextField } from '@/components/ui/controls/TextField';
@@ -19,10 +19,12 @@ import { FoodSuggestions } from './FoodSuggestions';
 import { TypedResults } from './TypedResults';
 
 const MAX_MEAL_TEXT_LENGTH = 4000;
+const MIN_WIDTH_FOR_EXAMPLE = 370;
 
 export function AddFoodScreen(): ReactElement {
   const state = useAddFood();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
   const { text, slot, typedMeal } = state;
   const hasText = text.trim() !== '';
 
@@ -38,7 +40,11 @@ export function AddFoodScreen(): ReactElement {
           autoFocus
           isLabelHidden
           label="Food, meal or calories"
-          placeholder="A food, “2 eggs and toast”, or calories"
+          placeholder={
+            width / fontScale < MIN_WIDTH_FOR_EXAMPLE
+              ? 'Food, meal or calories'
+              : 'A food, “2 eggs and toast”, or calories'
+          }
           variant="round"
           icon={Search}
           autoCapitalize="none"

@@ -48,5 +48,5 @@ export function MethodRow({ slot }: { slot: MealSlot }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  method: { flex: 1, alignItems: 'center', paddingHorizontal: 0, paddingVertical: 10 },
+  method: { flexGrow: 1, flexShrink: 1, minWidth: 50, alignItems: 'center', paddingHorizontal: 2, paddingVertical: 10 },
 });

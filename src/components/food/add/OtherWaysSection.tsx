@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Zap from 'lucide-react-native/icons/zap';
@@ -52,6 +53,12 @@ export function OtherWaysSection({ title, state }: { title: string; state: AddFo
           title="Create a food"
           subtitle="From its nutrition label"
           onPress={() => router.push({ pathname: '/food/items/new', params: { ...state.slot, name } })}
+        />
+        <ListRow
+          icon={Link}
+          title="Import a recipe"
+          subtitle="From a web link"
+          onPress={() => router.push('/recipes/import')}
         />
         {!canUseCamera && (
           <ListRow

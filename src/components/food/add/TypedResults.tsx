@@ -44,13 +44,12 @@ function SearchResults({ state }: { state: AddFoodState }): ReactElement {
   const search = useSearchChoices(query, typedItem);
   const savedMeals = useSavedMealChoices(query);
   const choices = search.choices.filter(({ key }) => key !== typedItem?.foodItemId);
-  const hasNoMatch =
-    isSingleFood && !search.isSearching && search.choices.length + savedMeals.length === 0 && !typedItem?.foodItemId;
+  const hasNoMatch = !search.isSearching && search.choices.length + savedMeals.length === 0 && !typedItem?.foodItemId;
   return (
     <>
       <ChoiceSection title="Saved meals" choices={savedMeals} state={state} />
       <ChoiceSection title={isLoggable ? 'Or did you mean' : 'Foods'} choices={choices} state={state} />
-      {(isSingleFood || !state.canLog) && (
+      {isSingleFood && (
         <>
           <SearchStatus search={search} />
           <OtherWaysSection title={hasNoMatch ? 'No food by that name' : 'Not what you ate?'} state={state} />

@@ -1,6 +1,5 @@
 import { formatDate } from '@core/dates/formatDate';
 import type { LocalDate } from '@core/dates/localDate';
-import { sumNutrients } from '@core/nutrition/food';
 import { formatNumber } from '@core/units/formatNumber';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +9,6 @@ import { Touchable } from '@/components/ui/controls/Touchable';
 import { Text } from '@/components/ui/Text';
 import { useTargets } from '@/hooks/plan/useGoal';
 import { useToday } from '@/hooks/useNow';
-import { useRecordsBetween } from '@/hooks/useRecords';
 import { createThemedStyles, useTheme } from '@/theme/themeContext';
 import { RADII } from '@/theme/tokens';
 
@@ -20,24 +18,26 @@ const RING_LENGTH = 2 * Math.PI * RING.r;
 
 interface DayButtonProps {
   date: LocalDate;
+  /** Null when the day is empty. */
+  kcal: number | null;
+  /** Read by screen readers for an empty day. */
+  emptyLabel: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-/** A day of the week selector. Its ring shows calories against the target, or without a goal whether anything is logged. */
-export function DayButton({ date, isSelected, onPress }: DayButtonProps): ReactElement {
+/** A day of the week selector. Its ring shows calories against the target, and without a goal is full or empty. */
+export function DayButton({ date, kcal, emptyLabel, isSelected, onPress }: DayButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const today = useToday();
   const targets = useTargets(date);
-  const entries = useRecordsBetween('food-entries', date, date);
-  const { kcal } = sumNutrients(entries);
-  const fraction = targets ? Math.min(1, kcal / targets.targetKcal) : 1;
+  const fraction = kcal ? Math.min(1, kcal / (targets?.targetKcal ?? kcal)) : 0;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatDate(date, 'EEEE, MMMM d')}: ${entries.length > 0 ? `${formatNumber(kcal)} kcal` : 'nothing logged'}`}
+      aria-label={`${formatDate(date, 'EEEE, MMMM d')}: ${kcal === null ? emptyLabel : `${formatNumber(kcal)} kcal`}`}
       onPress={onPress}
       style={[styles.day, isSelected && styles.selectedDay]}
     >
@@ -47,7 +47,7 @@ export function DayButton({ date, isSelected, onPress }: DayButtonProps): ReactE
       <View style={styles.ring}>
         <Svg width={RING_SIZE} height={RING_SIZE} style={[StyleSheet.absoluteFill, styles.arc]}>
           <Circle {...RING} stroke={colors.border} />
-          {kcal > 0 && (
+          {fraction > 0 && (
             <Circle
               {...RING}
               stroke={colors.nutrition}

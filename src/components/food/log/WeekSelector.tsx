@@ -1,5 +1,6 @@
 import { formatDateRange } from '@core/dates/formatDate';
 import { addDays, getLocalDate, getLocalInstant, getWeekStart, listDates, type LocalDate } from '@core/dates/localDate';
+import { sumServings } from '@core/nutrition/diary/servingTotals';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -14,23 +15,31 @@ import { Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useToday } from '@/hooks/useNow';
+import { useRecordsBetween } from '@/hooks/useRecords';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { TOUCH_TARGET } from '@/theme/tokens';
 
 import { DayButton } from './DayButton';
 
-export function WeekSelector({
-  date,
-  onChange,
-}: {
+interface WeekSelectorProps {
   date: LocalDate;
+  /** Makes the rings show these calories in place of the logged ones. */
+  plannedKcalByDate?: ReadonlyMap<LocalDate, number>;
   onChange: (date: LocalDate) => void;
-}): ReactElement {
+}
+
+export function WeekSelector({ date, plannedKcalByDate, onChange }: WeekSelectorProps): ReactElement {
   const { DateTimePicker } = useAdapters();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const weekStart = getWeekStart(date);
   const weekEnd = addDays(weekStart, 6);
+  const entries = useRecordsBetween('food-entries', weekStart, weekEnd);
+
+  function getDayKcal(day: LocalDate): number | null {
+    if (plannedKcalByDate) return plannedKcalByDate.get(day) ?? null;
+    return sumServings(entries.filter((entry) => entry.localDate === day)).kcal;
+  }
 
   function selectDate(nextDate: LocalDate): void {
     playSelectionHaptic();
@@ -42,7 +51,14 @@ export function WeekSelector({
     <View>
       <Row gap={0} role="radiogroup" aria-label="Day">
         {listDates(weekStart, weekEnd).map((day) => (
-          <DayButton key={day} date={day} isSelected={day === date} onPress={() => selectDate(day)} />
+          <DayButton
+            key={day}
+            date={day}
+            kcal={getDayKcal(day)}
+            emptyLabel={plannedKcalByDate ? 'nothing planned' : 'nothing logged'}
+            isSelected={day === date}
+            onPress={() => selectDate(day)}
+          />
         ))}
       </Row>
       <Row gap={0} style={styles.navigation}>
