@@ -1,5 +1,5 @@
 import { getDateFromToday, SQUAT_ITEM } from '../../core/__tests__/support/trainingRecords';
-import { expect, test } from '../e2e/support/fixtures';
+import { createRecord, expect, test } from '../e2e/support/fixtures';
 import {
   advancePhoneClock,
   captureWorkoutPhoto,
@@ -31,6 +31,18 @@ test('the training tab', async ({ app, page }) => {
   await captureScreen(page, 'training-plan-cardio');
   await app.tapButton(/Full body B/);
   await captureScreen(page, 'training-deload-day');
+});
+
+test('a new plan', async ({ app, page }) => {
+  await app.openAsMember({ metrics: [createRecord('metrics')] }, { path: '/goal' });
+  await app.tapButton('Lose 5 kg, lift 3× a week');
+  await page.getByTestId('draft-workout').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'training-week-preview');
+  await app.tapButton('Approve plan');
+  await app.tapTab('Training');
+  await captureScreen(page, 'training-first-day');
+  await app.tapTab('Plan');
+  await captureScreen(page, 'training-first-chapter');
 });
 
 test('workout history', async ({ app, page }) => {
@@ -142,6 +154,7 @@ test('an interval run', async ({ app, page }) => {
   await app.tapButton(/^Already done/);
   await captureScreen(page, 'cardio-typed');
   await app.tapButton('Close');
+  await app.tapButton('Start run');
   await app.tapButton(/^Outdoors/);
   await expect(app.getText('GPS on')).toBeVisible();
   await advancePhoneClock(page, 720);

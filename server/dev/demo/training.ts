@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { countDaysBetween, getLocalInstant, MINUTE_MS } from '@core/dates/localDate';
+import { addDays, countDaysBetween, getLocalInstant, type LocalDate, MINUTE_MS } from '@core/dates/localDate';
 import { clampValue } from '@core/math/rounding';
 import type { RecordChange } from '@core/records/entities';
 import type { SessionItem } from '@core/records/schemas/workout';
@@ -11,6 +11,7 @@ import { getEpleyFactor } from '@core/training/history/personalRecords';
 import { createPlanDays } from '@core/training/planning/createPlanDays';
 import { prepareWorkout } from '@core/training/session/sessionLifecycle';
 import {
+  createFinishedSessionChanges,
   createPlanDayChange,
   createSession,
   createSessionChange,
@@ -24,7 +25,7 @@ import {
 import { type DemoContext, getSeededFraction } from './demoContext';
 
 const MISSED_WORKOUT_SHARE = 0.07;
-/** The member does every workout of the last days, so that the recovery map has something to show. */
+/** The member misses no workout in this many days before today. */
 const COMPLETE_DAY_COUNT = 7;
 const DAILY_STRENGTH_GAIN = 0.0028;
 /** The latest sessions are rated easier, so that today's targets show increases. */
@@ -41,6 +42,13 @@ const STARTING_LOADS_KG: Record<string, number> = {
   'lat-pulldown': 45,
   'incline-dumbbell-press': 20,
   'dumbbell-curl': 10,
+};
+const ARM_WORKOUT_LOADS_KG = {
+  'barbell-curl': 25,
+  'triceps-pushdown': 25,
+  'hammer-curl': 12.5,
+  'skull-crusher': 22.5,
+  'dumbbell-lateral-raise': 8,
 };
 
 /** Rates a set by its reps in reserve, for a member who starts with four in reserve and gains strength steadily. */
@@ -91,6 +99,23 @@ function performRun(session: Session, dayIndex: number): Session {
   return { ...session, ...route, durationSeconds, endedAt: new Date(startMs + durationSeconds * 1000).toISOString() };
 }
 
+/** An unplanned session yesterday evening, which leaves muscles still recovering today. */
+function createArmWorkout(today: LocalDate): RecordChange[] {
+  const localDate = addDays(today, -1);
+  const session = createSession({
+    id: randomUUID(),
+    title: 'Arms and shoulders',
+    localDate,
+    startedAt: getLocalInstant(localDate, '19:00').toISOString(),
+    endedAt: getLocalInstant(localDate, '19:42').toISOString(),
+  });
+  const exercises = Object.entries(ARM_WORKOUT_LOADS_KG).map(([exerciseId, weightKg]) => ({
+    exerciseId,
+    sets: [7, 7, 8, 8].map((rpe) => ({ weightKg, reps: 12, rpe })),
+  }));
+  return createFinishedSessionChanges(session, exercises);
+}
+
 /** Follows the plan through yesterday with the app's own progression, and leaves today's workout to do. */
 export function createTrainingHistory({ goal, profile, today }: DemoContext): RecordChange[] {
   const planDays = createPlanDays(goal, profile);
@@ -120,5 +145,10 @@ export function createTrainingHistory({ goal, profile, today }: DemoContext): Re
       day.kind === 'cardio' ? performRun(session, dayIndex) : { ...session, endedAt: sets.at(-1)?.loggedAt ?? null },
     );
   }
-  return [...planDays.map(createPlanDayChange), ...sessions.map(createSessionChange), ...setLogs.map(createSetChange)];
+  return [
+    ...planDays.map(createPlanDayChange),
+    ...sessions.map(createSessionChange),
+    ...setLogs.map(createSetChange),
+    ...createArmWorkout(today),
+  ];
 }

@@ -19,25 +19,39 @@ import { advanceToRoute } from '@/lib/training/trainingRoutes';
 import { CardioStartSheet } from './cardio/CardioStartSheet';
 import { getWorkoutIcon } from './common/workoutIcons';
 
+function CardioChoice({ activity }: { activity: CardioActivity }): ReactElement {
+  const start = useAsyncAction(useStartSession().startSession);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const fields = { kind: 'cardio', cardioActivity: activity, title: CARDIO_ACTIVITY_LABELS[activity] } as const;
+  return (
+    <>
+      <Card fill onPress={() => setIsChoosing(true)}>
+        <Column gap={6} align="center">
+          <IconTile icon={getWorkoutIcon('cardio', activity)} color="body" />
+          <Text variant="titleSmall">{fields.title}</Text>
+        </Column>
+      </Card>
+      <CardioStartSheet
+        visible={isChoosing}
+        fields={fields}
+        onStart={(usesGps) => start.run(fields, { usesGps })}
+        onClose={() => setIsChoosing(false)}
+      />
+    </>
+  );
+}
+
 /** The ways to train outside the plan. */
 export function WorkoutChoices(): ReactElement {
   const { canUseCamera } = useCaptureMethods();
   const [draft] = useWorkoutDraft();
   const start = useAsyncAction(useStartSession().startSession);
-  const [cardioActivity, setCardioActivity] = useState<CardioActivity | null>(null);
-  const cardioFields =
-    cardioActivity && ({ kind: 'cardio', cardioActivity, title: CARDIO_ACTIVITY_LABELS[cardioActivity] } as const);
 
   return (
     <>
       <Row>
         {CARDIO_ACTIVITIES.map((activity) => (
-          <Card key={activity} fill onPress={() => setCardioActivity(activity)}>
-            <Column gap={6} align="center">
-              <IconTile icon={getWorkoutIcon('cardio', activity)} color="body" />
-              <Text variant="titleSmall">{CARDIO_ACTIVITY_LABELS[activity]}</Text>
-            </Column>
-          </Card>
+          <CardioChoice key={activity} activity={activity} />
         ))}
       </Row>
       <ListCard>
@@ -63,13 +77,6 @@ export function WorkoutChoices(): ReactElement {
           onPress={() => advanceToRoute('/workouts/draft')}
         />
       </ListCard>
-      {cardioFields && (
-        <CardioStartSheet
-          fields={cardioFields}
-          onStart={(usesGps) => start.run(cardioFields, { usesGps })}
-          onClose={() => setCardioActivity(null)}
-        />
-      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { useAdapters } from '../useAdapters';
@@ -7,6 +8,8 @@ import { useForegroundEffect } from '../useForegroundEffect';
 export function useCanUseGps(): boolean {
   const { locationTracker } = useAdapters();
   const [isRefused, setIsRefused] = useState(false);
-  useForegroundEffect(useCallback(() => locationTracker.isRefused().then(setIsRefused), [locationTracker]));
+  const refreshPermission = useCallback(() => void locationTracker.isRefused().then(setIsRefused), [locationTracker]);
+  useFocusEffect(refreshPermission);
+  useForegroundEffect(refreshPermission);
   return !isRefused;
 }

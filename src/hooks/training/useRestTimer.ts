@@ -11,7 +11,7 @@ interface Rest {
   endMs: number;
 }
 
-export interface RestTimer {
+interface RestTimer {
   /** The latest rest, also after it has ended. */
   rest: Rest | null;
   startRest: (sessionId: string, seconds: number) => void;

@@ -20,7 +20,7 @@ export interface SessionInput {
   note: string;
 }
 
-export type SessionInputErrors = Partial<Record<keyof SessionInput, string | null>>;
+type SessionInputErrors = Partial<Record<keyof SessionInput, string | null>>;
 
 export function createSessionInput(session: Session, units: UnitSystem): SessionInput {
   const totalSeconds = getSessionSeconds(session);

@@ -1,7 +1,7 @@
 import type { CardioActivity } from '../../plan/goalOptions';
 
 export const CARDIO_STYLES = ['easy', 'long', 'run_walk', 'intervals', 'event'] as const;
-export type CardioStyle = (typeof CARDIO_STYLES)[number];
+type CardioStyle = (typeof CARDIO_STYLES)[number];
 
 export const CARDIO_ACTIVITY_LABELS: Record<CardioActivity, string> = { run: 'Run', ride: 'Ride', walk: 'Walk' };
 

@@ -28,7 +28,7 @@ export interface LocationFix {
 }
 
 /** An accepted fix, with the totals up to it. */
-export interface TrackPoint extends LocationFix {
+interface TrackPoint extends LocationFix {
   distanceMeters: number;
   activeSeconds: number;
 }

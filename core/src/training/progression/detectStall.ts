@@ -5,7 +5,7 @@ import type { TrainingContext } from './prescribeWorkout';
 const STALL_SESSION_COUNT = 3;
 const RESET_FACTOR = 0.9;
 
-export interface Stall {
+interface Stall {
   currentWeightKg: number;
   reducedWeightKg: number;
   lastSessionId: string;

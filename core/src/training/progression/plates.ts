@@ -11,7 +11,7 @@ interface Barbell {
   plateWeights: number[];
 }
 
-export const STANDARD_BARBELLS: Record<UnitSystem, Barbell> = {
+const STANDARD_BARBELLS: Record<UnitSystem, Barbell> = {
   metric: { barWeight: 20, plateWeights: [20, 15, 10, 5, 2.5, 1.25] },
   imperial: { barWeight: 45, plateWeights: [45, 35, 25, 10, 5, 2.5] },
 };

@@ -16,7 +16,7 @@ export interface TrainingContext {
   loadSettings: LoadSettings;
 }
 
-export interface Prescription {
+interface Prescription {
   items: SessionItem[];
   cardio: CardioTarget | null;
 }

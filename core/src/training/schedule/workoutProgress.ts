@@ -25,7 +25,7 @@ export interface WorkoutProgress extends ScheduledWorkout {
 }
 
 /** Extra sets of one exercise do not make up for sets of another. */
-export function countTargetSetsDone(session: Session, sessionSets: readonly LoggedSet[]): number {
+function countTargetSetsDone(session: Session, sessionSets: readonly LoggedSet[]): number {
   const targetCounts = new Map(session.items.map((item) => [item.exerciseId, item.sets]));
   const setsByExerciseId = groupItems(sessionSets.filter(isWorkingSet), (set) => set.exerciseId);
   return sumValues([...setsByExerciseId].map(([id, sets]) => Math.min(sets.length, targetCounts.get(id) ?? Infinity)));

@@ -17,7 +17,7 @@ export interface ExerciseSummary {
   nextSet: SetValues | null;
 }
 
-export interface MuscleWork {
+interface MuscleWork {
   muscle: Muscle;
   /** Working sets with this primary muscle; 0 for a muscle that only assisted. */
   setCount: number;

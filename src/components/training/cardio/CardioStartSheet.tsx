@@ -6,10 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
 
-import { ListCard } from '@/components/ui/layout/Card';
-import { ListRow } from '@/components/ui/layout/ListRow';
-import { Sheet } from '@/components/ui/overlays/Sheet';
-import { Text } from '@/components/ui/Text';
+import { ActionSheet, type SheetAction } from '@/components/ui/overlays/ActionSheet';
 import { useCanUseGps } from '@/hooks/training/useCanUseGps';
 import { useSaveChanges } from '@/hooks/useSaveChanges';
 import { advanceToRoute, getSessionRoute } from '@/lib/training/trainingRoutes';
@@ -17,6 +14,7 @@ import { advanceToRoute, getSessionRoute } from '@/lib/training/trainingRoutes';
 import { SessionDetailsSheet } from '../common/SessionDetailsSheet';
 
 interface CardioStartSheetProps {
+  visible: boolean;
   /** Prefills a session that the member types in. */
   fields: Partial<Session> & { title: string };
   onStart: (usesGps: boolean) => unknown;
@@ -24,15 +22,10 @@ interface CardioStartSheetProps {
 }
 
 /** Offers the ways to record a run, ride or walk. GPS is hidden once location has been refused. */
-export function CardioStartSheet({ fields, onStart, onClose }: CardioStartSheetProps): ReactElement {
+export function CardioStartSheet({ visible, fields, onStart, onClose }: CardioStartSheetProps): ReactElement {
   const canUseGps = useCanUseGps();
   const saveChanges = useSaveChanges();
   const [typedSession, setTypedSession] = useState<Session | null>(null);
-
-  function startSession(usesGps: boolean): void {
-    onClose();
-    onStart(usesGps);
-  }
 
   function openForm(): void {
     setTypedSession(createPastSession({ ...fields, id: randomUUID(), kind: 'cardio' }, new Date()));
@@ -40,36 +33,28 @@ export function CardioStartSheet({ fields, onStart, onClose }: CardioStartSheetP
 
   async function saveSession(session: Session): Promise<void> {
     if (!(await saveChanges([createSessionChange(session)], `${session.title} saved`))) return;
-    onClose();
+    setTypedSession(null);
     advanceToRoute(getSessionRoute(session.id));
   }
 
+  const gpsAction: SheetAction = {
+    icon: MapPin,
+    color: 'training',
+    title: 'Outdoors',
+    subtitle: 'GPS measures distance, pace and route',
+    onPress: () => onStart(true),
+  };
+  const timerHint = canUseGps
+    ? 'On a machine, or without GPS'
+    : 'For a route, allow location for Quotient in your phone’s settings';
+  const actions: SheetAction[] = [
+    ...(canUseGps ? [gpsAction] : []),
+    { icon: Timer, color: 'body', title: 'Timer only', subtitle: timerHint, onPress: () => onStart(false) },
+    { icon: Keyboard, title: 'Already done', subtitle: 'Type the time and distance', onPress: openForm },
+  ];
   return (
-    <Sheet visible title={fields.title} onClose={onClose}>
-      <ListCard>
-        {canUseGps && (
-          <ListRow
-            icon={MapPin}
-            iconColor="training"
-            title="Outdoors"
-            subtitle="GPS measures distance, pace and route"
-            onPress={() => startSession(true)}
-          />
-        )}
-        <ListRow
-          icon={Timer}
-          iconColor="body"
-          title="Timer only"
-          subtitle="On a machine, or without GPS"
-          onPress={() => startSession(false)}
-        />
-        <ListRow icon={Keyboard} title="Already done" subtitle="Type the time and distance" onPress={openForm} />
-      </ListCard>
-      {!canUseGps && (
-        <Text variant="caption" color="textTertiary">
-          To record a route, allow location for Quotient in your phone’s settings.
-        </Text>
-      )}
+    <>
+      <ActionSheet visible={visible} title={fields.title} actions={actions} onClose={onClose} />
       {typedSession && (
         <SessionDetailsSheet
           title="Log cardio"
@@ -78,6 +63,6 @@ export function CardioStartSheet({ fields, onStart, onClose }: CardioStartSheetP
           onClose={() => setTypedSession(null)}
         />
       )}
-    </Sheet>
+    </>
   );
 }

@@ -33,13 +33,12 @@ function StartButton({ workout }: { workout: WorkoutProgress }): ReactElement {
   return (
     <>
       <Button label={label} icon={Play} onPress={() => setIsChoosing(true)} />
-      {isChoosing && (
-        <CardioStartSheet
-          fields={typedFields}
-          onStart={(usesGps) => startWorkout(workout, usesGps)}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
+      <CardioStartSheet
+        visible={isChoosing}
+        fields={typedFields}
+        onStart={(usesGps) => startWorkout(workout, usesGps)}
+        onClose={() => setIsChoosing(false)}
+      />
     </>
   );
 }

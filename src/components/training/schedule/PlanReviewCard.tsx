@@ -3,8 +3,8 @@ import type { Goal } from '@core/records/schemas/goal';
 import { listTrueWeights } from '@core/recovery/trueWeight';
 import { formatDistance, formatVolume } from '@core/training/formatTraining';
 import { reviewPlan } from '@core/training/history/reviewPlan';
-import { WEIGHT_UNITS } from '@core/units/conversions';
-import { formatQuantity } from '@core/units/formatNumber';
+import { convertToDisplay, WEIGHT_UNITS } from '@core/units/conversions';
+import { formatNumber, formatQuantity } from '@core/units/formatNumber';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
@@ -30,12 +30,14 @@ export function PlanReviewCard({ goal: { startDate, endDate } }: { goal: Goal })
   const [firstWeight, ...laterWeights] = listTrueWeights(useRecordsBetween('metrics', startDate, endDate));
   if (!useIsHistoryLoaded()) return <Skeleton height={280} />;
 
+  const unit = WEIGHT_UNITS[units];
   const lastWeight = laterWeights.at(-1);
   const changes = [
-    ...(firstWeight && lastWeight ? [{ label: 'True weight', valuesKg: [firstWeight.value, lastWeight.value] }] : []),
+    ...(firstWeight && lastWeight ? [{ label: 'True weight', fromKg: firstWeight.value, toKg: lastWeight.value }] : []),
     ...review.strengthGains.map(({ exerciseId, firstKg, bestKg }) => ({
       label: `${getExerciseName(findExercise(exerciseId))} 1RM`,
-      valuesKg: [firstKg, bestKg],
+      fromKg: firstKg,
+      toKg: bestKg,
     })),
   ];
   const figures = {
@@ -53,11 +55,11 @@ export function PlanReviewCard({ goal: { startDate, endDate } }: { goal: Goal })
       </Text>
       <FigureRow figures={figures} />
       {changes.length > 0 && <Divider />}
-      {changes.map(({ label, valuesKg }) => (
+      {changes.map(({ label, fromKg, toKg }) => (
         <Row key={label} gap={2} justify="space-between" wrap accessible>
           <Text color="textSecondary">{label}</Text>
           <Text variant="numberSmall">
-            {valuesKg.map((valueKg) => formatQuantity(valueKg, WEIGHT_UNITS[units])).join(' → ')}
+            {formatNumber(convertToDisplay(fromKg, unit), unit.decimalCount)} → {formatQuantity(toKg, unit)}
           </Text>
         </Row>
       ))}
