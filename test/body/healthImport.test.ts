@@ -86,6 +86,13 @@ test('a new row is older than any edit made on another phone', async () => {
   expect(phone.listMetrics()).toMatchObject([{ updatedAt: '1970-01-01T00:00:00.000Z' }]);
 });
 
+test('an updated row is still older than any edit made on another phone', async () => {
+  const phone = await createPhone();
+  await phone.importSamples([NIGHT]);
+  await phone.importSamples([NIGHT, createSleepSample('14T06:00', '14T07:00')]);
+  expect(phone.listMetrics()).toMatchObject([{ value: 480, updatedAt: '1970-01-01T00:00:00.001Z' }]);
+});
+
 test('a later import reads only from the changed days', async () => {
   const phone = await createPhone();
   await phone.importSamples([OLD_WEIGHT]);

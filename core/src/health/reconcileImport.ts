@@ -20,7 +20,7 @@ export interface ImportLink {
   isRemoved: boolean;
 }
 
-export interface ReconcileInput {
+interface ReconcileInput {
   /** Every row that the store now gives, from `findFirstAffectedDate` on. */
   rows: readonly ImportedRow[];
   storeChanges: HealthChanges;

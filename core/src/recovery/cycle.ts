@@ -5,7 +5,7 @@ import { type DailyValue, listDailyValues } from './dailyValues';
 import { METRIC_RANGES } from './metricOptions';
 
 /** Two period starts closer than this describe the same period. */
-export const MIN_CYCLE_DAYS = 10;
+const MIN_CYCLE_DAYS = 10;
 
 const MAX_CYCLE_DAYS = METRIC_RANGES.cycle_day.max;
 const USUAL_LENGTH_CYCLE_COUNT = 6;

@@ -1,6 +1,6 @@
 import { computeMean, sumValues } from '../math/statistics';
 
-export interface Dispersion {
+interface Dispersion {
   mean: number;
   /** The sample standard deviation. */
   deviation: number;

@@ -27,7 +27,7 @@ interface HeartSignalFormula {
 const HRV_FORMULA: HeartSignalFormula = { pointsPerDeviation: 25, getMinDeviation: (mean) => mean * 0.05 };
 const RHR_FORMULA: HeartSignalFormula = { pointsPerDeviation: -25, getMinDeviation: () => 2 };
 
-export interface ReadinessSignal {
+interface ReadinessSignal {
   value: number | null;
   /** The value that contributes 0 points; null until two baseline days exist. */
   baseline: number | null;

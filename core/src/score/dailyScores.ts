@@ -8,7 +8,7 @@ import { listTrueWeights } from '../recovery/trueWeight';
 import { computeQScore, type DayRecords, type QScore } from './computeQScore';
 
 /** A member's records, over any number of days. */
-export interface ScoreRecords extends DayRecords {
+interface ScoreRecords extends DayRecords {
   goals: readonly Goal[];
 }
 

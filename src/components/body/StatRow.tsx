@@ -18,9 +18,9 @@ export function StatRow({ values, formatValue }: StatRowProps): ReactElement | n
   return (
     <>
       <Divider />
-      <Row align="flex-start">
+      <Row justify="space-between" wrap>
         {Object.entries(statistics).map(([label, value]) => (
-          <Column key={label} fill accessible gap={2}>
+          <Column key={label} accessible gap={2}>
             <Text variant="overline" color="textTertiary">
               {label}
             </Text>

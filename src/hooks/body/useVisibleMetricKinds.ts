@@ -15,7 +15,7 @@ const DEFAULT_KINDS: readonly MetricKind[] = [
   'glucose',
 ];
 
-export interface VisibleMetricKinds {
+interface VisibleMetricKinds {
   visibleKinds: MetricKind[];
   toggleKind: (kind: MetricKind) => void;
 }

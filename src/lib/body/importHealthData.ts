@@ -10,7 +10,7 @@ import type { RecordStore } from '@/storage/recordStore';
 
 const KEY_PREFIX = 'health-import/';
 
-export interface ImportDependencies {
+interface ImportDependencies {
   healthStore: HealthStore;
   recordStore: RecordStore;
   storage: JsonStorage;

@@ -3,7 +3,7 @@ import type { LocalDate } from '../../dates/localDate';
 import type { FoodEntry } from '../../records/schemas/food';
 import { type Nutrients, sumNutrients } from '../food';
 
-export interface DailyNutrition extends Nutrients {
+interface DailyNutrition extends Nutrients {
   date: LocalDate;
 }
 

@@ -6,7 +6,7 @@ import type { FoodEntry } from '../../records/schemas/food';
 import type { Nutrients } from '../food';
 import { listDailyNutrition } from './dailyNutrition';
 
-export interface NutrientDay {
+interface NutrientDay {
   date: LocalDate;
   /** Null when no entry of that day states the nutrient. */
   value: number | null;

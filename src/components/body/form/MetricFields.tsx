@@ -178,10 +178,10 @@ export function MetricFields({ kind, form }: FieldsProps & { kind: MetricKind })
       return <HrvFields form={form} />;
     case 'blood_pressure':
       return (
-        <Row gap={10} align="flex-start">
-          <ValueField fill autoFocus form={form} type="bp_sys" />
-          <ValueField fill form={form} type="bp_dia" />
-        </Row>
+        <>
+          <ValueField autoFocus form={form} type="bp_sys" hint="The top number" />
+          <ValueField form={form} type="bp_dia" hint="The bottom number" />
+        </>
       );
     case 'cycle':
       return <ValueField form={form} type="cycle_day" inputMode="numeric" />;

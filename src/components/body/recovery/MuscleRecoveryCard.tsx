@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: TOUCH_TARGET },
   name: { minWidth: 82 },
   percent: { minWidth: 42 },
-  freshDay: { width: '34%' },
+  freshDay: { width: '31%' },
 });

@@ -2,7 +2,7 @@ import { LOW_READINESS_SCORE, type Readiness, READINESS_REQUIRED_DAYS } from '@c
 
 const HIGH_READINESS_SCORE = 60;
 
-export interface ReadinessDescription {
+interface ReadinessDescription {
   /** Fits one line of a half-width tile. */
   status: string;
   explanation: string;

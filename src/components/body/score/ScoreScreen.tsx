@@ -33,7 +33,7 @@ function PartPoints({ score }: { score: QScore | null }): ReactElement {
           </Text>
           <Text variant="caption" color="textTertiary">
             <Text variant="numberSmall">{formatNumber(score && score[part] * SCORE_WEIGHTS[part], 1)}</Text> of{' '}
-            {formatNumber(100 * SCORE_WEIGHTS[part])} points
+            {formatNumber(100 * SCORE_WEIGHTS[part])}
           </Text>
         </Column>
       ))}

@@ -19,7 +19,7 @@ interface ScoreLine {
   result: string;
 }
 
-export interface ScorePartDescription {
+interface ScorePartDescription {
   lines: ScoreLine[];
   rule: string;
 }

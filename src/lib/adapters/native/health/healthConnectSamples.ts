@@ -25,7 +25,7 @@ interface NativeRecord {
 }
 
 /** Reads one Health Connect record type. */
-export interface RecordReader {
+interface RecordReader {
   recordType: RecordType;
   readSamples: (since: Date) => Promise<HealthSample[]>;
 }

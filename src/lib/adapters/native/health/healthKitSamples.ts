@@ -17,7 +17,7 @@ import {
 
 type NativeSample = Pick<HealthKitSample, 'uuid' | 'startDate' | 'endDate' | 'sourceRevision'>;
 
-export interface SamplePage {
+interface SamplePage {
   samples: HealthSample[];
   deletedSamples: readonly { uuid: string }[];
   /** Counts the samples that conversion dropped too. */
