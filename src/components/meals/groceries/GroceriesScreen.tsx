@@ -101,12 +101,7 @@ export function GroceriesScreen(): ReactElement {
     <Screen
       header={<ScreenHeader title="Groceries" trailing={shareButton} />}
       footer={
-        <AddItemField
-          placeholder="Add something, like “2 lemons”"
-          value={typedText ?? ''}
-          onChangeText={setTypedText}
-          onAdd={addItem}
-        />
+        <AddItemField placeholder="Add an item" value={typedText ?? ''} onChangeText={setTypedText} onAdd={addItem} />
       }
     >
       <SyncedScroll>

@@ -19,7 +19,7 @@ interface GroceryWeekCardProps {
 
 function describeProgress(lineCount: number, neededCount: number): string {
   if (lineCount === 0) return 'Empty list';
-  return neededCount === 0 ? 'You have everything' : `${neededCount} of ${lineCount} left to get`;
+  return neededCount === 0 ? 'You have everything' : `${neededCount} of ${lineCount} left`;
 }
 
 export function GroceryWeekCard({ weekStart, lineCount, neededCount }: GroceryWeekCardProps): ReactElement {

@@ -39,7 +39,7 @@ export function PlannedTotalsCard({ date, totals }: { date: LocalDate; totals?: 
             )}
             <Text variant="caption" color="textTertiary">
               <Text variant="numberSmall">{formatNumber(totals?.[macro.key] ?? null)}</Text>
-              {targets ? ` of ${formatNumber(targets[macro.key])} g` : ' g'}
+              {targets ? ` / ${formatNumber(targets[macro.key])} g` : ' g'}
             </Text>
           </Column>
         ))}
