@@ -16,7 +16,7 @@ import { Button } from '@/components/ui/controls/Button';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
 import { Card } from '@/components/ui/layout/Card';
-import { Column, Row } from '@/components/ui/layout/Flex';
+import { Column } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
 import { useExerciseLookup } from '@/hooks/training/library/useExerciseLookup';
 import { useCurrentMinute } from '@/hooks/useNow';
