@@ -87,8 +87,10 @@ function createRouteFactory<Identity>(
 
       response.status(contract.status ?? 200).set('Cache-Control', 'no-store');
       const result = await handle({ ...identity, params, query, body, services, request, response });
+      // A handler streams a response itself when it is too large to serialize as one string.
+      if (response.headersSent) return;
       if (contract.response) response.json(result);
-      else if (!contract.responseMediaTypes) response.end();
+      else response.end();
     },
   });
 }

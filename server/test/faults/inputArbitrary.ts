@@ -22,7 +22,7 @@ const SENTENCE_WORDS =
   'log set add ate drank weight protein calories bp eggs rice squat run vitamin daily every days to and of x kg g ml min yesterday 0 1 2,5 120/80 99999999999 ½ ? constructor'.split(
     ' ',
   );
-const textArbitrary = fc.oneof(
+export const textArbitrary = fc.oneof(
   fc.constantFrom(...EXTREME_TEXTS),
   fc.string({ unit: 'binary' }),
   fc.array(fc.constantFrom(...SENTENCE_WORDS), { minLength: 1 }).map((words) => words.join(' ')),
