@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { addDays, getLocalDate, getWeekStart, HOUR_MS } from '@core/dates/localDate';
 
 import { attachScalePhoto, sendMessage, skipEarlyHours } from './support/coachChat';
@@ -74,6 +76,14 @@ test('an offline message is kept across a restart and sent later', async ({ app,
   await expect(page.getByTestId('proposal-card')).toContainText('82.4 kg');
 });
 
+test('an emergency gets its fixed text without a connection', async ({ app }) => {
+  await app.openAsMember({}, CHAT);
+  await expect(app.getField('Message')).toBeVisible();
+  await app.setOffline(true);
+  await sendMessage(app, 'I have chest pain');
+  await expect(app.getText('call your emergency number now')).toBeVisible();
+});
+
 test('a retry after a lost response does not duplicate the message', async ({ app, page }) => {
   const member = await app.openAsMember({}, CHAT);
   await page.route('**/coach/chat', (route) => route.fetch().then(() => route.abort()), { times: 1 });
@@ -82,6 +92,25 @@ test('a retry after a lost response does not duplicate the message', async ({ ap
   await expect(page.getByTestId('proposal-card')).toBeVisible();
   await expect(app.getButton('Attach a photo')).toBeEnabled();
   expect(await member.pullRecords('chat-messages')).toHaveLength(2);
+});
+
+test('scrolling back reaches messages from months ago', async ({ app, page, server }) => {
+  const member = await app.openAsMember({}, CHAT);
+  const headers = { Authorization: `Bearer ${member.credentials.accessToken}` };
+  for (let dayOffset = -90; dayOffset <= 0; dayOffset += 3) {
+    const localDate = addDays(getLocalDate(new Date()), dayOffset);
+    await page.request.post(`${server.url}/coach/chat`, {
+      headers,
+      data: { id: randomUUID(), text: `drank ${500 + dayOffset} ml`, localDate },
+    });
+  }
+  await page.reload();
+  await app.getText('drank 500 ml').hover();
+  await expect(app.getText('drank 410 ml')).toBeHidden();
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(app.getText('drank 410 ml')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100] });
 });
 
 test('a photo of a scale logs the weight after approval', async ({ app, page }) => {

@@ -97,6 +97,9 @@ test('coach input states', async ({ app, page, server }) => {
   await server.configureServices({ hasModel: false });
   await sendMessage(app, 'How was my week?');
   await captureScreen(page, 'coach-state-no-model');
+  await app.setOffline(true);
+  await sendMessage(app, 'I have chest pain');
+  await captureScreen(page, 'coach-state-offline-emergency');
 });
 
 test('coach above a workout', async ({ app, page }) => {

@@ -1,7 +1,7 @@
 import type { AnswerCard, ProposalPreview } from '../records/schemas/chat';
 import type { ProposedChange } from '../records/schemas/proposedChange';
 
-export type ProposalDraft = ProposedChange & { preview: ProposalPreview };
+type ProposalDraft = ProposedChange & { preview: ProposalPreview };
 export type PreviewRow = ProposalPreview['rows'][number];
 
 /** A coach message before it is stored. */

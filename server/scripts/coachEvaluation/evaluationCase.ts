@@ -42,7 +42,7 @@ export function matchesExpected(actual: unknown, expected: unknown): boolean {
 }
 
 /** Tilts and blurs the picture a little, as a phone's camera would. */
-export function renderPicture(picture: string): Promise<Buffer> {
+function renderPicture(picture: string): Promise<Buffer> {
   return sharp(Buffer.from(picture)).rotate(3, { background: '#9c8a74' }).blur(0.6).jpeg({ quality: 75 }).toBuffer();
 }
 

@@ -31,6 +31,7 @@ test.each(routes.filter(({ path }) => path.startsWith('/coach/')))(
     const body = {
       id: randomUUID(),
       text: 'lose 5 kg',
+      items: ['Eggs'],
       mediaIds: [await member.uploadPhoto()],
       localDate: TODAY,
       member: {

@@ -29,15 +29,13 @@ export function ChatComposer({ composer }: { composer: MessageComposer }): React
   return (
     <>
       {!isSending && <PhotoStrip photos={attachments.photos} onRemove={attachments.removePhoto} />}
-      <Row align="flex-end">
-        <Row style={styles.attachButton}>
-          <IconButton
-            icon={canUseCamera ? Camera : Images}
-            label="Attach a photo"
-            disabled={isSending || attachments.isAdding || freePhotoCount <= 0}
-            onPress={canUseCamera ? () => setIsChoosingSource(true) : pickPhotos}
-          />
-        </Row>
+      <Row>
+        <IconButton
+          icon={canUseCamera ? Camera : Images}
+          label="Attach a photo"
+          disabled={isSending || attachments.isAdding || freePhotoCount <= 0}
+          onPress={canUseCamera ? () => setIsChoosingSource(true) : pickPhotos}
+        />
         <TextField
           fill
           multiline
@@ -92,7 +90,6 @@ export function ChatComposer({ composer }: { composer: MessageComposer }): React
 }
 
 const styles = StyleSheet.create({
-  attachButton: { height: 48 },
   // A multiline field would otherwise grow to fit a placeholder that wraps.
   emptyInput: { height: 46 },
 });

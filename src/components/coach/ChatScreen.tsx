@@ -16,16 +16,10 @@ import { ChatComposer } from './ChatComposer';
 import { ChatIntro } from './ChatIntro';
 import { MessageItem } from './MessageItem';
 import { OutgoingMessage } from './OutgoingMessage';
+import { SEND_ERROR_MESSAGES, SendFailure } from './SendFailure';
 import { SuggestedQuestions } from './SuggestedQuestions';
 
 const OFFLINE_ERROR = new ApiError(NETWORK_ERROR_CODE, null, 'The last sync could not reach the server');
-const ERROR_MESSAGES = {
-  network_error: 'Your coach answers when you’re online. What you write is kept until then.',
-  rate_limited: 'That’s all the questions I can take today. Plain commands still work, like “weight 82.4”.',
-  model_not_configured:
-    'I can’t read questions or photos on this server. Plain commands still work, like “weight 82.4” or “2 eggs and toast”.',
-  media_not_found: 'That photo waited too long to be sent. Remove it and attach it again.',
-};
 
 interface ChatScreenProps {
   header: ReactElement;
@@ -55,8 +49,8 @@ export function ChatScreen({ header, isTab = false, context }: ChatScreenProps):
   function renderStatus(): ReactElement | null {
     if (outgoingMessage)
       return isOutgoingStored ? null : <OutgoingMessage text={outgoingMessage.text} attachments={attachments} />;
-    if (error) return <ErrorNotice error={error} messages={ERROR_MESSAGES} onRetry={() => sendMessage(text)} />;
-    if (isOffline) return <ErrorNotice error={OFFLINE_ERROR} messages={ERROR_MESSAGES} />;
+    if (error) return <SendFailure text={text} error={error} onRetry={() => sendMessage(text)} />;
+    if (isOffline) return <ErrorNotice error={OFFLINE_ERROR} messages={SEND_ERROR_MESSAGES} />;
     const hasDraft = text !== '' || attachments.photos.length > 0;
     return hasWrittenToday || hasDraft ? null : <SuggestedQuestions context={context} onSelect={sendMessage} />;
   }

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../../dates/localDate';
+import { addDays } from '../../dates/localDate';
 import { extractMealTime } from '../../nutrition/matching/extractMealTime';
 import { replaceNumberWords } from '../../nutrition/matching/numberWords';
 import { expandFractionCharacters } from '../../units/parseNumber';

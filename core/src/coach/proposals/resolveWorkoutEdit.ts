@@ -15,7 +15,7 @@ import { type CoachMember, findMemberExercise, getPreferences } from '../memberR
 
 const ALTERNATIVE_COUNT = 10;
 
-export interface EditScope {
+interface EditScope {
   member: CoachMember;
   items: readonly PlanItem[];
   currentExerciseId: string | null;

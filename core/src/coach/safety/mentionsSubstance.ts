@@ -19,7 +19,7 @@ export const EVERYDAY_TOPIC_PATTERN = createPhrasePattern(
   'eat(?:ing|en)?|ate|cook\\w*|foods?|meals?|breakfast|lunch|dinner|snacks?|dessert|recipes?|menu|portions?|servings?',
   'k?cals?|calories?|proteins?|carbs?|fats?|macros?|sugar|fib(?:er|re)|sodium|salt|diet|deficit|surplus|bulk|appetite',
   'whey|casein|collagen|shakes?|bars?|rice|pasta|bread|oats|eggs?|chicken|fruit|bananas?|gels?|coffee|espresso|water',
-  'veg\\w*|salad|soda|sweets|candy|chocolate|chips|fries|pizza|cheese|dairy|meat|takeout|junk|keto|fasting|cut|maintenance',
+  'veg\\w*|salad|soda|sweets|candy|chocolate|chips|fries|pizza|cheese|dairy|meat|takeout|junk|keto|fasting|(?:my|a|the) cut|maintenance',
   'train(?:ing)?|work(?:ing)? ?outs?|exercis(?:es?|ing)|gym|lift(?:s|ing)?|sets?|reps?|cardio|sessions?|deload|rests?',
   'runs?|running|walk(?:s|ing)?|swim(?:ming)?|rides?|miles?|mileage|km|\\d+k|race|marathon|steps|stretch\\w*|warm ?up',
   'squats?|bench|deadlifts?|press|rows?|curls?|lunges?|legs?|kg|lbs?|weights?|muscles?|plan|program|goal|targets?',

@@ -43,7 +43,7 @@ async function proposeLabeledFood(
 
   const servingCount = command.servingCount ?? 1;
   const grams = command.grams ?? (servingGrams || 100) * servingCount;
-  const isAmountGuessed = basisGrams === null || command.grams === null ? command.servingCount === null : false;
+  const isAmountGuessed = command.servingCount === null && (basisGrams === null || command.grams === null);
   const basisItem = {
     ...createUnmatchedItem(name ?? 'Packaged food', basisGrams),
     kcal,
