@@ -81,6 +81,12 @@ test('a skipped row is listed with its line and its cause', async ({ app, page }
   await expect(app.getText('Weight “heavy” isn’t a number.')).toBeVisible();
 });
 
+test('the question about day and month quotes a date from the file', async ({ app, page }) => {
+  await app.openAsMember({}, IMPORT_SCREEN);
+  await chooseFile(page, RESAVED_WEIGHT_FILE);
+  await expect(app.getText('The date "06/05/2025" on line 3 can be day/month or month/day. How does')).toBeVisible();
+});
+
 test('a re-saved copy adds nothing and restores nothing that another phone deleted', async ({ app, page }) => {
   const member = await app.openAsMember({}, IMPORT_SCREEN);
   await chooseFile(page, WEIGHT_FILE);

@@ -5,14 +5,15 @@ import { getUploadedFile, MEGABYTE } from '../http/requestBody';
 import { defineRoute, type Route } from '../http/route';
 import { notationSchema } from './csv/detectNotation';
 import { previewImport } from './previewImport';
+import { serializePreview } from './serializePreview';
 
 const LARGE_FILE_BYTES = MEGABYTE;
 
 let lastQueuedPreview: Promise<void> = Promise.resolve();
 
 /** Runs large previews one at a time, so that concurrent uploads do not multiply the heap in use. */
-function enqueuePreview(createPreview: () => Promise<ImportPreview>): Promise<ImportPreview> {
-  const preview = lastQueuedPreview.then(createPreview);
+function enqueuePreview(sendPreview: () => Promise<ImportPreview>): Promise<ImportPreview> {
+  const preview = lastQueuedPreview.then(sendPreview);
   lastQueuedPreview = Promise.allSettled([preview]).then(() => undefined);
   return preview;
 }
@@ -25,10 +26,16 @@ export const importRoutes: Route[] = [
     maxUploadBytes: MAX_IMPORT_BYTES,
     body: notationSchema,
     response: importPreviewSchema.meta({ id: 'ImportPreview' }),
-    async handle({ request, body, services }) {
+    async handle({ request, response, body, services }) {
       const file = getUploadedFile(request);
-      const createPreview = (): Promise<ImportPreview> => previewImport(file, body, services.getNow());
-      return file.length > LARGE_FILE_BYTES ? enqueuePreview(createPreview) : createPreview();
+
+      async function sendPreview(): Promise<ImportPreview> {
+        const preview = await previewImport(file, body, services.getNow());
+        response.type('json').send(await serializePreview(preview));
+        return preview;
+      }
+
+      return file.length > LARGE_FILE_BYTES ? enqueuePreview(sendPreview) : sendPreview();
     },
   }),
 ];

@@ -65,7 +65,7 @@ describe('dates', () => {
   test('dates that fit both orders are refused, with the line and the value', async () => {
     await expect(previewLines('Date,Weight', '06/05/2025,80')).rejects.toMatchObject({
       code: 'import_ambiguous_date',
-      message: expect.stringContaining('Line 2: the date "06/05/2025"'),
+      message: expect.stringContaining('"06/05/2025" on line 2'),
     });
   });
 
@@ -108,7 +108,7 @@ describe('numbers', () => {
     });
   });
 
-  test('decimalSeparator resolves it', async () => {
+  test('decimalSeparator resolves an ambiguous separator', async () => {
     const { foodEntries } = await previewText(`${header}\n2025-05-06;Dinner;1.250;9`, { decimalSeparator: 'comma' });
     expect(foodEntries).toMatchObject([{ kcal: 1250 }]);
   });

@@ -79,9 +79,13 @@ export function describeSkippedRow({ reason, column, value }: SkippedRow): strin
   return descriptions[reason];
 }
 
-/** Two messages quote the problem's detail, which names the column or the row. */
+/** Returns the clause of a problem's detail that names the line, column or value, without its advice to API callers. */
+export function getProblemCause(error: unknown): string {
+  return error instanceof Error ? error.message.replace(/;.*/, '') : '';
+}
+
 export function getFileErrorMessages(error: unknown): Record<string, string> {
-  const detail = error instanceof Error ? error.message : '';
+  const cause = getProblemCause(error);
   return {
     file_too_large: `This file is over ${MAX_IMPORT_MEGABYTES} MB. Export a shorter date range, or split the file.`,
     import_too_long: 'This file has too many rows. Export a shorter date range, or split the file.',
@@ -90,7 +94,7 @@ export function getFileErrorMessages(error: unknown): Record<string, string> {
       'Quotient can’t read this kind of file. If it’s a zip, unzip it first. From a spreadsheet, save it as “CSV UTF-8”.',
     import_unknown_format:
       'These aren’t the columns of an export that Quotient knows. Tap your app below to see which file to choose.',
-    import_missing_column: `${detail}. Export it again, with that app set to English.`,
-    import_malformed: `${detail}. Fix that row, or export the file again.`,
+    import_missing_column: `${cause}. Export it again, with that app set to English.`,
+    import_malformed: `${cause}. Fix that row, or export the file again.`,
   };
 }

@@ -6,7 +6,8 @@ import { parse as parseSync } from 'csv-parse/sync';
 
 import { Problem } from '../../http/problem';
 
-const MAX_LINE_COUNT = 500_000;
+/** Bounds the heap for a file of very short rows. 25 MB of an app's own rows is fewer lines. */
+const MAX_LINE_COUNT = 400_000;
 const MAX_COLUMN_COUNT = 500;
 const MAX_RECORD_BYTES = 64 * 1024;
 const CHUNK_BYTES = 8 * 1024;

@@ -97,7 +97,7 @@ export class DataRow {
       throw new Problem(
         422,
         'import_ambiguous_date',
-        `Line ${this.line}: the date "${text}" can be day/month or month/day; set dateOrder to day_first or month_first`,
+        `The date "${text}" on line ${this.line} can be day/month or month/day; set dateOrder to day_first or month_first`,
       );
     }
     return parseWallClockTime(text, 'day_first') ?? parseWallClockTime(text, 'month_first');
@@ -153,7 +153,7 @@ export class DataRow {
       throw new Problem(
         422,
         'import_ambiguous_number',
-        `Line ${this.line}: the separator in "${text}" can mark decimals or thousands; set decimalSeparator to point or comma`,
+        `The separator in "${text}" on line ${this.line} can mark decimals or thousands; set decimalSeparator to point or comma`,
       );
     }
     return parseCellNumber(text, decimalSeparator ?? 'point');

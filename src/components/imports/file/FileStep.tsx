@@ -46,7 +46,7 @@ export function FileStep({
     >
       <PageIntro
         title="Bring your history"
-        message="Export a CSV file from your old app and choose it here. You’ll check what’s in it before anything is saved."
+        message="Export a CSV file from your old app and choose it here. You’ll check it before it’s saved."
       />
       {isOffline && !file && (
         <Notice

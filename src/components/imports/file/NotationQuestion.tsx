@@ -20,7 +20,7 @@ const QUESTIONS: Question[] = [
   {
     errorCode: 'import_ambiguous_date',
     title: 'Day or month first?',
-    message: 'The dates in this file can be read both ways. You’ll see the result before anything is saved.',
+    message: 'How does this file write dates?',
     options: [
       { value: { dateOrder: 'day_first' }, label: 'Day first', description: '03/02 is February 3' },
       { value: { dateOrder: 'month_first' }, label: 'Month first', description: '03/02 is March 2' },
@@ -29,7 +29,7 @@ const QUESTIONS: Question[] = [
   {
     errorCode: 'import_ambiguous_number',
     title: 'Point or comma?',
-    message: 'Some numbers in this file can be read as decimals or as thousands. How does it write decimals?',
+    message: 'How does this file write decimals?',
     options: [
       { value: { decimalSeparator: 'point' }, label: 'With a point', description: '2.500 is two and a half' },
       { value: { decimalSeparator: 'comma' }, label: 'With a comma', description: '2,500 is two and a half' },
@@ -44,17 +44,20 @@ export function findNotationQuestion(error: unknown): Question | undefined {
 
 interface NotationQuestionProps {
   question: Question;
+  /** Names the ambiguous value and its line. */
+  cause: string;
   onAnswer: (answer: FileNotation) => unknown;
 }
 
 export function NotationQuestion({
   question: { title, message, options },
+  cause,
   onAnswer,
 }: NotationQuestionProps): ReactElement {
   const [answer, setAnswer] = useState<FileNotation | null>(null);
   return (
     <ImportPage footer={<Button label="Continue" disabled={!answer} onPress={() => answer && onAnswer(answer)} />}>
-      <PageIntro title={title} message={message} />
+      <PageIntro title={title} message={`${cause}. ${message}`} />
       <OptionList label={title} options={options} value={answer} onChange={setAnswer} />
     </ImportPage>
   );
