@@ -1,4 +1,10 @@
-import { computeDayValue, listDailyValues, listMovingAverages, listValues } from '../../src/recovery/dailyValues';
+import {
+  computeDayValue,
+  limitToLatestDays,
+  listDailyValues,
+  listMovingAverages,
+  listValues,
+} from '../../src/recovery/dailyValues';
 import { createReading, createSeries, TODAY } from '../support/metrics';
 
 test('water adds up over the day', () => {
@@ -24,4 +30,8 @@ test('a day without a record has no value', () => {
 test('a moving average covers calendar days, not a count of values', () => {
   const dailyValues = listDailyValues(createSeries('rhr', [50, 60, null, null, 70]), 'rhr');
   expect(listValues(listMovingAverages(dailyValues, 3))).toEqual([50, 55, 70]);
+});
+
+test('a limit to the latest days counts logged days, not calendar days', () => {
+  expect(listValues(limitToLatestDays(createSeries('rhr', [50, 60, null, null, 70]), 2))).toEqual([60, 70]);
 });

@@ -38,8 +38,11 @@ export function listCycleDays(metrics: readonly Metric[], endDate: LocalDate): D
 
 /** Returns null before the first period start, and when the last one is over 120 days old. */
 export function getCycleDay(metrics: readonly Metric[], date: LocalDate): number | null {
-  const lastDay = listCycleDays(metrics, date).at(-1);
-  return lastDay?.date === date ? lastDay.value : null;
+  const startDate = listPeriodStarts(metrics)
+    .filter((start) => start <= date)
+    .at(-1);
+  const cycleDay = startDate ? countDaysBetween(startDate, date) + 1 : Infinity;
+  return cycleDay <= MAX_CYCLE_DAYS ? cycleDay : null;
 }
 
 /** Returns the median length in days of the latest complete cycles, or null before the second period start. */

@@ -27,6 +27,12 @@ export function filterByDate<Item extends { date: LocalDate }>(
   return items.filter(({ date }) => date >= from && date <= to);
 }
 
+/** Keeps the records of the latest `dayCount` logged days, so that the work on them does not grow with history. */
+export function limitToLatestDays(metrics: readonly Metric[], dayCount: number): readonly Metric[] {
+  const firstDate = [...new Set(metrics.map((metric) => metric.localDate))].sort().at(-dayCount);
+  return firstDate ? metrics.filter((metric) => metric.localDate >= firstDate) : metrics;
+}
+
 /** A sleep record's `at` is its wake time. */
 function getSleepInterval({ at, value }: Metric): TimeInterval {
   const endMs = Date.parse(at);

@@ -25,6 +25,7 @@ function createFixedUnit(symbol: string): DisplayUnit {
   return { symbol, storedPerUnit: 1, decimalCount: 0 };
 }
 
+const HOUR_UNIT: DisplayUnit = { symbol: 'h', storedPerUnit: 60, decimalCount: 1 };
 const FIXED_UNITS = {
   sleep_min: createFixedUnit('min'),
   hrv: createFixedUnit('ms'),
@@ -39,6 +40,11 @@ export function getMetricUnit(type: MetricType, { units, glucoseUnit }: UnitPref
   if (type === 'weight') return WEIGHT_UNITS[units];
   if (type === 'water_ml') return VOLUME_UNITS[units];
   return type === 'glucose' ? GLUCOSE_UNITS[glucoseUnit] : FIXED_UNITS[type];
+}
+
+/** Sleep is stored in minutes and charted in hours. */
+export function getChartUnit(type: MetricType, preferences: UnitPreferences): DisplayUnit {
+  return type === 'sleep_min' ? HOUR_UNIT : getMetricUnit(type, preferences);
 }
 
 /** Returns "80.3 kg", "7 h 40", "Good" or "Day 12" for a stored `value`, and "—" for null. */

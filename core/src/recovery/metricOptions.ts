@@ -17,6 +17,9 @@ export type MetricType = (typeof METRIC_TYPES)[number];
 export const METRIC_SOURCES = ['manual', 'health', 'oura', 'garmin', 'fitbit', 'chat', 'import'] as const;
 export type MetricSource = (typeof METRIC_SOURCES)[number];
 
+/** The end of a sleep that is logged without a time. */
+export const DEFAULT_WAKE_TIME = '07:00';
+
 export const METRIC_RANGES: Record<MetricType, NumberRange> = {
   weight: { min: 20, max: 400 },
   sleep_min: { min: 1, max: 1440 },

@@ -12,14 +12,14 @@ import {
   MISSING_VALUE_TEXT,
 } from '../units/formatNumber';
 import { isInRange } from '../units/ranges';
-import { computeUsualCycleLength, getCycleDay, listCycleDays } from './cycle';
-import { type DailyValue, indexByDate, listDailyValues, listValues } from './dailyValues';
+import { computeUsualCycleLength, getCycleDay } from './cycle';
+import { type DailyValue, indexByDate, limitToLatestDays, listDailyValues, listValues } from './dailyValues';
 import { formatMetricValue, getMetricUnit, type UnitPreferences } from './metricDisplay';
 import { formatPressure, listComparableMetrics, listMetricEntries } from './metricEntries';
 import { METRIC_KIND_TYPES, type MetricKind } from './metricKinds';
 import type { MetricType } from './metricOptions';
-import { computeWeeklyRateKg, listTrueWeights } from './trueWeight';
-import { computeUsualRange, type UsualRange } from './usualRange';
+import { computeWeeklyRateKg, listTrueWeights, TRUE_WEIGHT_LOOKBACK_DAY_COUNT } from './trueWeight';
+import { computeUsualRange, USUAL_DAY_COUNT, type UsualRange } from './usualRange';
 
 const RECENT_VALUE_COUNT = 7;
 const LITER_UNIT: DisplayUnit = { symbol: 'L', storedPerUnit: 1000, decimalCount: 2 };
@@ -55,6 +55,10 @@ interface LatestValue extends DailyValue {
 function listRecentValues(dailyValues: readonly DailyValue[]): (number | null)[] {
   const padding = Array.from({ length: RECENT_VALUE_COUNT }, () => null);
   return [...padding, ...listValues(dailyValues)].slice(-RECENT_VALUE_COUNT);
+}
+
+function listRecentDates(today: LocalDate): LocalDate[] {
+  return listDates(addDays(today, 1 - RECENT_VALUE_COUNT), today);
 }
 
 function createEmptySummary(readingText: string): MetricSummary {
@@ -163,9 +167,7 @@ function summarizeWater({ metrics, today, preferences }: SummaryInput): MetricSu
     date: today,
     readingText: remainingAmount > 0 ? `${formatNumber(remainingAmount)} ${unit.symbol} to go` : 'Goal met',
     usualText: usual && `Usually about ${formatQuantity(roundToStep(usual.mean, 100), totalUnit)} a day`,
-    recentValues: listDates(addDays(today, 1 - RECENT_VALUE_COUNT), today).map(
-      (date) => totalsByDate.get(date) ?? null,
-    ),
+    recentValues: listRecentDates(today).map((date) => totalsByDate.get(date) ?? null),
   };
 }
 
@@ -180,13 +182,15 @@ function summarizeCycle({ metrics, today, preferences }: SummaryInput): MetricSu
     readingText:
       usualLength === null ? 'Since your period began' : `Usually ${formatCount(Math.round(usualLength), 'day')} long`,
     usualText: null,
-    recentValues: listRecentValues(listCycleDays(metrics, today)),
+    recentValues: listRecentDates(today).map((date) => getCycleDay(metrics, date)),
   };
 }
 
 export function summarizeMetric(kind: MetricKind, { metrics, today, preferences }: SummaryInput): MetricSummary {
-  const input = { metrics: listComparableMetrics(metrics, kind), today, preferences };
+  const records = listComparableMetrics(metrics, kind);
+  if (kind === 'cycle') return summarizeCycle({ metrics: records, today, preferences });
+  const dayCount = kind === 'weight' ? TRUE_WEIGHT_LOOKBACK_DAY_COUNT : USUAL_DAY_COUNT + 1;
+  const input = { metrics: limitToLatestDays(records, dayCount), today, preferences };
   if (kind === 'weight') return summarizeWeight(input);
-  if (kind === 'water') return summarizeWater(input);
-  return kind === 'cycle' ? summarizeCycle(input) : summarizeReadings(kind, input);
+  return kind === 'water' ? summarizeWater(input) : summarizeReadings(kind, input);
 }

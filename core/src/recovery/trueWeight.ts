@@ -4,6 +4,8 @@ import type { Metric } from '../records/schemas/metric';
 import { type DailyValue, filterByDate, listDailyValues } from './dailyValues';
 
 const SMOOTHING_FACTOR = 0.1;
+/** The weights before this many weighed days have a combined share of 0.9^120, or 0.0003%, in true weight. */
+export const TRUE_WEIGHT_LOOKBACK_DAY_COUNT = 120;
 const MIN_RATE_WEIGHT_COUNT = 3;
 const MIN_RATE_SPAN_DAYS = 6;
 

@@ -2,7 +2,7 @@ import { type DailyValue, listValues } from './dailyValues';
 import { computeDispersion } from './dispersion';
 import { METRIC_RANGES, type MetricType } from './metricOptions';
 
-const USUAL_DAY_COUNT = 28;
+export const USUAL_DAY_COUNT = 28;
 const MIN_USUAL_DAY_COUNT = 3;
 
 /** In stored units. A change under this size is within measurement noise, however steady the history is. */

@@ -11,7 +11,7 @@ export const RANGE_LABELS: Record<ChartRange, string> = {
   All: 'All time',
 };
 
-const RANGE_DAY_COUNTS = { '1W': 7, '1M': 30, '3M': 91, '1Y': 365 };
+export const RANGE_DAY_COUNTS: Record<ChartRange, number> = { '1W': 7, '1M': 30, '3M': 91, '1Y': 365, All: Infinity };
 
 /** `firstDate` is the date of the oldest value. `All` starts there, and covers at least a week. */
 export function getRangeStart(range: ChartRange, today: LocalDate, firstDate: LocalDate | undefined): LocalDate {

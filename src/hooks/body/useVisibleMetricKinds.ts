@@ -1,19 +1,8 @@
 import { toggleItem } from '@core/collections/lists';
 import type { Metric } from '@core/records/schemas/metric';
-import { getMetricKind, METRIC_KINDS, type MetricKind } from '@core/recovery/metricKinds';
+import { METRIC_KINDS, type MetricKind } from '@core/recovery/metricKinds';
 
 import { useProfile, useUpdateProfile } from '../useProfile';
-
-const DEFAULT_KINDS: readonly MetricKind[] = [
-  'weight',
-  'sleep',
-  'hrv',
-  'rhr',
-  'water',
-  'mood',
-  'blood_pressure',
-  'glucose',
-];
 
 interface VisibleMetricKinds {
   visibleKinds: MetricKind[];
@@ -24,9 +13,9 @@ interface VisibleMetricKinds {
 export function useVisibleMetricKinds(metrics: readonly Metric[]): VisibleMetricKinds {
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
-  const loggedKinds = [...new Set(metrics.map((metric) => metric.type))].map(getMetricKind);
+  const showsCycleByDefault = profile.sex === 'female' || metrics.some(({ type }) => type === 'cycle_day');
   const chosenKinds: readonly string[] =
-    profile.visibleMetricCards ?? (profile.sex === 'female' ? METRIC_KINDS : [...DEFAULT_KINDS, ...loggedKinds]);
+    profile.visibleMetricCards ?? METRIC_KINDS.filter((kind) => kind !== 'cycle' || showsCycleByDefault);
   const visibleKinds = METRIC_KINDS.filter((kind) => chosenKinds.includes(kind));
 
   function toggleKind(kind: MetricKind): void {

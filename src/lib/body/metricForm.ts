@@ -11,7 +11,7 @@ import { createMetric, type UnsavedMetric } from '@core/recovery/createMetric';
 import { getMetricUnit, type UnitPreferences } from '@core/recovery/metricDisplay';
 import type { MetricEntry } from '@core/recovery/metricEntries';
 import { METRIC_KIND_TYPES, type MetricKind } from '@core/recovery/metricKinds';
-import { METRIC_RANGES, type MetricType } from '@core/recovery/metricOptions';
+import { DEFAULT_WAKE_TIME, METRIC_RANGES, type MetricType } from '@core/recovery/metricOptions';
 import { convertToDisplay } from '@core/units/conversions';
 import { formatInputNumber } from '@core/units/formatNumber';
 import { isInRange } from '@core/units/ranges';
@@ -20,7 +20,6 @@ import { randomUUID } from 'expo-crypto';
 import { parseTypedNumber } from '../locale';
 import { type NumberInputResult, readNumberInput } from '../numberInput';
 
-const DEFAULT_WAKE_TIME = '07:00';
 const PERIOD_START_TEXT = '1';
 
 /** The text of each field. A sleep's length is split between `sleepHours` and `sleep_min`. */

@@ -2,24 +2,29 @@ import { formatDate } from '@core/dates/formatDate';
 import { countDaysBetween, listDates, type LocalDate } from '@core/dates/localDate';
 import type { Metric } from '@core/records/schemas/metric';
 import { listCycleDays } from '@core/recovery/cycle';
-import { type DailyValue, indexByDate, listDailyValues, listMovingAverages } from '@core/recovery/dailyValues';
-import { formatMetricValue, getMetricUnit, METRIC_LABELS } from '@core/recovery/metricDisplay';
+import {
+  type DailyValue,
+  indexByDate,
+  limitToLatestDays,
+  listDailyValues,
+  listMovingAverages,
+} from '@core/recovery/dailyValues';
+import { formatMetricValue, getChartUnit, METRIC_LABELS } from '@core/recovery/metricDisplay';
 import { METRIC_KIND_LABELS, METRIC_KIND_TYPES, type MetricKind } from '@core/recovery/metricKinds';
 import { METRIC_RANGES } from '@core/recovery/metricOptions';
-import { listTrueWeights } from '@core/recovery/trueWeight';
+import { listTrueWeights, TRUE_WEIGHT_LOOKBACK_DAY_COUNT } from '@core/recovery/trueWeight';
 import { WATER_GOAL_ML } from '@core/score/computeQScore';
 import { convertToDisplay, convertToStored, type DisplayUnit } from '@core/units/conversions';
 import { formatNumber } from '@core/units/formatNumber';
 import { type ReactElement, useMemo } from 'react';
 
 import { BarChart, type ChartBar } from '@/components/charts/BarChart';
-import { type ChartRange, getRangeStart } from '@/components/charts/chartRange';
+import { type ChartRange, getRangeStart, RANGE_DAY_COUNTS } from '@/components/charts/chartRange';
 import { LineChart } from '@/components/charts/LineChart';
 import type { LineSeries } from '@/components/charts/lineLayout';
 import { useToday } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
 
-const HOUR_UNIT: DisplayUnit = { symbol: 'h', storedPerUnit: 60, decimalCount: 1 };
 /** Amounts and counts are bars, as long as a bar a day fits. */
 const BAR_KINDS: readonly MetricKind[] = ['sleep', 'water', 'cycle'];
 const MAX_BAR_COUNT = 31;
@@ -33,7 +38,10 @@ interface MetricChartProps {
 }
 
 /** Returns series in stored units. The first holds the unsmoothed daily values. */
-function listSeries({ kind, metrics, range }: MetricChartProps, today: LocalDate): LineSeries[] {
+function listSeries({ kind, metrics: history, range }: MetricChartProps, today: LocalDate): LineSeries[] {
+  const windowDays = range === '1M' || range === '3M' ? 7 : 30;
+  const lookbackDayCount = kind === 'weight' ? TRUE_WEIGHT_LOOKBACK_DAY_COUNT : windowDays;
+  const metrics = limitToLatestDays(history, RANGE_DAY_COUNTS[range] + lookbackDayCount);
   const [type] = METRIC_KIND_TYPES[kind];
   const points = kind === 'cycle' ? listCycleDays(metrics, today) : listDailyValues(metrics, type);
   const dailySeries: LineSeries = { label: METRIC_LABELS[type], points, color: 'body' };
@@ -49,7 +57,6 @@ function listSeries({ kind, metrics, range }: MetricChartProps, today: LocalDate
       { label: METRIC_LABELS.bp_dia, points: listDailyValues(metrics, 'bp_dia'), color: 'nutrition' },
     ];
   if (kind === 'cycle' || range === '1W') return [dailySeries];
-  const windowDays = range === '1M' || range === '3M' ? 7 : 30;
   return [
     { ...dailySeries, variant: 'dots' },
     { label: `${windowDays}-day average`, points: listMovingAverages(points, windowDays), color: 'body' },
@@ -73,7 +80,7 @@ export function MetricChart({ kind, metrics, range, isCompact }: MetricChartProp
   const profile = useProfile();
   const today = useToday();
   const [type] = METRIC_KIND_TYPES[kind];
-  const unit = kind === 'sleep' ? HOUR_UNIT : getMetricUnit(type, profile);
+  const unit = getChartUnit(type, profile);
   const series = useMemo(
     () =>
       listSeries({ kind, metrics, range }, today).map((entry) => ({

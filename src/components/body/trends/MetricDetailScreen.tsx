@@ -1,10 +1,11 @@
 import type { Metric } from '@core/records/schemas/metric';
+import { limitToLatestDays } from '@core/recovery/dailyValues';
 import { listMetricEntries } from '@core/recovery/metricEntries';
 import { METRIC_KIND_LABELS, type MetricKind } from '@core/recovery/metricKinds';
 import { getSafetyNotice } from '@core/recovery/safetyNotice';
 import { router } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
@@ -28,10 +29,16 @@ import { LOG_ACTION_LABELS, METRIC_KIND_HINTS, METRIC_KIND_ICONS } from '../metr
 import { MetricHistoryRow } from './MetricHistoryRow';
 import { MetricOverviewCard } from './MetricOverviewCard';
 
+const PAGE_DAY_COUNT = 90;
+
 function MetricHistory({ kind, metrics }: { kind: MetricKind; metrics: readonly Metric[] }): ReactElement {
   const today = useToday();
   const refreshProps = usePullToRefresh();
-  const entries = useMemo(() => listMetricEntries(metrics, kind), [metrics, kind]);
+  const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
+  const entries = useMemo(
+    () => listMetricEntries(limitToLatestDays(metrics, dayCount), kind),
+    [metrics, dayCount, kind],
+  );
   const safetyNotice = getSafetyNotice(entries[0]?.filter((record) => record.localDate === today) ?? []);
   return (
     <FlatList
@@ -41,6 +48,7 @@ function MetricHistory({ kind, metrics }: { kind: MetricKind; metrics: readonly 
       renderItem={({ item, index }) => (
         <MetricHistoryRow entry={item} today={today} isFirst={index === 0} isLast={index === entries.length - 1} />
       )}
+      onEndReached={() => setDayCount(dayCount + PAGE_DAY_COUNT)}
       windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

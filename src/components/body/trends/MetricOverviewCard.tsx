@@ -1,5 +1,5 @@
 import type { Metric } from '@core/records/schemas/metric';
-import { filterByDate, listDailyValues, listValues } from '@core/recovery/dailyValues';
+import { filterByDate, limitToLatestDays, listDailyValues, listValues } from '@core/recovery/dailyValues';
 import { formatMetricValue } from '@core/recovery/metricDisplay';
 import { listComparableMetrics } from '@core/recovery/metricEntries';
 import { METRIC_KIND_TYPES, type MetricKind } from '@core/recovery/metricKinds';
@@ -7,7 +7,7 @@ import type { MetricType } from '@core/recovery/metricOptions';
 import { formatNumber } from '@core/units/formatNumber';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { type ChartRange, getRangeStart } from '@/components/charts/chartRange';
+import { type ChartRange, getRangeStart, RANGE_DAY_COUNTS } from '@/components/charts/chartRange';
 import { RangeSelector } from '@/components/charts/RangeSelector';
 import { Badge } from '@/components/ui/feedback/Badge';
 import { Card } from '@/components/ui/layout/Card';
@@ -35,7 +35,11 @@ function RangeStatistics({
 }): ReactElement {
   const profile = useProfile();
   const today = useToday();
-  const dailyValues = useMemo(() => listDailyValues(metrics, type), [metrics, type]);
+  // After travel westward, the latest logged day can be tomorrow.
+  const dailyValues = useMemo(
+    () => listDailyValues(limitToLatestDays(metrics, RANGE_DAY_COUNTS[range] + 1), type),
+    [metrics, range, type],
+  );
   const suffix = PRESSURE_SUFFIXES[type];
   return (
     <StatRow

@@ -10,6 +10,7 @@ import { ListCard } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Flex';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { Sheet } from '@/components/ui/overlays/Sheet';
+import { useHealthConnection } from '@/hooks/body/useHealthConnection';
 import { useVisibleMetricKinds } from '@/hooks/body/useVisibleMetricKinds';
 import { useToday } from '@/hooks/useNow';
 import { useRecordsBetween } from '@/hooks/useRecords';
@@ -27,9 +28,16 @@ export function TrendsSegment(rangeProps: RangeProps): ReactElement {
   const { visibleKinds, toggleKind } = useVisibleMetricKinds(metrics);
   const [isChoosingCards, setIsChoosingCards] = useState(false);
   const gridKinds = visibleKinds.filter((kind) => kind !== 'weight');
+  const suggestsHealthStore =
+    useHealthConnection().connection === null && metrics.every(({ type }) => type === 'weight');
 
   return (
     <SyncedScroll>
+      {suggestsHealthStore && (
+        <ListCard>
+          <HealthSourcesRow />
+        </ListCard>
+      )}
       {visibleKinds.includes('weight') && <WeightCard {...rangeProps} />}
       {splitIntoChunks(gridKinds, 2).map((rowKinds) => (
         <Row key={rowKinds.join()} gap={10} align="stretch">
@@ -39,7 +47,7 @@ export function TrendsSegment(rangeProps: RangeProps): ReactElement {
         </Row>
       ))}
       <ListCard>
-        <HealthSourcesRow />
+        {!suggestsHealthStore && <HealthSourcesRow />}
         <ListRow
           icon={SlidersHorizontal}
           title="Choose cards"
