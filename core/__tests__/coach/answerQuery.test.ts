@@ -135,6 +135,17 @@ describe('exercise', () => {
   });
 });
 
+test('workouts keeps the distance of each activity apart', () => {
+  const fields = { kind: 'cardio', localDate: '2027-01-05', durationSeconds: 1800 } as const;
+  const sessions = [
+    createRecord('workout-sessions', { ...fields, cardioActivity: 'run', distanceMeters: 5000 }),
+    createRecord('workout-sessions', { ...fields, cardioActivity: 'ride', distanceMeters: 12_000 }),
+  ];
+  expect(answerQuery(createMemberRecords({ sessions }), { type: 'workouts', period: LAST_WEEK }).text).toContain(
+    'You ran 5 km at 6:00 /km. You rode 12 km at 24 km/h.',
+  );
+});
+
 test('workouts counts the planned ones that were finished', () => {
   const items = [{ exerciseId: 'back-squat', sets: 1, reps: 5, weightKg: null, durationSeconds: null }];
   const planDays = ['2027-01-04', '2027-01-06'].map((date) => createRecord('workout-plan-days', { date, items }));

@@ -10,6 +10,8 @@ test.each([
   ['calorie goal 2,100', 'targetKcal', 'set', 2100],
   ['lower my calories by 100', 'targetKcal', 'decrease', 100],
   ['bump carbs up by 25 g please', 'carbG', 'increase', 25],
+  ['protein 180', 'proteinG', 'set', 180],
+  ['calories up by 100', 'targetKcal', 'increase', 100],
   ['drop fat to 60', 'fatG', 'set', 60],
 ])('"%s" changes a target', (text, target, operation, amount) => {
   expect(parseCommand(text, OPTIONS)).toEqual({ action: 'set_targets', changes: [{ target, operation, amount }] });
@@ -29,6 +31,11 @@ test.each([
   ['I weighed 181.5 lbs this morning', 'weight', 181.5, 'lb'],
   ['my weight today is 82kg', 'weight', 82, 'kg'],
   ['weight: 12 st 4', 'weight', 172, 'lb'],
+  ['182 lbs this morning', 'weight', 182, 'lb'],
+  ['current weight - 82.4', 'weight', 82.4, null],
+  ['only slept like 5h', 'sleep_min', 5, 'h'],
+  ['hrv was 61 last night', 'hrv', 61, null],
+  ['day 3 of my period', 'cycle_day', 3, null],
   ['drank 500 ml', 'water_ml', 500, 'ml'],
   ['I had two glasses of water', 'water_ml', 2, 'glass'],
   ['add 1½ l water', 'water_ml', 1.5, 'l'],
@@ -50,17 +57,34 @@ test.each([
   });
 });
 
-test.each(['bp 120/80', 'Blood pressure was 120 over 80', 'BP: 120 / 80 mmHg'])('"%s" is two readings', (text) => {
-  expect(parseCommand(text, OPTIONS)).toMatchObject({
-    readings: [
-      { type: 'bp_sys', value: 120 },
-      { type: 'bp_dia', value: 80 },
-    ],
-  });
-});
+test.each(['bp 120/80', '120/80', 'Blood pressure was 120 over 80', 'BP: 120 / 80 mmHg'])(
+  '"%s" is two readings',
+  (text) => {
+    expect(parseCommand(text, OPTIONS)).toMatchObject({
+      readings: [
+        { type: 'bp_sys', value: 120 },
+        { type: 'bp_dia', value: 80 },
+      ],
+    });
+  },
+);
 
 test('"yesterday" backdates a reading', () => {
   expect(parseCommand('yesterday’s weight was 82', OPTIONS)).toMatchObject({ date: '2027-01-13' });
+});
+
+test('a weekday backdates a reading to its latest date', () => {
+  expect(parseCommand('my period started on Monday', OPTIONS)).toMatchObject({ date: '2027-01-11' });
+});
+
+test('"weight" is the load of the exercise on screen', () => {
+  expect(parseCommand('set weight to 60 kg', { ...OPTIONS, hasCurrentExercise: true })).toMatchObject({
+    edits: [{ type: 'update', name: 'this', load: { value: 60, unit: 'kg' } }],
+  });
+});
+
+test('an edit keeps the name of its workout', () => {
+  expect(parseCommand('move my long run to Sunday', OPTIONS)).toMatchObject({ workoutName: 'long run' });
 });
 
 test('the locale decides an ambiguous separator', () => {
@@ -72,6 +96,11 @@ test.each([
   ['ran 5k in 28 min', { activity: 'run', durationSeconds: 1680, distanceMeters: 5000 }],
   ['I ran 1 mile in 10:30', { activity: 'run', durationSeconds: 630, distanceMeters: 1609.344 }],
   ['went for a 40-minute walk', { activity: 'walk', durationSeconds: 2400, distanceMeters: null }],
+  ['easy run 5 km 28 min', { activity: 'run', durationSeconds: 1680, distanceMeters: 5000 }],
+  ['ran 1 mile in 7:30', { durationSeconds: 450 }],
+  ['ran 15 km in 1:30', { durationSeconds: 5400 }],
+  ['ran 8k at 5:30/km', { durationSeconds: 2640 }],
+  ['ran a half marathon in 2h05', { durationSeconds: 7500, distanceMeters: 21098 }],
   ['swam for an hour', { activity: null, durationSeconds: 3600, distanceMeters: null }],
 ])('"%s" logs cardio', (text, cardio) => {
   expect(parseCommand(text, OPTIONS)).toMatchObject({ action: 'log_workout', draft: { cardio } });
@@ -103,6 +132,8 @@ test.each([
   ['change bench press to 4x8', null, { type: 'update', name: 'bench press', sets: 4, reps: 8 }],
   ['move today’s workout to Monday', THURSDAY, { type: 'move', date: '2027-01-18' }],
   ['skip my workout tomorrow', '2027-01-15', { type: 'skip' }],
+  ['shorten today’s run to 30 min', THURSDAY, { type: 'set_duration', minutes: 30 }],
+  ['add face pulls to my workout on Friday', '2027-01-15', { type: 'add', name: 'face pulls' }],
   ['make today lighter', THURSDAY, { type: 'lighten' }],
 ])('"%s" edits a workout', (text, date, edit) => {
   expect(parseCommand(text, OPTIONS)).toMatchObject({ action: 'edit_workout', date, edits: [edit] });
@@ -121,6 +152,10 @@ test.each([
   'swap rice for potatoes',
   'I want to run 5k in 25 min',
   'run 5k in 25 min by June',
+  'run 5k in 30 min tonight',
+  'could you run 5k in 25 min?',
+  'ran 5k at 6:30',
+  'weight -2 kg',
   'add vitamin D, 1000 IU daily',
   '',
 ])('"%s" is not a plain command', (text) => {

@@ -65,6 +65,16 @@ describe('the morning message', () => {
     expect(composeMessage({ planDays, metrics: createHrvHistory(40, 40) })).toContain('please go lighter today');
   });
 
+  test("an imported run completes today's planned run", () => {
+    const cardio = { activity: 'run', style: 'easy', durationSeconds: 1800, interval: null } as const;
+    expect(
+      composeMessage({
+        planDays: [createRecord('workout-plan-days', { date: TODAY, kind: 'cardio', items: [], cardio })],
+        sessions: [createRecord('workout-sessions', { localDate: TODAY, kind: 'cardio', durationSeconds: 1800 })],
+      }),
+    ).toContain('Today’s workout is done.');
+  });
+
   test('there is none without a goal', () => {
     expect(composeMessage({ goals: [] })).toBeNull();
   });

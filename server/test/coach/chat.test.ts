@@ -60,7 +60,7 @@ describe('messages', () => {
     expect((await (await createChatMember(server)).sendMessage('weight 82', fields)).status).toBe(400);
   });
 
-  test('a question without a model is a 503', async () => {
+  test('an open question without a model is a 503', async () => {
     server.services.coachModel = null;
     expect((await (await createChatMember(server)).sendMessage('Is a banana enough?')).body).toMatchObject({
       status: 503,
@@ -167,6 +167,12 @@ describe('safety', () => {
       expect(await askAboutCycle(false)).not.toContain('day 17');
     });
 
+    test('in a message that no parser reads does not reach the model by default', async () => {
+      const getModelInputs = recordModelInputs();
+      await (await createChatMember(server)).sendMessage('My period is 5 days late').expect(200);
+      expect(getModelInputs()).toBe('[[],[]]');
+    });
+
     test('reaches the model after the member opts in', async () => {
       expect(await askAboutCycle(true)).toContain('Today is day 17 of your cycle.');
     });
@@ -192,6 +198,11 @@ describe('answers', () => {
 
   test('a wording with an invented figure is replaced by the computed sentence', async () => {
     setWording(async () => ({ text: 'A solid 160 g.' }));
+    expect((await (await createFedMember()).sendMessage(QUESTION)).body.message.text).toBe('Protein yesterday: 138 g.');
+  });
+
+  test('a plain question needs no model', async () => {
+    server.services.coachModel = null;
     expect((await (await createFedMember()).sendMessage(QUESTION)).body.message.text).toBe('Protein yesterday: 138 g.');
   });
 

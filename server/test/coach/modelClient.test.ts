@@ -142,7 +142,7 @@ describe("another member's ids", () => {
     const exercise = createRecord('exercises');
     await createChatMember(server, { exercises: [exercise] });
     const edits = [{ type: 'swap', name: 'squat', replacementName: exercise.id }];
-    await connectModel([respondWithCommand({ action: 'edit_workout', date: null, edits })]);
+    await connectModel([respondWithCommand({ action: 'edit_workout', date: null, workoutName: null, edits })]);
     const member = await createChatMember(server, { 'workout-plan-days': [createRecord('workout-plan-days')] });
     expect((await member.sendMessage(QUESTION)).body.proposals).toEqual([]);
   });

@@ -251,3 +251,25 @@ describe('logs', () => {
     );
   });
 });
+
+describe('runs', () => {
+  test('"skip my run" passes over an earlier strength workout', async () => {
+    const cardio = { activity: 'run', style: 'long', durationSeconds: 3600, interval: null } as const;
+    const runFields = { date: addDays(TODAY, 2), kind: 'cardio', title: 'Long run', cardio } as const;
+    const member = await createChatMember(server, {
+      'workout-plan-days': [
+        createRecord('workout-plan-days', { date: TODAY }),
+        createRecord('workout-plan-days', { ...runFields, items: [] }),
+      ],
+    });
+    expect((await member.requestProposal('skip my run')).preview.title).toBe('Change Long run');
+  });
+
+  test('a proposal warns that its day already has a run', async () => {
+    const run = createRecord('workout-sessions', { kind: 'cardio', cardioActivity: 'run', durationSeconds: 1800 });
+    const member = await createChatMember(server, { 'workout-sessions': [run] });
+    expect((await member.requestProposal('ran 5k in 30 min')).preview.warnings).toEqual([
+      'That day already has a run of 30 min. Approve only if this is another one.',
+    ]);
+  });
+});

@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
-import { openPath } from '@/lib/coach/openPath';
+import { openRoute } from '@/lib/navigation';
 import { CARD_PADDING } from '@/theme/tokens';
 
 const CHART_HEIGHT = 104;
@@ -36,7 +36,7 @@ function AnswerChartView({ label, chart }: { label: string; chart: AnswerChart }
 export function AnswerCardView({ card: { title, path, rows, chart } }: { card: AnswerCard }): ReactElement {
   return (
     <Card gap={CARD_PADDING} testID="answer-card">
-      <Touchable accessibilityHint="Opens the full screen" onPress={() => openPath(path)} style={styles.link}>
+      <Touchable accessibilityHint="Opens the full screen" onPress={() => openRoute(path)} style={styles.link}>
         <Row>
           <Text variant="overline" color={chart || rows.length > 0 ? 'textTertiary' : 'text'} fill>
             {title}

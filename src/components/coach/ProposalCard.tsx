@@ -24,7 +24,7 @@ import { Column, Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
 import { useProposalDecision } from '@/hooks/coach/useProposalDecision';
 import { useToday } from '@/hooks/useNow';
-import { openPath } from '@/lib/coach/openPath';
+import { openRoute } from '@/lib/navigation';
 import { createThemedStyles } from '@/theme/themeContext';
 import type { ColorName } from '@/theme/tokens';
 
@@ -152,7 +152,7 @@ export function ProposalCard({ proposal, hasLink }: ProposalCardProps): ReactEle
         </Row>
       )}
       {status === 'approved' && hasLink && (
-        <Button isCompact label={linkLabel} variant="secondary" onPress={() => openPath(path)} />
+        <Button isCompact label={linkLabel} variant="secondary" onPress={() => openRoute(path)} />
       )}
     </Card>
   );

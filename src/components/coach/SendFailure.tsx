@@ -13,7 +13,7 @@ export const SEND_ERROR_MESSAGES = {
   network_error: 'Your coach answers when you’re online. What you write is kept until then.',
   rate_limited: 'That’s all the questions I can take today. Plain commands still work, like “weight 82.4”.',
   model_not_configured:
-    'I can’t read questions or photos on this server. Plain commands still work, like “weight 82.4” or “2 eggs and toast”.',
+    'On this server I only read plain sentences, like “weight 82.4”, “2 eggs and toast” or “How was my sleep this week?”',
   media_not_found: 'That photo waited too long to be sent. Remove it and attach it again.',
 };
 

@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/controls/Chip';
 import { Row } from '@/components/ui/layout/Flex';
 import { Section } from '@/components/ui/layout/Section';
+import { useActiveGoal } from '@/hooks/plan/useGoal';
 
-const QUESTIONS: Record<CoachContext['screen'] | 'chat', string[]> = {
+const QUESTIONS: Record<CoachContext['screen'] | 'chat' | 'endurance', string[]> = {
+  endurance: ['How was my training last week?', 'How is my sleep?', 'What’s my plan?', 'What’s left today?'],
   chat: [
     'How was my protein last week?',
     'Do I eat more after short nights?',
@@ -23,10 +25,11 @@ interface SuggestedQuestionsProps {
 }
 
 export function SuggestedQuestions({ context, onSelect }: SuggestedQuestionsProps): ReactElement {
+  const defaultTopic = useActiveGoal()?.type === 'endurance' ? 'endurance' : 'chat';
   return (
     <Section title="Try asking">
       <Row wrap gap={6}>
-        {QUESTIONS[context?.screen ?? 'chat'].map((question) => (
+        {QUESTIONS[context?.screen ?? defaultTopic].map((question) => (
           <Chip key={question} label={question} onPress={() => onSelect(question)} />
         ))}
       </Row>

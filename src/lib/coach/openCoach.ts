@@ -1,11 +1,6 @@
-import { router } from 'expo-router';
-
 import { type CoachContext, MAX_CONTEXT_DETAILS_LENGTH, MAX_CONTEXT_TITLE_LENGTH } from '@core/coach/coachContext';
-
-/** Cuts at a code point, because the server rejects half a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
-}
+import { truncateText } from '@core/text/truncateText';
+import { router } from 'expo-router';
 
 /** Opens the coach above the current screen. `context` is sent with each message. */
 export function openCoach(context: CoachContext): void {

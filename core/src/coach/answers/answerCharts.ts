@@ -50,10 +50,10 @@ export function createBarChart(style: ChartStyle, bars: readonly ChartBar[]): An
   return { type: 'bars', ...getChartFields(style), bars: convertedBars };
 }
 
-/** Returns a bar a day for up to a month, and a line for a longer period. */
+/** Returns a bar a day for up to a month of amounts, and otherwise a line. */
 export function createDailyChart(series: DailySeries, period: Period): AnswerChart {
   const dayCount = countDaysBetween(period.from, period.to) + 1;
-  if (dayCount > MAX_BAR_COUNT)
+  if (dayCount > MAX_BAR_COUNT || !series.isAmount)
     return createLineChart(series, period, [{ label: series.label, variant: 'line', points: series.values }]);
 
   const valuesByDate = indexByDate(series.values);

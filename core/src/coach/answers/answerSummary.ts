@@ -1,11 +1,12 @@
 import { countDaysBetween } from '../../dates/localDate';
 import { computeMean } from '../../math/statistics';
-import { getCycleDay } from '../../recovery/cycle';
+import { computeUsualCycleLength, getCycleDay } from '../../recovery/cycle';
 import { type DailyValue, filterByDate, listValues } from '../../recovery/dailyValues';
 import { computeWeeklyRateKg, listTrueWeights } from '../../recovery/trueWeight';
 import { convertToDisplay, type DisplayUnit } from '../../units/conversions';
 import { formatCount, formatNumber, formatSignedNumber } from '../../units/formatNumber';
 import { type CoachReply, createCardReply, createTextReply, joinSentences } from '../coachReply';
+import { CYCLE_NOT_SHARED_REPLY } from '../cyclePrivacy';
 import type { MemberRecords } from '../memberRecords';
 import { createDailyChart, createLineChart } from './answerCharts';
 import { describeDate, describePeriod, formatPeriod, type Period, type SeriesName } from './coachQuery';
@@ -88,16 +89,16 @@ function summarizeBloodPressure(records: MemberRecords, period: Period): CoachRe
 
 /** The text of an answer goes to the model for wording, so it holds cycle data only after the member opts in. */
 function summarizeCycle({ profile, metrics, today }: MemberRecords): CoachReply {
-  if (!profile?.sharesCycleDataWithCoach)
-    return createCardReply('I only see your cycle if you choose to share it with me in Settings.', {
-      title: 'Settings',
-      path: '/settings',
-    });
+  if (!profile?.sharesCycleDataWithCoach) return CYCLE_NOT_SHARED_REPLY;
+  const usualLength = computeUsualCycleLength(metrics);
   const cycleDay = getCycleDay(metrics, today);
   const text =
     cycleDay === null
       ? 'I don’t have enough data to say: there’s no recent period logged.'
-      : `Today is day ${cycleDay} of your cycle.`;
+      : joinSentences(
+          `Today is day ${cycleDay} of your cycle.`,
+          usualLength !== null && `It’s usually ${formatCount(Math.round(usualLength), 'day')} long.`,
+        );
   return createCardReply(text, { title: 'Cycle', path: '/metrics/cycle' });
 }
 

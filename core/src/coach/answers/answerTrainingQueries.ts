@@ -1,4 +1,4 @@
-import { sortItems } from '../../collections/lists';
+import { groupItems, sortItems } from '../../collections/lists';
 import { formatDate } from '../../dates/formatDate';
 import { joinPhrases } from '../../doses/describeSchedule';
 import { sumValues } from '../../math/statistics';
@@ -7,13 +7,7 @@ import { findActiveGoal } from '../../plan/goalHistory';
 import { filterByDate } from '../../recovery/dailyValues';
 import { computeMuscleRecovery } from '../../recovery/muscleRecovery';
 import { MUSCLE_LABELS } from '../../training/exerciseOptions';
-import {
-  formatDistance,
-  formatRecordValue,
-  formatSeconds,
-  formatSet,
-  formatTarget,
-} from '../../training/formatTraining';
+import { formatRecordValue, formatSeconds, formatSet, formatTarget } from '../../training/formatTraining';
 import { findPersonalRecords, listOneRepMaxTrend, RECORD_LABELS } from '../../training/history/personalRecords';
 import { prescribeWorkout } from '../../training/progression/prescribeWorkout';
 import { listScheduledWorkouts, type ScheduledWorkout } from '../../training/schedule/scheduledWorkouts';
@@ -32,6 +26,7 @@ import {
 } from '../memberRecords';
 import { createLineChart } from './answerCharts';
 import { describeDate, describePeriod, formatPeriod, listLogsInPeriod, type Period } from './coachQuery';
+import { listDistanceTotals } from './distanceTotals';
 
 const MAX_LISTED_WORKOUT_COUNT = 7;
 const MAX_LISTED_MUSCLE_COUNT = 5;
@@ -103,25 +98,21 @@ export function answerWorkouts(records: MemberRecords, period: Period): CoachRep
   const setCount = listLogsInPeriod(records.setLogs, period).filter(isWorkingSet).length;
   const cardioSessions = sessions.filter(({ kind }) => kind === 'cardio');
   const cardioMinutes = sumValues(cardioSessions.map((session) => session.durationSeconds ?? 0)) / 60;
-  const distanceMeters = sumValues(cardioSessions.map((session) => session.distanceMeters ?? 0));
+  const distanceTotals = listDistanceTotals(records, period);
   const totals = [
     { amount: setCount, label: 'Working sets', value: formatNumber(setCount), suffix: 'working sets' },
     { amount: cardioMinutes, label: 'Cardio', value: formatMinutes(cardioMinutes), suffix: 'of cardio' },
-    {
-      amount: distanceMeters,
-      label: 'Distance',
-      value: formatDistance(distanceMeters, getPreferences(records).units),
-      suffix: 'covered',
-    },
   ].filter(({ amount }) => amount > 0);
   const text = joinSentences(
     `You logged ${formatCount(sessions.length, 'workout')} ${periodText}.`,
     totals.length > 0 && `That’s ${joinPhrases(totals.map(({ value, suffix }) => `${value} ${suffix}`))}.`,
+    ...distanceTotals.map((total) => total.text),
     dueCount > 0 && `You finished ${doneCount} of the ${dueCount} planned.`,
   );
   const rows = [
     { label: 'Workouts', value: formatNumber(sessions.length) },
     ...totals.map(({ label, value }) => ({ label, value })),
+    ...distanceTotals.flatMap((total) => total.rows),
   ];
   return createCardReply(text, {
     title: `Training · ${formatPeriod(period)}`,
@@ -163,11 +154,14 @@ export function answerPlan(records: MemberRecords, period: Period): CoachReply {
   const listedDays = (
     workouts.length > 0 ? workouts.slice(0, MAX_LISTED_WORKOUT_COUNT) : laterWorkouts.slice(0, 1)
   ).map(({ day }) => day);
-  const nextDay = listedDays.find(({ date }) => date >= today);
+  const upcomingDays = listedDays.filter(({ date }) => date >= today);
+  const nextDayOfEachKind = [...groupItems(upcomingDays, ({ kind }) => kind).values()].flatMap((days) =>
+    days.slice(0, 1),
+  );
   const text = joinSentences(
     chapter && `You’re in week ${getWeekNumber(chapter.startDate, today)} of ${chapter.title}.`,
     `You have ${workouts.length > 0 ? formatCount(workouts.length, 'workout') : 'no workout'} planned ${describePeriod(period, today)}.`,
-    nextDay && `${nextDay.title} is ${describeDate(nextDay.date, today)}.`,
+    ...nextDayOfEachKind.map(({ title, date }) => `${title} is ${describeDate(date, today)}.`),
   );
   const rows = listedDays.map(({ date, title }) => ({ label: formatDate(date, 'EEE, MMM d'), value: title }));
   return createCardReply(text, { title: 'Your plan', path: '/training?segment=plan', rows });

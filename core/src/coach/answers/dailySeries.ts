@@ -5,7 +5,7 @@ import { getTargetsOnDate } from '../../plan/goalHistory';
 import type { AnswerChart } from '../../records/schemas/chat';
 import type { Targets } from '../../records/schemas/goal';
 import { type DailyValue, listDailyValues } from '../../recovery/dailyValues';
-import { formatMetricValue, getMetricUnit, METRIC_LABELS } from '../../recovery/metricDisplay';
+import { formatMetricValue, getChartUnit, METRIC_LABELS } from '../../recovery/metricDisplay';
 import { getMetricKind } from '../../recovery/metricKinds';
 import type { MetricType } from '../../recovery/metricOptions';
 import { listReadinessScores } from '../../recovery/readiness';
@@ -18,7 +18,6 @@ import { formatTargetAmount, TARGET_LABELS } from '../proposals/proposeTargets';
 import { listLogsInPeriod, type NutrientSeriesName, type Period, type SeriesName } from './coachQuery';
 
 const NUTRIENT_COLORS = { kcal: 'nutrition', proteinG: 'training', carbG: 'nutrition', fatG: 'intake' } as const;
-const HOUR_UNIT: DisplayUnit = { symbol: 'h', storedPerUnit: 60, decimalCount: 1 };
 
 export interface DailySeries {
   label: string;
@@ -29,6 +28,8 @@ export interface DailySeries {
   values: DailyValue[];
   /** True when today's value grows until the day is over. */
   isCumulative: boolean;
+  /** False for a level, such as HRV, whose changes would not show in bars from zero. */
+  isAmount: boolean;
   formatValue: (value: number) => string;
   getTarget: (date: LocalDate) => number | null;
 }
@@ -49,6 +50,7 @@ function createNutrientSeries(records: MemberRecords, nutrient: NutrientSeriesNa
     chartUnit: { symbol: nutrient === 'kcal' ? 'kcal' : 'g', storedPerUnit: 1, decimalCount: 0 },
     values: days.map((day) => ({ date: day.date, value: day[nutrient] })),
     isCumulative: true,
+    isAmount: true,
     formatValue: (value) => formatTargetAmount(target, value),
     getTarget: (date) => getTargetsOnDate(records.goals, date)?.[target] ?? null,
   };
@@ -60,9 +62,10 @@ function createMetricSeries(records: MemberRecords, type: MetricType, period: Pe
     label: METRIC_LABELS[type],
     color: 'body',
     path: `/metrics/${getMetricKind(type)}`,
-    chartUnit: type === 'sleep_min' ? HOUR_UNIT : getMetricUnit(type, preferences),
+    chartUnit: getChartUnit(type, preferences),
     values: listDailyValues(listLogsInPeriod(records.metrics, period), type),
     isCumulative: type === 'water_ml',
+    isAmount: type === 'water_ml' || type === 'sleep_min',
     formatValue: (value) =>
       type === 'mood' ? `${formatNumber(value, 1)}/5` : formatMetricValue(type, value, preferences),
     getTarget: () => (type === 'water_ml' ? WATER_GOAL_ML : null),
@@ -75,6 +78,7 @@ function createUnitlessSeries(
   const chartUnit = { symbol: '', storedPerUnit: 1, decimalCount: 0 };
   return {
     ...fields,
+    isAmount: true,
     chartUnit,
     formatValue: (value) => formatNumber(value, value < 10 ? 1 : 0),
     getTarget: () => null,

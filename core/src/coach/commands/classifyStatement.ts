@@ -5,9 +5,11 @@ import { mentionsSubstance } from '../safety/mentionsSubstance';
 import { createPhrasePattern, prepareText } from '../safety/prepareText';
 
 const COURTESY_PATTERN = /^(?:(?:please|pls|(?:can|could|would) you) )+/;
-/** Questions, negations, plans and corrections name a food or a product without asking to log it. */
+/** Questions, negations, plans, opinions and corrections name a food or a product without asking to log it. */
 const NON_STATEMENT_PATTERN = createPhrasePattern(
-  '^(?:whats?|when|which|why|how|is|are|do|does|did|can|could|should|would|will|if)',
+  '^(?:whats?|when|which|why|how|is|are|do|does|did|can|could|should|would|will|if|no)',
+  'no longer|used to|stop(?:ped)?|quit|skip(?:ped)?|forgot|should|need|buy|hate|love|thinking|craving|takes|eats',
+  '(?:k?cals?|calories) (?:left|a day|per day)',
   'or|not|never|didnt|dont|havent|wont|want|going to|ill|might|maybe|tomorrow|instead|swap|replace|remove|delete|undo|target|burn(?:ed|t)?',
 );
 const EATING_VERB_PATTERN = /^(?:(?:i|ive|just|also|yesterday|today) )*(?:had|ate|eaten|drank|log|add|quick add)\b/;

@@ -41,7 +41,8 @@ export type StatedWorkoutEdit =
  */
 export type CoachCommand =
   | { action: 'set_targets'; changes: TargetChange[] }
-  | { action: 'edit_workout'; date: LocalDate | null; edits: StatedWorkoutEdit[] }
+  /** `workoutName` is part of a workout's title, such as "long run". */
+  | { action: 'edit_workout'; date: LocalDate | null; workoutName?: string | null; edits: StatedWorkoutEdit[] }
   | { action: 'log_food'; date: LocalDate; text: string }
   /** A photo of a nutrition label. It leads to a `log_food` proposal. */
   | { action: 'log_label'; date: LocalDate; servingCount: number | null; grams: number | null }
@@ -56,4 +57,6 @@ export interface ParseOptions {
   today: LocalDate;
   units: UnitSystem;
   locale: string;
+  /** True when an exercise is on the member's screen, so that "weight" is its load. */
+  hasCurrentExercise?: boolean;
 }

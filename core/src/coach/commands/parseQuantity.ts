@@ -32,7 +32,7 @@ function readQuantity(text: string, locale: string): Quantity | null {
   if (duration) return { value: Number(duration[1]) * 60 + Number(duration[2]), unit: 'min' };
 
   const [, numberText = '', unitText = ''] =
-    QUANTITY_PATTERN.exec(text.replace(/^half an? /, '1/2 ').replace(/^an? /, '1 ')) ?? [];
+    QUANTITY_PATTERN.exec(text.replace(/^half an? /, '1/2 ').replace(/^an? |^(?=(?:glass|cup)$)/, '1 ')) ?? [];
   const value = parseNumber(numberText, locale);
   const unit = UNIT_NAMES.find((name) => UNIT_PATTERNS[name].test(unitText)) ?? null;
   return value === null || (unitText !== '' && unit === null) ? null : { value, unit };
@@ -40,6 +40,6 @@ function readQuantity(text: string, locale: string): Quantity | null {
 
 /** Parses all of the lowercase `text` ("82,4 kg", "7h30", "a glass") as a quantity in one of `units`, or returns null. */
 export function parseQuantity(text: string, units: readonly (UnitName | null)[], locale: string): Quantity | null {
-  const quantity = readQuantity(text.replace(/^(?:about|around|roughly|another) /, ''), locale);
+  const quantity = readQuantity(text.replace(/^(?:(?:about|around|roughly|like|only|just|another) |~ ?)+/, ''), locale);
   return quantity && units.includes(quantity.unit) ? quantity : null;
 }

@@ -17,6 +17,9 @@ const TARGET_FORMS: [target: keyof Targets, nameSource: string, unitSource: stri
   ['fatG', 'fats?', GRAM_SOURCE],
 ];
 
+/** Without a verb, a smaller amount is more likely part of a meal ("protein 30 g") than a daily target. */
+const MIN_DAILY_AMOUNTS: Targets = { targetKcal: 1500, proteinG: 80, carbG: 150, fatG: 50 };
+
 /** Each pattern captures the preposition and the amount. */
 const TARGET_PATTERNS = TARGET_FORMS.map(([target, nameSource, unitSource]) => ({
   target,
@@ -25,12 +28,18 @@ const TARGET_PATTERNS = TARGET_FORMS.map(([target, nameSource, unitSource]) => (
   ),
 }));
 
-function parseTargetChange(text: string, verb: string, locale: string): TargetChange | null {
+function findDirection(text: string, verb: string): 'increase' | 'decrease' | null {
+  if (INCREASE_VERBS.includes(verb) || text.includes(' up ')) return 'increase';
+  return DECREASE_VERBS.includes(verb) || text.includes(' down ') ? 'decrease' : null;
+}
+
+function parseTargetChange(text: string, verb: string | null, locale: string): TargetChange | null {
   for (const { target, pattern } of TARGET_PATTERNS) {
     const [, preposition, amountText = ''] = pattern.exec(text) ?? [];
     const amount = parseNumber(amountText, locale);
     if (amount === null) continue;
-    const direction = INCREASE_VERBS.includes(verb) ? 'increase' : DECREASE_VERBS.includes(verb) ? 'decrease' : null;
+    if (verb === null && preposition !== 'by' && amount < MIN_DAILY_AMOUNTS[target]) return null;
+    const direction = findDirection(text, verb ?? '');
     if (preposition === 'by') return direction && { target, operation: direction, amount };
     // "Raise protein 20 g" could mean "by" or "to".
     return direction && !preposition ? null : { target, operation: 'set', amount };
@@ -41,11 +50,10 @@ function parseTargetChange(text: string, verb: string, locale: string): TargetCh
 /** Parses lowercase `clauses` such as "set protein to 180 g" and "fat to 60"; null unless all of them change a target. */
 export function parseTargetChanges(clauses: readonly string[], locale: string): TargetChange[] | null {
   const changes: TargetChange[] = [];
-  // Without a verb or one of these words, "protein 30 g" describes something that was eaten.
   let verb = /\b(?:target|goal|to)\b/.test(clauses[0] ?? '') ? 'set' : null;
   for (const clause of clauses) {
     verb = VERB_PATTERN.exec(clause)?.[1] ?? verb;
-    const change = verb === null ? null : parseTargetChange(clause.replace(VERB_PATTERN, ''), verb, locale);
+    const change = parseTargetChange(clause.replace(VERB_PATTERN, ''), verb, locale);
     if (!change) return null;
     changes.push(change);
   }

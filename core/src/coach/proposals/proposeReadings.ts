@@ -4,7 +4,7 @@ import { roundToDecimals } from '../../math/rounding';
 import { findLatestWeightKg } from '../../plan/memberFacts';
 import { formatMetricValue, getMetricUnit, METRIC_LABELS, type UnitPreferences } from '../../recovery/metricDisplay';
 import { getMetricKind, METRIC_KIND_LABELS } from '../../recovery/metricKinds';
-import { METRIC_RANGES, type MetricType } from '../../recovery/metricOptions';
+import { DEFAULT_WAKE_TIME, METRIC_RANGES, type MetricType } from '../../recovery/metricOptions';
 import { getSafetyNotice, type MetricReading } from '../../recovery/safetyNotice';
 import { formatQuantity } from '../../units/formatNumber';
 import { isInRange } from '../../units/ranges';
@@ -13,7 +13,8 @@ import type { CommandOf } from '../commands/coachCommand';
 import { convertQuantity } from '../commands/quantity';
 import { type CoachMember, getLogInstant, getPreferences } from '../memberRecords';
 
-const DEFAULT_WAKE_TIME = '07:00';
+/** A smaller number without a unit could be glasses or liters. */
+const MIN_UNITLESS_WATER_AMOUNT = 8;
 
 function findReadingsProblem(readings: readonly MetricReading[], preferences: UnitPreferences): string | null {
   const invalidType = readings.find(({ type, value }) => !isInRange(value, METRIC_RANGES[type]))?.type;
@@ -38,6 +39,10 @@ function getReadingInstant(member: CoachMember, type: MetricType, date: LocalDat
 }
 
 export function proposeReadings(member: CoachMember, command: CommandOf<'log_metric'>): CoachReply {
+  if (
+    command.readings.some(({ type, unit, value }) => type === 'water_ml' && !unit && value < MIN_UNITLESS_WATER_AMOUNT)
+  )
+    return createTextReply('Is that glasses or liters? Tell me again with the unit, like “2 glasses of water”.');
   const preferences = getPreferences(member);
   const readings = command.readings.map(({ type, ...quantity }) => ({
     type,

@@ -1,6 +1,8 @@
 import { formatDate } from '../../dates/formatDate';
+import { countDaysBetween, type LocalDate } from '../../dates/localDate';
 import { describeDay } from '../../doses/describeDoses';
 import type { SessionItem, WorkoutPlanDay, WorkoutSession } from '../../records/schemas/workout';
+import { normalizeText } from '../../text/normalizeText';
 import { formatSeconds, formatTarget } from '../../training/formatTraining';
 import {
   prescribeCardio,
@@ -22,6 +24,9 @@ import {
 import type { CommandOf } from '../commands/coachCommand';
 import { createTrainingContext, getExerciseName, type MemberRecords } from '../memberRecords';
 import { findEditedExercise, resolveWorkoutEdit } from './resolveWorkoutEdit';
+
+/** "My long run" is one of the next two weeks, not the first of a later chapter. */
+const NAMED_WORKOUT_DAY_COUNT = 14;
 
 /** A planned workout, the session in progress, or both. */
 type EditedWorkout =
@@ -60,15 +65,22 @@ function listEditableWorkouts({ planDays, sessions, today }: MemberRecords): Edi
   return [...activeWorkouts, ...upcomingWorkouts];
 }
 
+function matchesWorkoutName({ title, date }: PlanDay, name: string, today: LocalDate): boolean {
+  return countDaysBetween(today, date) < NAMED_WORKOUT_DAY_COUNT && normalizeText(title).includes(normalizeText(name));
+}
+
 /** Without a date, an edit is for the next workout that has the exercise that it names. */
 function selectWorkout(
   records: MemberRecords,
-  { date, edits: [edit] }: CommandOf<'edit_workout'>,
+  { date, workoutName, edits: [edit] }: CommandOf<'edit_workout'>,
   currentExerciseId: string | null,
 ): EditedWorkout | null {
-  const workouts = listEditableWorkouts(records).filter(
-    (workout) => date === null || getCurrentDay(workout).date === date,
-  );
+  const workouts = listEditableWorkouts(records).filter((workout) => {
+    const day = getCurrentDay(workout);
+    return (
+      (date === null || day.date === date) && (!workoutName || matchesWorkoutName(day, workoutName, records.today))
+    );
+  });
   const fittingWorkout = workouts.find((workout) => {
     const { kind, items } = getCurrentDay(workout);
     if (edit?.type === 'set_duration') return kind === 'cardio';
@@ -136,10 +148,11 @@ export function proposeWorkoutEdit(
   currentExerciseId: string | null = null,
 ): CoachReply {
   const original = selectWorkout(records, command, currentExerciseId);
-  if (!original)
-    return createTextReply(
-      `There’s no workout left to change ${command.date ? `for ${describeDay(command.date, records.today)}` : 'in your plan'}.`,
-    );
+  if (!original) {
+    const scopeText = command.workoutName ? 'in the next two weeks' : 'in your plan';
+    const dayText = command.date && `for ${describeDay(command.date, records.today)}`;
+    return createTextReply(`There’s no ${command.workoutName ?? 'workout'} left to change ${dayText ?? scopeText}.`);
+  }
 
   const context = createTrainingContext(records);
   let workout: EditedWorkout = original;

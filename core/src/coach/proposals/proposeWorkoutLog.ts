@@ -1,8 +1,10 @@
 import type { LocalDate } from '../../dates/localDate';
 import type { PayloadOf } from '../../records/schemas/proposedChange';
+import type { WorkoutSession } from '../../records/schemas/workout';
 import type { WorkoutDraft } from '../../training/capture/workoutDraft';
 import { formatDistance, formatSeconds, formatSets } from '../../training/formatTraining';
 import { DISTANCE_METERS_RANGE, DURATION_SECONDS_RANGE } from '../../training/setRanges';
+import { formatMinutes } from '../../units/formatNumber';
 import { isInRange } from '../../units/ranges';
 import {
   type CoachReply,
@@ -36,7 +38,25 @@ function listWorkoutRows(member: CoachMember, workout: PayloadOf<'log_workout'>)
   ];
 }
 
-export function proposeWorkoutLog(member: CoachMember, draft: WorkoutDraft, date: LocalDate): CoachReply {
+/** A sentence has no start time, so overlap cannot show that a watch has already recorded the session. */
+function listDuplicateWarnings(workout: PayloadOf<'log_workout'>, daySessions: readonly WorkoutSession[]): string[] {
+  return daySessions
+    .filter(({ cardioActivity }) => cardioActivity !== null && cardioActivity === workout.cardioActivity)
+    .flatMap(({ cardioActivity, durationSeconds }) =>
+      durationSeconds
+        ? `That day already has a ${cardioActivity} of ${formatMinutes(durationSeconds / 60)}. Approve only if this is another one.`
+        : [],
+    )
+    .slice(0, 1);
+}
+
+/** `daySessions` are the sessions that `date` already has. */
+export function proposeWorkoutLog(
+  member: CoachMember,
+  draft: WorkoutDraft,
+  date: LocalDate,
+  daySessions: readonly WorkoutSession[],
+): CoachReply {
   const problem = findDraftProblem(draft);
   if (problem) return createTextReply(problem);
 
@@ -57,6 +77,13 @@ export function proposeWorkoutLog(member: CoachMember, draft: WorkoutDraft, date
   return createProposalReply({
     action: 'log_workout',
     payload,
-    preview: { title: `Log a ${activity ?? 'workout'}`, date, rows, notes: [], path: '/training?segment=history' },
+    preview: {
+      title: `Log a ${activity ?? 'workout'}`,
+      date,
+      rows,
+      notes: [],
+      warnings: listDuplicateWarnings(payload, daySessions),
+      path: '/training?segment=history',
+    },
   });
 }

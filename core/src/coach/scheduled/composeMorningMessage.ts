@@ -6,9 +6,10 @@ import { findActiveGoal, getTargetsOnDate } from '../../plan/goalHistory';
 import type { Goal } from '../../records/schemas/goal';
 import { computeReadiness, LOW_READINESS_SCORE, READINESS_BASELINE_DAYS } from '../../recovery/readiness';
 import { formatLoad } from '../../training/formatTraining';
-import { countsForProgression, getWorkingLoadKg } from '../../training/progression/judgePerformance';
+import { countsForProgression, getWorkingLoadKg } from '../../training/progression/evaluatePerformance';
 import { prescribeWorkout, type TrainingContext } from '../../training/progression/prescribeWorkout';
 import { listScheduledWorkouts, type ScheduledWorkout } from '../../training/schedule/scheduledWorkouts';
+import { listWorkoutProgress } from '../../training/schedule/workoutProgress';
 import { formatCount, formatMinutes, formatNumber } from '../../units/formatNumber';
 import type { MemberRecords } from '../memberRecords';
 
@@ -105,9 +106,17 @@ export function composeMorningMessage(records: MorningRecords, context: Training
   const goal = findActiveGoal(records.goals);
   if (!goal) return null;
   const workouts = listScheduledWorkouts(records.planDays).filter(({ day }) => day.date === records.today);
-  const openWorkout = workouts.find(
-    ({ day }) => !records.sessions.some(({ planDayId, status }) => planDayId === day.id && status === 'done'),
-  );
+  // An imported or typed session has no `planDayId`, but counts toward the workout of its kind.
+  const finishedDayIds = listWorkoutProgress({ ...records, setLogs: [] })
+    .filter(
+      ({ day, sessions, isComplete }) =>
+        isComplete ||
+        sessions.some(
+          ({ status, planDayId }) => status === 'done' && (planDayId === day.id || day.kind === 'strength'),
+        ),
+    )
+    .map(({ day }) => day.id);
+  const openWorkout = workouts.find(({ day }) => !finishedDayIds.includes(day.id));
   const restText = workouts.length > 0 ? 'Today’s workout is done.' : 'Today is a rest day.';
 
   const facts = [

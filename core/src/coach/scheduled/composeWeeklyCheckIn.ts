@@ -17,6 +17,7 @@ import { formatExpenditure, measureExpenditure } from '../answers/answerFoodQuer
 import { formatWeeklyRate } from '../answers/answerSummary';
 import { countPlannedWorkouts } from '../answers/answerTrainingQueries';
 import { formatPeriod, listLogsInPeriod, type Period } from '../answers/coachQuery';
+import { listDistanceTotals } from '../answers/distanceTotals';
 import { type CoachReply, createCardReply, joinSentences, mergeReplies } from '../coachReply';
 import {
   createTrainingContext,
@@ -136,16 +137,18 @@ export function composeWeeklyCheckIn(records: MemberRecords): CoachReply | null 
   const logCount = listLogsInPeriod([...records.foodEntries, ...records.sessions, ...records.weights], week).length;
   if (!goal || goal.startDate > addDays(weekStart, -MIN_PLAN_DAY_COUNT) || logCount === 0) return null;
 
+  const foodReview = reviewFood(records, week);
   const parts = [
-    reviewFood(records, week),
+    foodReview,
     reviewWorkouts(records, week),
+    ...listDistanceTotals(records, week),
     reviewWeight(records, goal),
     reviewStrength(records, week),
   ].filter((part) => part !== null);
   if (parts.length === 0) return null;
   const review = createCardReply(joinSentences(...parts.map(({ text }) => text)), {
     title: `Your week · ${formatPeriod(week)}`,
-    path: '/food?segment=trends',
+    path: foodReview ? '/food?segment=trends' : '/training?segment=history',
     rows: parts.flatMap(({ rows }) => rows),
   });
   const adjustment = proposeCalorieAdjustment(records, goal);

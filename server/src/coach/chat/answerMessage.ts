@@ -1,4 +1,5 @@
 import { type CoachReply, createTextReply } from '@core/coach/coachReply';
+import { CYCLE_NOT_SHARED_REPLY, mentionsCycle } from '@core/coach/cyclePrivacy';
 import { detectSafetyTopic } from '@core/coach/safety/detectSafetyTopic';
 import { SAFETY_REPLIES, type SafetyTopic } from '@core/coach/safety/safetyReplies';
 import { HOUR_MS } from '@core/dates/localDate';
@@ -9,6 +10,7 @@ import { Problem } from '../../http/problem';
 import { getMediaUrl, loadImages } from '../../media/mediaStore';
 import type { Services } from '../../services';
 import { findRecord } from '../../sync/readRecords';
+import { answerQueries, findPlainQuery } from './answerQueries';
 import type { ChatRequest, ChatTurn } from './chatTurn';
 import { findPlainCommand } from './findPlainCommand';
 import { loadCoachMember } from './loadMemberRecords';
@@ -46,7 +48,11 @@ async function composeReply(turn: ChatTurn): Promise<CoachReply | SafetyTopic> {
   );
   if (safetyTopic) return safetyTopic;
   const command = await findPlainCommand(turn);
-  return command ? proposeCommand(turn, command) : replyWithModel(turn, recentMessages);
+  if (command) return proposeCommand(turn, command);
+  if (mentionsCycle(request.text) && !member.profile?.sharesCycleDataWithCoach) return CYCLE_NOT_SHARED_REPLY;
+  // A model also reads the conversation and the screen, so it takes every question when there is one.
+  const query = services.coachModel ? null : findPlainQuery(turn);
+  return query ? answerQueries(turn, [query]) : replyWithModel(turn, recentMessages);
 }
 
 /** Answers a message and stores both together, so a failed request stores nothing and a repeated one adds nothing. */

@@ -49,6 +49,7 @@ const commandSchema: z.ZodType<CoachCommand> = z.union([
   z.object({
     action: z.literal('edit_workout'),
     date: localDateSchema.nullable(),
+    workoutName: nameSchema.nullable(),
     edits: z.array(workoutEditSchema).min(1).max(20),
   }),
   z.object({ action: z.literal('log_food'), date: localDateSchema, text: noteSchema }),

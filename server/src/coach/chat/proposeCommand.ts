@@ -12,6 +12,7 @@ import { KILOJOULES_PER_KCAL } from '@core/units/conversions';
 
 import { Problem } from '../../http/problem';
 import { loadImages } from '../../media/mediaStore';
+import { listRecords } from '../../sync/readRecords';
 import { draftFood } from '../food/draftFood';
 import { draftIntake } from '../intake/draftIntake';
 import { callCoachModel } from '../model/callModel';
@@ -75,8 +76,11 @@ async function proposeFinishedWorkout(
   { services, userId, member, request }: ChatTurn,
   command: CommandOf<'log_workout'>,
 ): Promise<CoachReply> {
+  const { date } = command;
+  const daySessions = await listRecords(services.pool, userId, 'workout-sessions', { from: date, to: date });
   try {
-    return proposeWorkoutLog(member, command.draft ?? (await draftWorkout(services, userId, request)), command.date);
+    const draft = command.draft ?? (await draftWorkout(services, userId, request));
+    return proposeWorkoutLog(member, draft, date, daySessions);
   } catch (error) {
     if (!(error instanceof Problem) || error.code !== 'workout_not_found') throw error;
     return createTextReply('I couldn’t make out the workout. Try “bench press 3x5 at 80 kg” or “ran 5 km in 30 min”.');

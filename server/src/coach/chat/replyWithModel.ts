@@ -1,6 +1,6 @@
-import { answerQuery, limitToHistory } from '@core/coach/answers/answerQuery';
 import type { CoachQuery } from '@core/coach/answers/coachQuery';
 import { type CoachReply, createTextReply, joinSentences, mergeReplies } from '@core/coach/coachReply';
+import { omitCycleMessages } from '@core/coach/cyclePrivacy';
 import { claimsSavedChange, containsDoseAdvice } from '@core/coach/safety/checkReply';
 import type { SafetyTopic } from '@core/coach/safety/safetyReplies';
 import { formatDate } from '@core/dates/formatDate';
@@ -9,26 +9,24 @@ import type { ChatMessage } from '@core/records/schemas/chat';
 
 import { loadImages } from '../../media/mediaStore';
 import { callCoachModel } from '../model/callModel';
+import { answerQueries } from './answerQueries';
 import type { ChatTurn } from './chatTurn';
-import { loadMemberRecords } from './loadMemberRecords';
 import { proposeCommand } from './proposeCommand';
 import { rewordFacts } from './rewordFacts';
 import type { MessageTaskInput } from './tasks';
 
-const CYCLE_TOPIC_PATTERN = /period|cycle|menstru|ovulat|\bpms\b/i;
 const FALLBACK_TEXT =
   'I didn’t get that, and nothing has changed. Ask about your food, training or body, or tell me what to log, like “weight 82.4”.';
 
 function createTaskInput({ member, request }: ChatTurn, recentMessages: readonly ChatMessage[]): MessageTaskInput {
   const { profile, today } = member;
   const goal = findActiveGoal(member.goals);
+  const history = profile?.sharesCycleDataWithCoach ? recentMessages : omitCycleMessages(recentMessages);
   return {
     text: request.text,
     today,
     weekday: formatDate(today, 'EEEE'),
-    history: recentMessages
-      .filter(({ text }) => profile?.sharesCycleDataWithCoach || !CYCLE_TOPIC_PATTERN.test(text))
-      .map(({ role, text }) => ({ role, text })),
+    history: history.map(({ role, text }) => ({ role, text })),
     screen: request.context ?? null,
     preferences: profile && {
       units: profile.units,
@@ -41,17 +39,12 @@ function createTaskInput({ member, request }: ChatTurn, recentMessages: readonly
   };
 }
 
-async function answerQueries(
+async function answerAndReword(
   turn: ChatTurn,
   queries: readonly CoachQuery[],
   { text: question, screen, preferences }: MessageTaskInput,
 ): Promise<CoachReply> {
-  const { services, userId, member } = turn;
-  const startDates = queries.flatMap((query) =>
-    'period' in query ? limitToHistory(query.period, member.today).from : [],
-  );
-  const records = await loadMemberRecords(services.pool, userId, member, startDates);
-  const answer = mergeReplies(queries.map((query) => answerQuery(records, query)));
+  const answer = await answerQueries(turn, queries);
   const text = await rewordFacts(turn, joinSentences(answer.text, question, screen?.details), (model) =>
     model.wordAnswer({ question, facts: answer.text, screen, preferences }),
   );
@@ -75,7 +68,7 @@ export async function replyWithModel(
   // Beside a proposal or an answer, the model's own text is kept only as a remark on a photo.
   const keepsModelText = commands.length + queries.length === 0 || images.length > 0;
   const replies = reply && keepsModelText && !claimsSavedChange(reply) ? [createTextReply(reply)] : [];
-  if (queries.length > 0) replies.push(await answerQueries(turn, queries, input));
+  if (queries.length > 0) replies.push(await answerAndReword(turn, queries, input));
   for (const command of commands) replies.push(await proposeCommand(turn, command));
   return replies.length > 0 ? mergeReplies(replies) : createTextReply(FALLBACK_TEXT);
 }

@@ -37,7 +37,7 @@ safetyTopic: "dose" for any request for advice on the amount, timing, skipping, 
 
 commands: only changes that this message asks for. Copy stated numbers and units without converting; an unstated unit is null.
 - set_targets: daily calories or macros.
-- edit_workout: a planned workout. A null date means the next one. The name "this" is the exercise on screen. A null replacementName lets the app choose.
+- edit_workout: a planned workout. A null date means the next one. workoutName is the member's name for it, such as "long run" or "upper", and null for "workout". The name "this" is the exercise on screen. A null replacementName lets the app choose.
 - log_food: food that was eaten, or a photo of a meal; one command for each meal. text lists the foods, amounts and meal without the day, as in "2 eggs and toast for breakfast", and is empty for a photo without a remark.
 - log_label: a photo of a food's nutrition label, with the amount eaten if stated.
 - log_metric: body readings, also from a photo of a scale, blood pressure monitor or glucose meter. Blood pressure is a bp_sys and a bp_dia; omit the pulse. Sleep is dated by waking.
