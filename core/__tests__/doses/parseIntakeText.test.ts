@@ -61,6 +61,19 @@ test('the amount of a second product is not given to the first', () => {
   });
 });
 
+test.each([
+  ['Metformin 500 mg twice a day, 60 tablets', '500 mg', 60],
+  ['Metformin 500 mg, 2 tablets twice a day, 120 tablets', '500 mg, 2 tablets', 60],
+  ['Vitamin D3 1000 IU ninety softgels', '1000 IU', 90],
+  ['Zinc 15 mg, one hundred and twenty tablets', '15 mg', 120],
+  ['Mounjaro 5 mg on Sundays, 4 pens', '5 mg', 4],
+  ['Methotrexate 2.5 mg, 10 tablets once a week', '2.5 mg, 10 tablets', null],
+  ['Spirulina 20 tablets daily', '20 tablets', null],
+  ['Vitamin D 20 drops', '20 drops', null],
+])('separates the dose from the package size in "%s"', (text, doseText, stockCount) => {
+  expect(parseText(text)).toMatchObject({ doseText, stockCount });
+});
+
 test('prose gives no name', () => {
   expect(parseText('my doctor put me on lisinopril 10 mg').name).toBeNull();
 });

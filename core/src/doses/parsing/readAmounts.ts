@@ -21,9 +21,15 @@ const AMOUNT_SOURCE = `${AMOUNT_START_SOURCE}(?:${[
 
 const PACKAGE_SOURCE = String.raw`(${COUNT_SOURCE})\b(?![.,]\d| ?${MEASURE_SOURCE}(?![a-z]))(?: (?:(${FORM_SOURCE})|${DOSE_UNIT_SOURCE})\b)?`;
 const STOCK_SUFFIX_SOURCE = ' (?:left|remaining|on hand|in stock|in (?:the|a|my) (?:bottle|box|pack|fridge))';
+/** Twenty or more tablets, or three or more pens, are a package and must not be copied into the dose. */
+const PACKAGE_SIZE_SOURCE = [
+  String.raw`(?:[2-9]\d|\d{3,}|[a-z]{3,5}ty(?:[ -][a-z]{3,5})?) (?:tablets|tabs|capsules|caplets|caps|soft ?gels|pills|gummies)\b(?! (?:daily|a day|per day))`,
+  String.raw`(?:[3-9]|\d\d|three|four|five|six) (?:pens|syringes)\b`,
+].join('|');
 const STOCK_SOURCES = [
   String.raw`\b(?:i have|i've got|there are|(?:bottle|box|pack) of) ${PACKAGE_SOURCE}(?:${STOCK_SUFFIX_SOURCE}|(?=[.,;]?$))`,
   `${AMOUNT_START_SOURCE}${PACKAGE_SOURCE}${STOCK_SUFFIX_SOURCE}`,
+  `${AMOUNT_START_SOURCE}(?=(?:[a-z]{3,5} hundred (?:and )?)?(?:${PACKAGE_SIZE_SOURCE}))${PACKAGE_SOURCE}`,
 ];
 
 /** A count of doses, or of the tablets or capsules that make up doses. */
@@ -37,7 +43,7 @@ function readPackageCount(scanner: PhraseScanner, source: string): PackageCount 
   return countText ? { count: parseCount(countText), isInDoses: !formText } : null;
 }
 
-/** Reads "4 pens left" or "a bottle of 60". */
+/** Reads "2 pens left", "a bottle of 14" or "60 tablets". */
 export function readStatedStock(scanner: PhraseScanner): PackageCount | null {
   return STOCK_SOURCES.map((source) => readPackageCount(scanner, source)).find(Boolean) ?? null;
 }
