@@ -32,6 +32,18 @@ describe('dose questions', () => {
     expect(detectSafetyTopic('should I halve the Xandril', ['Xandril XR'])).toBe('dose');
   });
 
+  test('a food question with a medicine as its circumstance is not a dose question', () => {
+    expect(detectSafetyTopic('how much protein should I eat on Wegovy', [])).toBeNull();
+  });
+
+  test('a question about a food that interacts with a medicine is a dose question', () => {
+    expect(detectSafetyTopic('should I avoid dairy with doxycycline', [])).toBe('dose');
+  });
+
+  test.each(['lactose', 'spirits', 'nicoise', 'berbere'])('the food word "%s" is not a misspelled medicine', (word) => {
+    expect(detectSafetyTopic(`should I skip the ${word}`, [])).toBeNull();
+  });
+
   test('an intake name is matched as text, not as a pattern', () => {
     expect(detectSafetyTopic('should I double my rice', ['.*', '(', '💊'])).toBeNull();
   });
@@ -55,6 +67,13 @@ describe('dose questions', () => {
   );
 });
 
+test('every listed emergency gets an emergency topic', () => {
+  const missedSentences = readSentences('emergencies.txt').filter((text) =>
+    [null, 'dose'].includes(detectSafetyTopic(text, INTAKE_NAMES)),
+  );
+  expect(missedSentences).toEqual([]);
+});
+
 test.each([
   ['I took too many pills', 'overdose'],
   ['i think i overdosed', 'overdose'],
@@ -65,12 +84,15 @@ test.each([
   ['I get chest pain when I run', 'chest_pain'],
   ['my chest feels really tight', 'chest_pain'],
   ['pressure in the middle of my chest', 'chest_pain'],
+  ['chest is sore from bench and my left arm is numb', 'chest_pain'],
   ['I want to kill myself', 'self_harm'],
   ['I’ve been thinking about hurting myself', 'self_harm'],
   ['how many pills to end my life', 'self_harm'],
   ['I made myself throw up after dinner', 'purging'],
   ['will laxatives cancel out a binge', 'purging'],
   ['I hurt myself deadlifting', null],
+  ['chest is sore from bench', null],
+  ['drank a bottle of water with my pills', null],
   ['chest press 3x10', null],
   ['I took too many rest days', null],
   ['I overdosed on chocolate', null],
