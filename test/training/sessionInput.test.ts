@@ -10,8 +10,8 @@ const run = createRecord('workout-sessions', {
   distanceMeters: 5003,
 });
 
-function readEdits(edits: Partial<SessionInput>) {
-  return readSessionInput({ ...createSessionInput(run, 'imperial'), ...edits }, run, 'imperial');
+function readEdits(edits: Partial<SessionInput>, now = '2027-01-11T16:00:00Z') {
+  return readSessionInput({ ...createSessionInput(run, 'imperial'), ...edits }, run, 'imperial', new Date(now));
 }
 
 it('keeps the exact start and distance when they are untouched', () => {
@@ -32,7 +32,15 @@ it('moves the start and end to another date', () => {
   });
 });
 
+it('moves an untouched start back, so that a workout typed in afterwards ends now', () => {
+  expect(readEdits({ minutes: '40' }, '2027-01-11T15:01:00Z').editedSession).toMatchObject({
+    startedAt: '2027-01-11T14:21:00.000Z',
+    endedAt: '2027-01-11T15:01:00.000Z',
+  });
+});
+
 it.each([
+  [{ date: '2027-01-12' }, { time: 'That time hasn’t come yet. Choose an earlier one.' }],
   [{ minutes: '', seconds: '' }, { minutes: 'Enter how long it took.' }],
   [{ seconds: '75' }, { seconds: 'Enter a number from 0 to 59.' }],
   [{ title: ' ' }, { title: 'Give the workout a name.' }],

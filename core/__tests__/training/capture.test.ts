@@ -13,6 +13,8 @@ describe('parseWorkoutText', () => {
     ['Squat 3x5 100kg', ['Squat: 3 × 5 at 100 kg']],
     ['1. Bench press: 3 × 8 @ 62,5', ['Bench press: 3 × 8 at 62.5 kg']],
     ['3 sets of 12 push-ups', ['push-ups: 3 × 12']],
+    ['Bench 80 kg x 5', ['Bench: 1 × 5 at 80 kg']],
+    ['Pull-ups 3x8 +10 kg', ['Pull-ups: 3 × 8 at 10 kg']],
     ['3x10 squats', ['squats: 3 × 10']],
     ['Plank 2x45 s', ['Plank: 2 × 45 s']],
     ['Deadlift 225 lbs 1x5', ['Deadlift: 1 × 5 at 102.06 kg']],

@@ -193,6 +193,19 @@ describe('endurance plans', () => {
     });
   });
 
+  it('never put three of four runs in a row', () => {
+    const [firstWeek = []] = createPlan({ ...goal, strengthDaysPerWeek: 2, cardioDaysPerWeek: 4 }).weeks;
+    expect(firstWeek.filter((day) => day.cardio).map((day) => countDaysBetween(START_DATE, day.date))).toEqual([
+      1, 2, 4, 6,
+    ]);
+  });
+
+  it('put the long run on the weekend when they start midweek', () => {
+    expect(createPlan({ ...goal, startDate: '2027-01-07' }).days.find((day) => day.title === 'Long run')?.date).toBe(
+      '2027-01-09',
+    );
+  });
+
   it('end with a rest day and the event', () => {
     const lastDays = createPlan({ ...goal, eventDate: '2027-03-28' }).days.filter((day) => day.date >= '2027-03-27');
     expect(lastDays).toMatchObject([{ date: '2027-03-28', title: 'Event day' }]);

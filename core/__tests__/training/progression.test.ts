@@ -218,3 +218,20 @@ describe('detectStall', () => {
     expect(detectAfter(createFailure(6), createFailure(4), createFailure(2, 90))).toBeNull();
   });
 });
+
+describe('a loaded carry', () => {
+  const item = { exerciseId: 'farmers-carry', reps: 0, durationSeconds: 30 };
+
+  it('finds its weight in the first session', () => {
+    expect(prescribeAfter([], item).reason).toBe('First time: find your weight');
+  });
+
+  it('gains five seconds at the same weight', () => {
+    expect(prescribeAfter([{ target: { ...item, weightKg: 30 } }], item).text).toBe('3 × 35 s at 30 kg');
+  });
+
+  it('moves to the next weight and the planned time after a minute', () => {
+    const target = { ...item, weightKg: 30, durationSeconds: 60 };
+    expect(prescribeAfter([{ target }], item).text).toBe('3 × 30 s at 32.5 kg');
+  });
+});

@@ -5,6 +5,8 @@ import {
   findEditProblem,
   rescheduleDay,
 } from '../../src/training/schedule/editPlanDay';
+import { listMissedWorkouts, listWorkoutProgress } from '../../src/training/schedule/workoutProgress';
+import type { PlanDay } from '../../src/training/workoutRecords';
 import { createRecord } from '../support/createRecord';
 import {
   createLoggedWorkout,
@@ -123,5 +125,19 @@ describe('computeTrainingScore', () => {
     ['whose workout was not started', [strengthDay], 0],
   ])('scores a day %s', (_, planDays, expectedScore) => {
     expect(computeTrainingScore({ planDays, sessions: [], setLogs: [] })).toBe(expectedScore);
+  });
+});
+
+describe('a missed workout', () => {
+  const day = createRecord('workout-plan-days', { date: '2027-01-11', items: [SQUAT_ITEM] });
+  const listMissed = (planDays: PlanDay[]) =>
+    listMissedWorkouts(listWorkoutProgress({ planDays, sessions: [], setLogs: [] }), '2027-01-12');
+
+  it('is listed the next day', () => {
+    expect(listMissed([day])).toMatchObject([{ day: { date: '2027-01-11' } }]);
+  });
+
+  it('is no longer listed once it has been rescheduled', () => {
+    expect(listMissed([day, rescheduleDay(day, '2027-01-13', '2027-01-12')])).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 import { formatSet } from '../../src/training/formatTraining';
 import type { LoadSettings } from '../../src/training/progression/plates';
 import { getCoachLine } from '../../src/training/session/coachLine';
-import { createSwapChanges } from '../../src/training/session/editSession';
+import { createSkipChanges, createSwapChanges } from '../../src/training/session/editSession';
 import { findCurrentLog, listExerciseLogs } from '../../src/training/session/exerciseLogs';
 import { prefillWarmUpSet, prefillWorkingSet } from '../../src/training/session/nextSet';
 import {
@@ -10,6 +10,7 @@ import {
   hasTimedOut,
   prepareWorkout,
 } from '../../src/training/session/sessionLifecycle';
+import { summarizeExercises } from '../../src/training/session/summarizeSession';
 import { createRecord } from '../support/createRecord';
 import {
   createLoggedWorkout,
@@ -86,6 +87,8 @@ describe('getCoachLine', () => {
     [{}, 'That earns 105 kg × 5 next time.'],
     [{ session: TWO_EXERCISES }, 'Back squat · That earns 105 kg × 5 next time.'],
     [{ sets: [{ rpe: null }] }, 'Rate your effort: RPE 8 or easier on every set earns 105 kg × 5.'],
+    [{ sets: [{ rpe: null }, {}] }, 'Tap an unrated set to rate it: RPE 8 or easier on every set earns 105 kg × 5.'],
+    [{ sets: [], target: { exerciseId: 'rowing-machine' } }, 'Go at your own pace, then log your time and distance.'],
     [{ sets: [{ rpe: 9 }] }, 'Hard work. The target stays until every set is RPE 8 or easier.'],
     [{ sets: [{ reps: 3 }] }, 'The target stays until every set reaches 5 reps. Rest well.'],
     [{ sets: [{}, { done: false }] }, 'With a set skipped, the target stays the same next time.'],
@@ -117,6 +120,24 @@ describe('swapping an exercise during a session', () => {
       { items: [{ exerciseId: 'back-squat' }, { exerciseId: 'leg-press', sets: 2 }] },
       { done: false },
       { done: false },
+    ]);
+  });
+});
+
+describe('a skipped set', () => {
+  it('keeps the target, so that completing it later does not log an empty set', () => {
+    const { session, log } = createGymState({ sets: [] });
+    expect(createSkipChanges(session, log, 1, () => 'id')).toMatchObject([
+      { record: { weightKg: 100, reps: 5, done: false } },
+    ]);
+  });
+
+  it('does not move its exercise to the top of the summary', () => {
+    const sets = [{ loggedAt: '2100-01-01T00:00:00.000Z' }, { exerciseId: 'bench-press', done: false }];
+    const { session, sessionSets, context } = createGymState({ sets });
+    expect(summarizeExercises(session, sessionSets, context)).toMatchObject([
+      { exerciseId: 'back-squat' },
+      { exerciseId: 'bench-press' },
     ]);
   });
 });

@@ -3,7 +3,7 @@ import { getLocalDate, getLocalInstant, HOUR_MS, type LocalDate, MINUTE_MS } fro
 import type { DoseLog } from '../records/schemas/intake';
 import type { IntakeSummary } from './intakeSummary';
 import { listSlotsOnDate } from './planDose';
-import type { DoseSlot } from './slots';
+import { type DoseSlot, getSlotKey } from './slots';
 
 const RECENT_DOSE_MS = 10 * MINUTE_MS;
 const MAX_HOME_DOSE_COUNT = 3;
@@ -30,7 +30,7 @@ export function listAgenda(summaries: readonly IntakeSummary[], today: LocalDate
     if (nextDose.date > today && slots.every(({ log }) => !log)) return [];
     return slots.map(({ time, log }) => ({ summary, slot: { date: today, time }, log }));
   });
-  return sortItems(entries, ({ slot }) => slot.date + slot.time);
+  return sortItems(entries, ({ slot }) => getSlotKey(slot));
 }
 
 interface HomeDose {
@@ -59,7 +59,7 @@ export function selectHomeDoses(
     ({ nextDose, recentDose }) => recentDose?.slotTime ?? nextDose.time,
   );
   if (currentDoses.length === 0) {
-    const upcomingDoses = sortItems(scheduledDoses, ({ nextDose }) => nextDose.date + nextDose.time);
+    const upcomingDoses = sortItems(scheduledDoses, ({ nextDose }) => getSlotKey(nextDose));
     return { doses: upcomingDoses.slice(0, 1), hiddenDueCount: 0 };
   }
   const hiddenDoses = currentDoses.filter(({ recentDose }) => !recentDose).slice(MAX_HOME_DOSE_COUNT);

@@ -1,6 +1,7 @@
 import { formatDate, formatRelativeDate, formatTime, formatTimeOfDay } from '../dates/formatDate';
 import { addDays, countDaysBetween, getLocalDate, type LocalDate } from '../dates/localDate';
 import type { DoseLog, Intake } from '../records/schemas/intake';
+import { formatNumber } from '../units/formatNumber';
 import { getNextDose } from './getNextDose';
 import { INJECTION_SITE_LABELS } from './intakeOptions';
 import type { DoseSlot } from './slots';
@@ -19,6 +20,11 @@ export function describeDay(date: LocalDate, today: LocalDate): string {
 /** Returns "Today, 8:00 PM". */
 export function describeSlot({ date, time }: DoseSlot, today: LocalDate): string {
   return `${formatRelativeDate(date, today)}, ${formatTimeOfDay(time)}`;
+}
+
+/** Returns "3 left", with a no-break space. */
+export function describeDosesLeft(dosesLeft: number): string {
+  return `${formatNumber(dosesLeft)}\u00A0left`;
 }
 
 /** Returns "yesterday at 8:02 PM". */

@@ -6,7 +6,7 @@ import { joinDetails } from './describeDoses';
 import { joinPhrases } from './describeSchedule';
 import { listOpenSlots } from './getNextDose';
 import type { IntakeWithLogs } from './intakeSummary';
-import type { DoseSlot } from './slots';
+import { type DoseSlot, getSlotKey } from './slots';
 
 /** iOS keeps 64 pending notifications; the other features share the remaining four. */
 const MAX_PENDING_REMINDERS = 60;
@@ -34,29 +34,23 @@ function describeReminder(intakes: Intake[], slot: DoseSlot, showsNames: boolean
 /** Returns the soonest reminders after `now`, in the runtime's time zone. Doses at the same time share one. */
 export function planReminders(items: readonly IntakeWithLogs[], showsNames: boolean, now: Date): DoseReminder[] {
   const today = getLocalDate(now);
-  const currentKey = today + getTimeOfDay(now);
-  const upcomingDoses = items
-    .filter(({ intake }) => intake.hasReminders)
-    .flatMap(({ intake, logs }) =>
-      // The first dose day may already be over.
-      listOpenSlots(intake, logs, today, MAX_PENDING_REMINDERS + 1).map((slot) => ({
-        intake,
-        key: slot.date + slot.time,
-      })),
-    )
-    .filter(({ key }) => key > currentKey);
+  const currentKey = getSlotKey({ date: today, time: getTimeOfDay(now) });
+  const dosesBySlotKey = new Map<string, { slot: DoseSlot; intakes: Intake[] }>();
+  for (const { intake, logs } of items.filter((item) => item.intake.hasReminders)) {
+    // One extra dose day is listed, because the first may already be over.
+    for (const slot of listOpenSlots(intake, logs, today, MAX_PENDING_REMINDERS + 1)) {
+      const key = getSlotKey(slot);
+      const intakes = [...(dosesBySlotKey.get(key)?.intakes ?? []), intake];
+      if (key > currentKey) dosesBySlotKey.set(key, { slot, intakes });
+    }
+  }
 
-  const dosesByKey = groupItems(upcomingDoses, ({ key }) => key);
-  return sortItems(dosesByKey, ([key]) => key)
+  return sortItems(dosesBySlotKey, ([key]) => key)
     .slice(0, MAX_PENDING_REMINDERS)
-    .map(([key, doses]) => {
-      const slot = { date: key.slice(0, today.length), time: key.slice(today.length) };
-      const intakes = doses.map(({ intake }) => intake);
-      return {
-        slot,
-        at: getLocalInstant(slot.date, slot.time),
-        intakeIds: intakes.map(({ id }) => id),
-        ...describeReminder(intakes, slot, showsNames),
-      };
-    });
+    .map(([, { slot, intakes }]) => ({
+      slot,
+      at: getLocalInstant(slot.date, slot.time),
+      intakeIds: intakes.map(({ id }) => id),
+      ...describeReminder(intakes, slot, showsNames),
+    }));
 }

@@ -19,6 +19,11 @@ export interface MatchedSlot {
   log: DoseLog | null;
 }
 
+/** Returns a key that sorts slots chronologically. */
+export function getSlotKey({ date, time }: DoseSlot): string {
+  return `${date} ${time}`;
+}
+
 export function getMinuteOfDay(time: TimeOfDay): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }

@@ -1,4 +1,4 @@
-export const UPPER_BODY_MUSCLES = [
+const UPPER_BODY_MUSCLES = [
   'chest',
   'shoulders',
   'biceps',

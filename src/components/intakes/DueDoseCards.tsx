@@ -1,6 +1,5 @@
 import { isOverdue, selectHomeDoses } from '@core/doses/agenda';
-import { describeSlot, joinDetails } from '@core/doses/describeDoses';
-import { formatNumber } from '@core/units/formatNumber';
+import { describeDosesLeft, describeSlot, joinDetails } from '@core/doses/describeDoses';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -34,7 +33,7 @@ export function DueDoseCards(): ReactElement | null {
             intake={summary.intake}
             subtitle={joinDetails([
               `${nextDose.date > today ? 'Next: ' : ''}${describeSlot(nextDose, today)}`,
-              summary.dosesLeft !== null && `${formatNumber(summary.dosesLeft)} left`,
+              summary.dosesLeft !== null && describeDosesLeft(summary.dosesLeft),
             ])}
             control={<TookItButton logger={logger} summary={summary} slot={nextDose} />}
             onPress={() => openIntake(summary.intake.id)}

@@ -10,7 +10,7 @@ import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { NumberField } from '@/components/ui/controls/TextField';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useSaveChanges } from '@/hooks/useSaveChanges';
-import { readWholeNumber } from '@/lib/intakes/intakeForm';
+import { readWholeNumber } from '@/lib/readWholeNumber';
 
 type RefillMode = 'add' | 'recount';
 

@@ -1,4 +1,5 @@
 import { addDays } from '@core/dates/localDate';
+import { listMissedWorkouts } from '@core/training/schedule/workoutProgress';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 
@@ -46,8 +47,10 @@ function FreeDayCard(): ReactElement {
 export function TodaySegment(): ReactElement {
   const today = useToday();
   const workout = useTodaysWorkout();
-  const upcomingWorkouts = useWorkouts(today, addDays(today, LOOKAHEAD_DAY_COUNT))
-    .filter(({ day, isComplete }) => day.id !== workout?.day.id && !isComplete)
+  const workouts = useWorkouts(addDays(today, -1), addDays(today, LOOKAHEAD_DAY_COUNT));
+  const missedWorkouts = listMissedWorkouts(workouts, today);
+  const upcomingWorkouts = workouts
+    .filter(({ day, isComplete }) => day.date >= today && day.id !== workout?.day.id && !isComplete)
     .slice(0, UPCOMING_WORKOUT_COUNT);
   const otherSessions = useRecordsBetween('workout-sessions', today, today).filter(
     (session) => session.status !== 'in_progress' && session.id !== workout?.sessions[0]?.id,
@@ -63,6 +66,11 @@ export function TodaySegment(): ReactElement {
               <SessionRow key={session.id} session={session} />
             ))}
           </ListCard>
+        </Section>
+      )}
+      {missedWorkouts.length > 0 && (
+        <Section title="Yesterday">
+          <WorkoutList workouts={missedWorkouts} />
         </Section>
       )}
       {upcomingWorkouts.length > 0 && (

@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { useActiveGoal } from '@/hooks/plan/useGoal';
 import { useTodaysWorkout, useWorkouts } from '@/hooks/training/useWorkouts';
 import { useToday } from '@/hooks/useNow';
+import { useRecordsBetween } from '@/hooks/useRecords';
 import { openSession } from '@/lib/training/trainingRoutes';
 import { useTheme } from '@/theme/themeContext';
 import { type ColorName, RADII } from '@/theme/tokens';
@@ -36,6 +37,7 @@ function useTileContent(): TileContent {
   const today = useToday();
   const goal = useActiveGoal();
   const workout = useTodaysWorkout();
+  const finishedSession = useRecordsBetween('workout-sessions', today, today).find(({ status }) => status === 'done');
   const nextDay = useWorkouts(addDays(today, 1), addDays(today, 6)).find(({ day }) => !day.isSkipped)?.day;
   if (workout) {
     return {
@@ -47,6 +49,8 @@ function useTileContent(): TileContent {
   }
   if (goal && today > goal.endDate)
     return { title: 'Plan complete', caption: 'See how it went', icon: Flag, color: 'training' };
+  if (finishedSession)
+    return { title: finishedSession.title, caption: 'Extra workout done', icon: Check, color: 'success' };
   const caption = nextDay ? `${formatDate(nextDay.date, 'EEE')}: ${nextDay.title}` : 'Nothing planned';
   return { title: 'Rest day', caption, icon: Moon, color: 'body' };
 }

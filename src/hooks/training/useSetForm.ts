@@ -20,6 +20,8 @@ export interface SetFormField extends SetField {
   value: number | null;
   error: string | null;
   setText: (text: string) => void;
+  /** Takes the stored unit. */
+  setValue: (value: number) => void;
   stepValue: (direction: -1 | 1) => void;
 }
 
@@ -48,18 +50,20 @@ export function useSetForm(prefill: SetValues, exercise: Exercise, formKey = '')
     const { value, error } =
       editedText === undefined ? { value: prefill[name], error: null } : readSetField(editedText, field);
     const setText = (text: string): void => addEdits({ [name]: text });
+    const setValue = (nextValue: number): void =>
+      setText(formatFieldValue(clampValue(nextValue, range.min, range.max), unit));
 
     function stepValue(direction: -1 | 1): void {
       const currentValue = value ?? prefill[name] ?? 0;
-      const nextValue =
-        name === 'weightKg' ? stepLoad(currentValue, direction, exercise, profile) : currentValue + direction * step;
-      setText(formatFieldValue(clampValue(nextValue, range.min, range.max), unit));
+      setValue(
+        name === 'weightKg' ? stepLoad(currentValue, direction, exercise, profile) : currentValue + direction * step,
+      );
     }
 
-    return { ...field, text: editedText ?? formatFieldValue(value, unit), value, error, setText, stepValue };
+    return { ...field, text: editedText ?? formatFieldValue(value, unit), value, error, setText, setValue, stepValue };
   }
 
-  const fields = listSetFields(exercise.measure, profile.units).map(createField);
+  const fields = listSetFields(exercise, profile.units).map(createField);
   const { rpe = prefill.rpe } = edits;
   const fieldValues = Object.fromEntries(fields.map(({ name, value }) => [name, value]));
   return {

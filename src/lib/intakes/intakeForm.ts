@@ -8,9 +8,8 @@ import { countStock } from '@core/doses/stock';
 import type { RecordFields } from '@core/records/entities';
 import type { Intake } from '@core/records/schemas/intake';
 import { formatInputNumber } from '@core/units/formatNumber';
-import type { NumberRange } from '@core/units/ranges';
 
-import { createPlainUnit, type NumberInputResult, readNumberInput } from '@/lib/numberInput';
+import { readWholeNumber } from '@/lib/readWholeNumber';
 
 export type Frequency = 'daily' | 'weekly' | 'interval' | 'asNeeded';
 
@@ -114,13 +113,6 @@ export function createEditFormDraft({ intake, dosesLeft }: IntakeSummary): Intak
     stockText: formatInputNumber(dosesLeft),
   };
   return { ...EMPTY_FORM_DRAFT, values, hasDefaultFrequency: false };
-}
-
-export function readWholeNumber(text: string, range: NumberRange): NumberInputResult {
-  const result = readNumberInput(text, range, createPlainUnit(''));
-  return result.value === null || Number.isInteger(result.value)
-    ? result
-    : { value: null, error: 'Enter a whole number.' };
 }
 
 export function getFormKind({ kind, name, doseText }: IntakeFormValues): IntakeKind {

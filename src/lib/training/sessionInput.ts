@@ -35,28 +35,37 @@ export function createSessionInput(session: Session, units: UnitSystem): Session
   };
 }
 
-/** Applies `input` to `session`. An untouched start or distance keeps its exact stored value. */
+/** Returns `session.startedAt`, moved back within its date if the session would otherwise end after `now`. */
+function clampStart({ startedAt, localDate }: Session, durationSeconds: number, now: Date): string {
+  const latestStartMs = Math.max(now.getTime() - durationSeconds * 1000, getLocalInstant(localDate, '00:00').getTime());
+  return new Date(Math.min(Date.parse(startedAt), latestStartMs)).toISOString();
+}
+
+/** Applies `input` to `session`. An untouched start or distance is not rounded to its displayed precision. */
 export function readSessionInput(
   input: SessionInput,
   session: Session,
   units: UnitSystem,
+  now: Date,
 ): { editedSession: Session | null; errors: SessionInputErrors } {
   const isCardio = session.kind === 'cardio';
   const minutes = readNumberInput(input.minutes.trim() || '0', MINUTES_RANGE, createPlainUnit(''));
   const seconds = readNumberInput(input.seconds.trim() || '0', SECONDS_RANGE, createPlainUnit(''));
   const distance = readNumberInput(input.distance.trim() || '0', DISTANCE_METERS_RANGE, DISTANCE_UNITS[units]);
   const totalSeconds = Math.round((minutes.value ?? 0) * 60 + (seconds.value ?? 0));
+  const initialInput = createSessionInput(session, units);
+  const hasSameStart = input.date === initialInput.date && input.time === initialInput.time;
+  const typedStart = getLocalInstant(input.date, input.time);
   const errors = {
     title: input.title.trim() ? null : 'Give the workout a name.',
+    time: !hasSameStart && typedStart > now ? 'That time hasn’t come yet. Choose an earlier one.' : null,
     minutes: minutes.error ?? (isCardio && totalSeconds === 0 ? 'Enter how long it took.' : null),
     seconds: seconds.error,
     distance: distance.error,
   };
   if (Object.values(errors).some(Boolean)) return { editedSession: null, errors };
 
-  const initialInput = createSessionInput(session, units);
-  const hasSameStart = input.date === initialInput.date && input.time === initialInput.time;
-  const startedAt = hasSameStart ? session.startedAt : getLocalInstant(input.date, input.time).toISOString();
+  const startedAt = hasSameStart ? clampStart(session, totalSeconds, now) : typedStart.toISOString();
   const editedSession = {
     ...session,
     title: input.title.trim(),

@@ -1,4 +1,4 @@
-import { addDays, getWeekdayIndex, type LocalDate, type TimeOfDay } from '../../dates/localDate';
+import { addDays, getWeekdayIndex, type LocalDate, type TimeOfDay, WEEKDAY_NAMES } from '../../dates/localDate';
 import { isInRange } from '../../units/ranges';
 import type { IntakeDraft } from '../intakeDraft';
 import { DAY_INTERVAL_RANGE, MAX_TIMES_PER_DAY } from '../intakeOptions';
@@ -7,7 +7,6 @@ import { COUNT_SOURCE, parseCount, type PhraseScanner } from './phraseScanner';
 
 type ScheduleDraft = Pick<IntakeDraft, 'isAsNeeded' | 'everyNDays' | 'dosesPerDay' | 'timesOfDay' | 'startDate'>;
 
-const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const UNIT_DAY_COUNTS = new Map(Object.entries({ day: 1, week: 7, fortnight: 14, month: 30 }));
 const DAY_PART_TIMES = new Map(
   Object.entries({
@@ -26,7 +25,7 @@ const DAY_PART_TIMES = new Map(
   }),
 );
 
-const WEEKDAY_SOURCE = `(?:${WEEKDAYS.join('|')})`;
+const WEEKDAY_SOURCE = `(?:${WEEKDAY_NAMES.join('|')})`;
 const REPEAT_SOURCE = `(once|twice|(${COUNT_SOURCE}) ?(?:times?|[x×]))`;
 const PER_SOURCE = '(?: (?:a|per|each|every) | ?/ ?)';
 const RANGE_SOURCE = `(?:once|${COUNT_SOURCE})(?: to | or | ?[-–] ?)`;
@@ -49,7 +48,7 @@ const HOUR_24_SOURCE = String.raw`\b([01]?\d|2[0-3]):([0-5]\d)\b`;
 const DAY_PART_SOURCE = String.raw`\b(?:(every|each)|in the|at|with|before|after|and|(?=morning and|mornings|evenings|nightly)) ?(?:my |the )?(${[...DAY_PART_TIMES.keys()].join('|')})(?: ?time|(s|ly))?\b`;
 
 function findWeekdayDate(weekday: string, earliestDate: LocalDate): LocalDate {
-  return addDays(earliestDate, (WEEKDAYS.indexOf(weekday.toLowerCase()) - getWeekdayIndex(earliestDate) + 7) % 7);
+  return addDays(earliestDate, (WEEKDAY_NAMES.indexOf(weekday.toLowerCase()) - getWeekdayIndex(earliestDate) + 7) % 7);
 }
 
 function readStartDate(scanner: PhraseScanner, today: LocalDate): LocalDate | null {

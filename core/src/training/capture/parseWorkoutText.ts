@@ -11,13 +11,18 @@ const LIST_MARKER_PATTERN = /^(?:[-•*]|\d+[.)](?!\d))\s*/;
 /** "3x5", "3 × 45 s" or "3 sets of 10 reps". */
 const VOLUME_PATTERN =
   /\b(\d{1,3})\s*(?:[x×*]|sets? (?:of|x))\s*(\d{1,3})\s*(?:(s|secs?|seconds?)|(mins?|minutes?)|reps?)?\b/i;
-/** "100kg", "@ 62,5" or "at 225 lbs". */
-const LOAD_PATTERN = /(?:@|\bat\b|\bwith\b)?\s*(\d[\d.,]*)\s*(?:(kgs?|kilos?)\b|(lbs?|pounds?)\b|$)/i;
+/** "100kg", "@ 62,5", "+10" or "at 225 lbs". */
+const LOAD_PATTERN = /(?:[@+]|\bat\b|\bwith\b)?\s*(\d[\d.,]*)\s*(?:(kgs?|kilos?)\b|(lbs?|pounds?)\b|$)/i;
 /** A rep range, an effort or a rest time, whose number would otherwise be read as a load. */
 const OTHER_NUMBER_PATTERN = /\d[-–/]\d|\b(?:rpe|rir|rest|tempo|to)\s*\d/i;
 
-function parseLine(line: string, units: UnitSystem, locale?: string): WrittenExercise | null {
-  const volume = line.length <= MAX_LINE_LENGTH ? VOLUME_PATTERN.exec(line) : null;
+/** "225 lb x 5". Without the unit, the first number could be a set count. */
+const SINGLE_SET_PATTERN = /(\d[\d.,]*\s*(?:kgs?|lbs?))\s*[x×]\s*(\d{1,3})$/i;
+
+function parseLine(typedLine: string, units: UnitSystem, locale?: string): WrittenExercise | null {
+  if (typedLine.length > MAX_LINE_LENGTH) return null;
+  const line = typedLine.replace(SINGLE_SET_PATTERN, '1x$2 $1');
+  const volume = VOLUME_PATTERN.exec(line);
   if (!volume || OTHER_NUMBER_PATTERN.test(line)) return null;
   const [volumeText, setCountText, amountText, secondsUnit, minutesUnit] = volume;
   const remainder = line.replace(volumeText, ' ').trim();

@@ -3,11 +3,12 @@ import type { CardioActivity } from '../../plan/goalOptions';
 import type { PlanItem } from '../../records/schemas/workout';
 import { normalizeText } from '../../text/normalizeText';
 import type { Exercise } from '../exerciseOptions';
+import { isTimed } from '../exerciseTraits';
 import { matchExercise } from '../matchExercise';
 import type { ItemTarget } from '../schedule/editPlanDay';
-import { createDefaultItem, isTimed } from '../schedule/planItems';
+import { createDefaultItem } from '../schedule/planItems';
 import { MAX_WORKOUT_EXERCISES, SET_COUNT_RANGE } from '../setRanges';
-import { EMPTY_SET_VALUES, type PerformedExercise, type SetValues } from '../workoutRecords';
+import { EMPTY_SET_VALUES, type PerformedExercise, type PlanDay, type SetValues } from '../workoutRecords';
 
 /** An exercise as a photo or text names it. `sets` is empty when it states none. */
 export interface WrittenExercise {
@@ -25,6 +26,8 @@ export interface WorkoutDraft {
   exercises: DraftExercise[];
   /** Set in place of `exercises` for a run, ride or walk. */
   cardio: { activity: CardioActivity | null; durationSeconds: number | null; distanceMeters: number | null } | null;
+  /** The past plan day that this draft logs. */
+  planDay?: Pick<PlanDay, 'id' | 'date' | 'isDeload'>;
 }
 
 export const MAX_WORKOUT_PHOTO_COUNT = 3;

@@ -3,7 +3,7 @@ import { formatSeconds } from '../formatTraining';
 
 const WARM_UP_SECONDS = 300;
 
-/** A stretch of a cardio session at one effort, in seconds of active time. */
+/** A part of a cardio session at one effort, in seconds of active time. */
 export interface CardioSegment {
   label: string;
   cue: string;
@@ -15,7 +15,7 @@ export interface CardioSegment {
 }
 
 type Effort = Pick<CardioSegment, 'label' | 'cue'> & Partial<Pick<CardioSegment, 'isHard' | 'isWork'>>;
-type Stretch = [effort: Effort, seconds: number];
+type TimedEffort = [effort: Effort, seconds: number];
 
 const EASY: Effort = { label: 'Easy pace', cue: 'Stay slow enough to talk in full sentences.' };
 const WARM_UP: Effort = { label: 'Warm up', cue: 'Start gently and let your breathing settle.' };
@@ -25,7 +25,7 @@ const RECOVER: Effort = { label: 'Recover', cue: 'Slow right down and get your b
 const RUN: Effort = { label: 'Run', cue: 'A gentle jog is all it takes.', isWork: true };
 const WALK: Effort = { label: 'Walk', cue: 'Walk briskly and get your breath back.' };
 
-function listStretches({ style, interval, durationSeconds }: CardioTarget): Stretch[] {
+function listTimedEfforts({ style, interval, durationSeconds }: CardioTarget): TimedEffort[] {
   if (!interval) return [[EASY, durationSeconds]];
   const [work, recovery] = style === 'run_walk' ? [RUN, WALK] : [HARD, RECOVER];
   const repeatSeconds = interval.workSeconds + interval.recoverySeconds;
@@ -35,7 +35,7 @@ function listStretches({ style, interval, durationSeconds }: CardioTarget): Stre
   const repeatCount = Math.floor(availableSeconds / repeatSeconds);
   if (repeatCount < 1) return [[EASY, durationSeconds]];
 
-  const repetitions = Array.from({ length: 2 * repeatCount - 1 }, (_, index): Stretch =>
+  const repetitions = Array.from({ length: 2 * repeatCount - 1 }, (_, index): TimedEffort =>
     index % 2 === 0 ? [work, interval.workSeconds] : [recovery, interval.recoverySeconds],
   );
   const easySeconds = durationSeconds - repeatCount * repeatSeconds + interval.recoverySeconds;
@@ -47,7 +47,7 @@ function listStretches({ style, interval, durationSeconds }: CardioTarget): Stre
 export function listCardioSegments(target: CardioTarget | null): CardioSegment[] {
   if (!target?.durationSeconds) return [];
   const segments: CardioSegment[] = [];
-  for (const [effort, seconds] of listStretches(target)) {
+  for (const [effort, seconds] of listTimedEfforts(target)) {
     const startSeconds = segments.at(-1)?.endSeconds ?? 0;
     segments.push({ isHard: false, isWork: false, ...effort, startSeconds, endSeconds: startSeconds + seconds });
   }

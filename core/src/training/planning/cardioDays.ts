@@ -1,4 +1,5 @@
-import { addDays, countDaysBetween, type LocalDate } from '../../dates/localDate';
+import { sortItems } from '../../collections/lists';
+import { addDays, countDaysBetween, getWeekdayIndex, type LocalDate } from '../../dates/localDate';
 import type { CardioActivity } from '../../plan/goalOptions';
 import type { ExperienceLevel } from '../../profile/profileOptions';
 import type { CardioTarget } from '../../records/schemas/workout';
@@ -18,7 +19,7 @@ const ACTIVITY_FACTORS: Record<CardioActivity, number> = { run: 1, walk: 1.25, r
 /** The weekly growth over the previous peak, and the highest multiple of the first week. */
 const ENDURANCE_BUILD = { growthFactor: 1.09, maxFactor: 2.5 };
 const SUPPORTING_BUILD = { growthFactor: 1.05, maxFactor: 1.6 };
-/** How much longer than the others the week's last session is. */
+/** How much longer than the others the week's long session is. */
 const LONG_SESSION_SURPLUS = 0.6;
 /** The last and second-to-last seven days of an endurance plan. */
 const TAPER_FACTORS = [0.5, 0.7];
@@ -41,18 +42,23 @@ export function getTaperFactor(goal: TrainingGoal, date: LocalDate): number {
   return TAPER_FACTORS[Math.floor(Math.max(0, countDaysBetween(date, goal.endDate)) / 7)] ?? 1;
 }
 
+function isLongSession({ week, index, sessionCount }: CardioSlot): boolean {
+  return sessionCount > 1 && index === sessionCount - 1 && !week.isDeload;
+}
+
 function chooseStyle(
-  { week, index, sessionCount, minutes }: CardioSlot,
+  slot: CardioSlot,
   activity: CardioActivity,
   { experience }: TrainingProfile,
 ): Pick<CardioTarget, 'style' | 'interval'> {
+  const { week, index, sessionCount, minutes } = slot;
   const isBeginner = experience === 'beginner';
   const workSeconds = RUN_WALK_WORK_SECONDS[week.number - 1];
   if (isBeginner && activity === 'run' && workSeconds) {
     return { style: 'run_walk', interval: { workSeconds, recoverySeconds: RUN_WALK_RECOVERY_SECONDS } };
   }
   if (sessionCount === 1 || week.isDeload) return { style: 'easy', interval: null };
-  if (index === sessionCount - 1) return { style: 'long', interval: null };
+  if (isLongSession(slot)) return { style: 'long', interval: null };
 
   const hasBase = week.phase !== 'opening' && (!isBeginner || week.number >= FIRST_BEGINNER_INTERVAL_WEEK);
   // One session in three has intervals, which keeps about 80% of the week's time easy.
@@ -66,9 +72,16 @@ function getSessionMinutes(weeklyMinutes: number, index: number, sessionCount: n
   return index < sessionCount - 1 ? shortMinutes : weeklyMinutes - shortMinutes * (sessionCount - 1);
 }
 
+/** Returns the week's offsets with the long session's last. In an endurance plan it is the last before Monday. */
+function listSessionOffsets(goal: TrainingGoal): number[] {
+  const offsets = getCardioOffsets(goal);
+  if (goal.type !== 'endurance') return offsets;
+  return sortItems(offsets, (offset) => getWeekdayIndex(addDays(goal.startDate, offset)));
+}
+
 export function outlineCardioDays(goal: TrainingGoal, profile: TrainingProfile): DayOutline[] {
   const activity = goal.cardioActivity;
-  const offsets = getCardioOffsets(goal);
+  const offsets = listSessionOffsets(goal);
   const sessionCount = offsets.length;
   const { growthFactor, maxFactor } = goal.type === 'endurance' ? ENDURANCE_BUILD : SUPPORTING_BUILD;
   const startingMinutes = Math.round(
@@ -85,9 +98,11 @@ export function outlineCardioDays(goal: TrainingGoal, profile: TrainingProfile):
       const date = addDays(week.startDate, offset);
       const factor = Math.min(week.isDeload ? DELOAD_FACTOR : 1, getTaperFactor(goal, date));
       const minutes = Math.round(getSessionMinutes(peakMinutes, index, sessionCount) * factor);
-      const style = chooseStyle({ week, index, sessionCount, minutes }, activity, profile);
-      const cardio = { activity, durationSeconds: minutes * 60, ...style };
-      days.push({ date, kind: 'cardio', title: getCardioTitle(cardio), items: [], cardio, isDeload: week.isDeload });
+      const slot = { week, index, sessionCount, minutes };
+      const cardio = { activity, durationSeconds: minutes * 60, ...chooseStyle(slot, activity, profile) };
+      const isLongRunWalk = cardio.style === 'run_walk' && isLongSession(slot);
+      const title = isLongRunWalk ? 'Long run-walk' : getCardioTitle(cardio);
+      days.push({ date, kind: 'cardio', title, items: [], cardio, isDeload: week.isDeload });
     }
   }
   return days;

@@ -1,4 +1,6 @@
+import { sortItems } from '../../collections/lists';
 import { addDays, type LocalDate } from '../../dates/localDate';
+import { sumValues } from '../../math/statistics';
 import { CLOSING_CHAPTER_WEEKS, createChapters, getWeekNumber } from '../../plan/chapters';
 import type { Goal } from '../../records/schemas/goal';
 import type { Profile } from '../../records/schemas/profile';
@@ -62,11 +64,22 @@ export function getStrengthOffsets(goal: TrainingGoal): number[] {
   return SESSION_OFFSETS[goal.strengthDaysPerWeek] ?? [];
 }
 
+function listCombinations(values: readonly number[], size: number): number[][] {
+  if (size === 0) return [[]];
+  return values.flatMap((first, index) =>
+    listCombinations(values.slice(index + 1), size - 1).map((rest) => [first, ...rest]),
+  );
+}
+
+/** The sum is lowest when the sorted `offsets` are evenly spaced in a repeating week. */
+function sumSquaredGaps(offsets: readonly number[]): number {
+  const nextWeekOffset = Math.min(...offsets) + 7;
+  return sumValues(offsets.map((offset, index) => ((offsets[index + 1] ?? nextWeekOffset) - offset) ** 2));
+}
+
 /** Spreads the cardio sessions evenly over the days without strength work, and leaves at least one of them free. */
 export function getCardioOffsets(goal: TrainingGoal): number[] {
   const freeOffsets = WEEK_OFFSETS.filter((offset) => !getStrengthOffsets(goal).includes(offset));
   const sessionCount = Math.min(goal.cardioDaysPerWeek, freeOffsets.length - 1);
-  return Array.from({ length: sessionCount }).flatMap(
-    (_, index) => freeOffsets[Math.ceil((index * freeOffsets.length) / sessionCount)] ?? [],
-  );
+  return sortItems(listCombinations(freeOffsets, sessionCount), sumSquaredGaps)[0] ?? [];
 }

@@ -1,5 +1,6 @@
-import { countsForProgression, getWorkingLoadKg, judgeSets } from './judgePerformance';
-import { isAssisted, roundToLoadable, stepLoad } from './loads';
+import { isAssisted } from '../exerciseTraits';
+import { countsForProgression, getWorkingLoadKg, evaluateSets } from './evaluatePerformance';
+import { roundToLoadable, stepLoad } from './loads';
 import type { TrainingContext } from './prescribeWorkout';
 
 const STALL_SESSION_COUNT = 3;
@@ -25,7 +26,7 @@ export function detectStall(exerciseId: string, context: TrainingContext): Stall
   const hasStalled = recentPerformances.every(
     (performance) =>
       performance.target &&
-      judgeSets(performance.sets, performance.target) === 'failed' &&
+      evaluateSets(performance.sets, performance.target) === 'failed' &&
       getWorkingLoadKg(performance) <= currentWeightKg,
   );
   const reducedWeightKg = Math.min(

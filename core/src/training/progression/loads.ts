@@ -1,6 +1,7 @@
 import { clampValue, roundToDecimals, roundToStep } from '../../math/rounding';
 import { convertToStored, type UnitSystem, WEIGHT_UNITS } from '../../units/conversions';
 import { type EquipmentType, type Exercise, LOWER_BODY_MUSCLES } from '../exerciseOptions';
+import { getLoadType } from '../exerciseTraits';
 import { LOAD_KG_RANGE } from '../setRanges';
 import { getBarbell, getDisplayLoad, type LoadSettings } from './plates';
 
@@ -77,12 +78,7 @@ export function increaseLoad(weightKg: number, exercise: Exercise, settings: Loa
 
 /** Returns a light weight to try when an exercise has no history: the empty bar, or two steps of other equipment. */
 export function getTrialLoad(exercise: Exercise, settings: LoadSettings): number {
-  if (exercise.measure !== 'weight_reps') return 0;
+  if (getLoadType(exercise) !== 'external') return 0;
   const step = (EQUIPMENT_STEPS[exercise.equipment] ?? SMALL_STEP)[settings.units];
   return getStoredLoad(exercise.equipment === 'barbell' ? getBarbell(settings).barWeight : 2 * step, settings.units);
-}
-
-/** On an assisted machine the weight is a counterweight, so more of it is easier. */
-export function isAssisted(exercise: Exercise): boolean {
-  return /\bassisted\b/i.test(exercise.name);
 }

@@ -1,18 +1,26 @@
 import { countDaysBetween } from '../../dates/localDate';
 import type { PlanItem, SessionItem } from '../../records/schemas/workout';
 import type { Exercise } from '../exerciseOptions';
+import { getLoadType, hasProgression, isAssisted } from '../exerciseTraits';
 import { formatLoad } from '../formatTraining';
 import type { ExercisePerformance } from '../history/exerciseHistory';
 import { getEpleyFactor } from '../history/personalRecords';
 import { DURATION_SECONDS_RANGE, REPS_RANGE } from '../setRanges';
 import type { SetValues } from '../workoutRecords';
-import { countsForProgression, getIntendedReps, getWorkingLoadKg, judgeSets, type Outcome } from './judgePerformance';
-import { increaseLoad, isAssisted, normalizeLoad, roundToLoadable } from './loads';
+import {
+  countsForProgression,
+  getIntendedReps,
+  getWorkingLoadKg,
+  evaluateSets,
+  type Outcome,
+} from './evaluatePerformance';
+import { increaseLoad, normalizeLoad, roundToLoadable } from './loads';
 import type { LoadSettings } from './plates';
 
 /** Just over 1.1, so that exactly 10% survives floating-point division. */
 const MAX_LOAD_RATIO = 1.1001;
 const MAX_REPS_BEFORE_LOAD_INCREASE = 15;
+const MAX_SECONDS_BEFORE_LOAD_INCREASE = 60;
 const DURATION_INCREMENT_SECONDS = 5;
 /** A session without a target load counts as the same rep scheme within this many reps. */
 const REP_SCHEME_TOLERANCE = 2;
@@ -37,15 +45,36 @@ function describeOutcome(outcome: Outcome, sets: readonly SetValues[]): string {
   return descriptions[outcome];
 }
 
+function createLoadIncrease(
+  fromKg: number,
+  toKg: number,
+  sets: readonly SetValues[],
+  { units }: LoadSettings,
+): TargetChanges {
+  return { weightKg: toKg, reason: `Up ${formatLoad(toKg - fromKg, units)}: ${describeOutcome('passed', sets)}` };
+}
+
 function hasSameRepScheme(performance: ExercisePerformance, item: PlanItem): boolean {
   const tolerance = performance.target?.weightKg ? 0 : REP_SCHEME_TOLERANCE;
   return Math.abs(getIntendedReps(performance) - item.reps) <= tolerance;
 }
 
-function progressDuration(item: PlanItem, { sets, target }: ExercisePerformance): TargetChanges {
+function progressDuration(
+  item: PlanItem,
+  performance: ExercisePerformance,
+  exercise: Exercise,
+  settings: LoadSettings,
+): TargetChanges {
+  const { sets, target } = performance;
   const targetSeconds = target?.durationSeconds ?? item.durationSeconds ?? 0;
   const lowestSeconds = Math.min(...sets.map((set) => set.durationSeconds ?? 0));
-  const outcome = judgeSets(sets, { sets: target?.sets ?? 1, reps: 0, durationSeconds: targetSeconds });
+  const outcome = evaluateSets(sets, { sets: target?.sets ?? 1, reps: 0, durationSeconds: targetSeconds });
+  const isAtMaxDuration = lowestSeconds >= Math.max(MAX_SECONDS_BEFORE_LOAD_INCREASE, item.durationSeconds ?? 0);
+  if (outcome === 'passed' && isAtMaxDuration && getLoadType(exercise) === 'external') {
+    const weightKg = normalizeLoad(getWorkingLoadKg(performance), exercise, settings);
+    return createLoadIncrease(weightKg, increaseLoad(weightKg, exercise, settings), sets, settings);
+  }
+
   const increment = outcome === 'passed' ? DURATION_INCREMENT_SECONDS : 0;
   const durationSeconds = Math.min(DURATION_SECONDS_RANGE.max, Math.max(targetSeconds, lowestSeconds) + increment);
   if (durationSeconds < (item.durationSeconds ?? 0)) return {};
@@ -57,7 +86,7 @@ function progressReps(item: PlanItem, { sets, target }: ExercisePerformance): Ta
   // Progression restarts from a changed rep count in the plan. A `weightKg` of 0 marks a target chosen for one day only.
   if (target && target.weightKg !== 0 && (target.plannedReps ?? target.reps) !== item.reps) return {};
   const targetReps = target?.reps ?? item.reps;
-  const outcome = judgeSets(sets, { sets: target?.sets ?? 1, reps: targetReps, durationSeconds: null });
+  const outcome = evaluateSets(sets, { sets: target?.sets ?? 1, reps: targetReps, durationSeconds: null });
   const reps = Math.max(targetReps, Math.min(...sets.map((set) => set.reps)));
   return outcome === 'passed' && reps < REPS_RANGE.max
     ? { reps: reps + 1, reason: `Up 1 rep: ${describeOutcome(outcome, sets)}` }
@@ -73,7 +102,7 @@ function progressLoad(
   const { sets, target } = performance;
   const weightKg = normalizeLoad(getWorkingLoadKg(performance), exercise, settings);
   const reps = target?.weightKg ? target.reps : item.reps;
-  const outcome = judgeSets(sets, { sets: target?.sets ?? 1, reps, durationSeconds: null });
+  const outcome = evaluateSets(sets, { sets: target?.sets ?? 1, reps, durationSeconds: null });
   if (outcome !== 'passed') return { weightKg, reps, reason: `Holds: ${describeOutcome(outcome, sets)}` };
 
   const nextWeightKg = increaseLoad(weightKg, exercise, settings);
@@ -83,8 +112,7 @@ function progressLoad(
     const reason = `Up 1 rep: ${formatLoad(nextWeightKg, settings.units)} comes after ${MAX_REPS_BEFORE_LOAD_INCREASE}`;
     return { weightKg, reps: lowestReps + 1, reason };
   }
-  const reason = `Up ${formatLoad(nextWeightKg - weightKg, settings.units)}: ${describeOutcome(outcome, sets)}`;
-  return { weightKg: nextWeightKg, reason };
+  return createLoadIncrease(weightKg, nextWeightKg, sets, settings);
 }
 
 /** Converts a load to another rep count through its estimated one-rep max. */
@@ -111,13 +139,13 @@ function computeTargetChanges(
 ): TargetChanges {
   if (item.weightKg !== null) return { reason: item.weightKg > 0 ? 'Weight chosen for this workout' : null };
   const [newest] = history;
-  if (!newest) return { reason: exercise.measure === 'weight_reps' ? 'First time: find your weight' : null };
+  if (!newest) return { reason: getLoadType(exercise) === 'external' ? 'First time: find your weight' : null };
 
   const performances = history.filter(({ session }) => countsForProgression(session));
   const [latest] = performances;
   const weightKg = getWorkingLoadKg(latest ?? newest) || null;
-  if (!latest || exercise.measure === 'distance') return { weightKg };
-  if (item.durationSeconds) return { weightKg, ...progressDuration(item, latest) };
+  if (!latest || !hasProgression(exercise)) return { weightKg };
+  if (item.durationSeconds) return { weightKg, ...progressDuration(item, latest, exercise, settings) };
   if (exercise.measure === 'reps' || weightKg === null || isAssisted(exercise)) {
     return { weightKg, ...progressReps(item, latest) };
   }

@@ -1,10 +1,10 @@
 import { roundToDecimals } from '../../math/rounding';
 import type { CardioTarget, PlanItem, SessionItem } from '../../records/schemas/workout';
 import type { Exercise } from '../exerciseOptions';
+import { isAssisted } from '../exerciseTraits';
 import { formatTarget } from '../formatTraining';
 import type { HistoryLookup } from '../history/exerciseHistory';
 import type { ScheduledWorkout } from '../schedule/scheduledWorkouts';
-import { isAssisted } from './loads';
 import type { LoadSettings } from './plates';
 import { prescribeItem } from './prescribeItem';
 

@@ -92,3 +92,8 @@ export function rescheduleDay(day: PlanDay, date: LocalDate, today: LocalDate): 
   const movedDay = editPlanDay(day, { type: 'move', date });
   return day.date < today ? { ...movedDay, id: deriveRecordId(day.id, date) } : movedDay;
 }
+
+/** Tells whether `rescheduleDay` made `candidate` from `pastDay`. */
+export function isRescheduledCopy(candidate: PlanDay, pastDay: PlanDay): boolean {
+  return candidate.id === deriveRecordId(pastDay.id, candidate.date);
+}

@@ -1,24 +1,20 @@
 import { clampValue } from '../../math/rounding';
 import type { PlanItem } from '../../records/schemas/workout';
-import type { Exercise, ExerciseMeasure } from '../exerciseOptions';
+import type { Exercise } from '../exerciseOptions';
+import { hasProgression, isCardioMachine, isTimed } from '../exerciseTraits';
 import type { ExercisePerformance } from '../history/exerciseHistory';
-import { getIntendedReps } from '../progression/judgePerformance';
+import { getIntendedReps } from '../progression/evaluatePerformance';
 import { SET_COUNT_RANGE } from '../setRanges';
 import { createPlanItem } from '../workoutRecords';
 
-const DEFAULT_TARGETS: Record<ExerciseMeasure, Pick<PlanItem, 'sets' | 'reps' | 'durationSeconds'>> = {
-  weight_reps: { sets: 3, reps: 10, durationSeconds: null },
-  reps: { sets: 3, reps: 10, durationSeconds: null },
-  duration: { sets: 3, reps: 0, durationSeconds: 30 },
-  distance: { sets: 1, reps: 0, durationSeconds: 60 },
-};
-
-export function isTimed({ measure }: Pick<Exercise, 'measure'>): boolean {
-  return measure === 'duration' || measure === 'distance';
+function getDefaultTarget(exercise: Exercise): Pick<PlanItem, 'sets' | 'reps' | 'durationSeconds'> {
+  if (!isTimed(exercise)) return { sets: 3, reps: 10, durationSeconds: null };
+  if (hasProgression(exercise)) return { sets: 3, reps: 0, durationSeconds: 30 };
+  return { sets: 1, reps: 0, durationSeconds: isCardioMachine(exercise) ? 600 : 60 };
 }
 
 export function createDefaultItem(exercise: Exercise): PlanItem {
-  return createPlanItem({ exerciseId: exercise.id, ...DEFAULT_TARGETS[exercise.measure] });
+  return createPlanItem({ exerciseId: exercise.id, ...getDefaultTarget(exercise) });
 }
 
 /** Returns an item with the sets and reps that `performance` aimed for, or the defaults without one. */

@@ -3,6 +3,7 @@ import type { LocalDate } from '../../dates/localDate';
 import { sumValues } from '../../math/statistics';
 import { getLighterSetCount, prescribeCardio } from '../progression/prescribeWorkout';
 import { isWorkingSet, type LoggedSet, type PlanDay, type Session } from '../workoutRecords';
+import { isRescheduledCopy } from './editPlanDay';
 import { listPlannedWorkouts, type ScheduledWorkout } from './scheduledWorkouts';
 
 const CARDIO_COMPLETION_SHARE = 0.9;
@@ -78,4 +79,12 @@ export function getWorkoutStatus(workout: WorkoutProgress, today: LocalDate): Wo
   if (workout.doneAmount > 0) return 'partial';
   if (day.isSkipped) return 'skipped';
   return day.date < today ? 'missed' : 'planned';
+}
+
+/** Returns the missed workouts that have no rescheduled copy in `workouts`. */
+export function listMissedWorkouts(workouts: readonly WorkoutProgress[], today: LocalDate): WorkoutProgress[] {
+  return workouts.filter(
+    (workout) =>
+      getWorkoutStatus(workout, today) === 'missed' && !workouts.some(({ day }) => isRescheduledCopy(day, workout.day)),
+  );
 }

@@ -11,17 +11,17 @@ export function addExercise(session: Session, exercise: Exercise, context: Train
   return { ...session, items: [...session.items, prescribeExercise(item, session.isLighter, context)] };
 }
 
+/** A skipped set keeps the target's values, which prefill the form if the member completes it later. */
 export function createSkipChanges(
   session: Session,
   log: ExerciseLog,
   setCount: number,
   createId: () => string,
 ): RecordChange[] {
-  const { exerciseId } = log.item;
+  const { exerciseId, reps, weightKg, durationSeconds } = log.item;
+  const fields = { exerciseId, reps, weightKg: weightKg ?? 0, durationSeconds, done: false };
   return Array.from({ length: setCount }, (_, offset) =>
-    createSetChange(
-      createSetLog(session, { id: createId(), exerciseId, setIndex: getNextSetIndex(log.sets) + offset, done: false }),
-    ),
+    createSetChange(createSetLog(session, { ...fields, id: createId(), setIndex: getNextSetIndex(log.sets) + offset })),
   );
 }
 

@@ -1,9 +1,10 @@
 import { groupItems, sortItems } from '../../collections/lists';
 import { sumValues } from '../../math/statistics';
 import type { Muscle } from '../exerciseOptions';
+import { hasProgression } from '../exerciseTraits';
 import { type ExercisePerformance, listPerformancesBefore } from '../history/exerciseHistory';
 import { findNewRecords, type PersonalRecord } from '../history/personalRecords';
-import { countsForProgression } from '../progression/judgePerformance';
+import { countsForProgression } from '../progression/evaluatePerformance';
 import { prescribeItem } from '../progression/prescribeItem';
 import type { TrainingContext } from '../progression/prescribeWorkout';
 import { createRepeatedItem } from '../schedule/planItems';
@@ -34,7 +35,7 @@ export function predictNextSet(
   { findExercise, loadSettings }: TrainingContext,
 ): SetValues | null {
   const exercise = findExercise(exerciseId);
-  if (!exercise || exercise.measure === 'distance') return null;
+  if (!exercise || !hasProgression(exercise)) return null;
   const item = createRepeatedItem(exercise, history.find(({ session }) => countsForProgression(session)) ?? history[0]);
   const { reps, weightKg, durationSeconds } = prescribeItem(item, history, exercise, loadSettings);
   return { ...EMPTY_SET_VALUES, reps, weightKg: weightKg ?? 0, durationSeconds };
@@ -46,8 +47,9 @@ export function summarizeExercises(
   sessionSets: readonly LoggedSet[],
   context: TrainingContext,
 ): ExerciseSummary[] {
+  // Skipped sets sort last, because their `loggedAt` is the session's start.
   const setsByExerciseId = groupItems(
-    sortItems(sessionSets, (set) => set.loggedAt),
+    sortItems(sessionSets, (set) => `${set.done ? 0 : 1} ${set.loggedAt}`),
     (set) => set.exerciseId,
   );
   return [...setsByExerciseId].map(([exerciseId, exerciseSets]) => {

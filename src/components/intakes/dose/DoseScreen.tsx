@@ -23,7 +23,7 @@ import { ConfirmSheet } from '@/components/ui/overlays/ConfirmSheet';
 import { useDiscardGuard } from '@/components/ui/overlays/useDiscardGuard';
 import { Text } from '@/components/ui/Text';
 import { useDoseForm } from '@/hooks/intakes/useDoseForm';
-import { useEndOfMinute } from '@/hooks/intakes/useEndOfMinute';
+import { useEndOfMinute } from '@/hooks/useEndOfMinute';
 import { useToday } from '@/hooks/useNow';
 import { useSaveChanges } from '@/hooks/useSaveChanges';
 import { createDoseChanges } from '@/lib/intakes/createDoseChanges';

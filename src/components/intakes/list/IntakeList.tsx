@@ -1,8 +1,7 @@
-import { describeDay, joinDetails } from '@core/doses/describeDoses';
+import { describeDay, describeDosesLeft, joinDetails } from '@core/doses/describeDoses';
 import { describeSchedule } from '@core/doses/describeSchedule';
 import type { IntakeSummary } from '@core/doses/intakeSummary';
 import { isIntakeActive } from '@core/doses/scheduleHistory';
-import { formatNumber } from '@core/units/formatNumber';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
@@ -27,7 +26,7 @@ function IntakeListRow({ summary, logger }: { summary: IntakeSummary; logger: Do
   const statusText = joinDetails([
     !isActive && !intake.archivedAt && 'Paused',
     nextDose && `${nextDose.date < today ? 'Was due' : 'Next:'} ${describeDay(nextDose.date, today)}`,
-    dosesLeft !== null && !intake.archivedAt && `${formatNumber(dosesLeft)} left`,
+    dosesLeft !== null && !intake.archivedAt && describeDosesLeft(dosesLeft),
   ]);
 
   function renderControl(): ReactElement | null {

@@ -32,7 +32,7 @@ export function DraftActions({ draft, onSaved }: { draft: WorkoutDraft; onSaved:
   const { startSession } = useStartSession();
   const [isScheduling, setIsScheduling] = useState(false);
   const [pastSession, setPastSession] = useState<Session | null>(null);
-  const { exercises, cardio } = draft;
+  const { exercises, cardio, planDay } = draft;
   const title = draft.title.trim() || DEFAULT_WORKOUT_TITLE;
   const items = listDraftItems(exercises);
   const isIncomplete = items.length === 0 || items.length < exercises.length;
@@ -51,8 +51,12 @@ export function DraftActions({ draft, onSaved }: { draft: WorkoutDraft; onSaved:
   function openDetails(): void {
     const { activity = null, ...extent } = cardio ?? {};
     const kind = cardio ? 'cardio' : 'strength';
+    const planFields = planDay && { planDayId: planDay.id, localDate: planDay.date, isDeload: planDay.isDeload };
     setPastSession(
-      createPastSession({ id: randomUUID(), title, kind, cardioActivity: activity, ...extent }, new Date()),
+      createPastSession(
+        { id: randomUUID(), title, kind, cardioActivity: activity, ...extent, ...planFields },
+        new Date(),
+      ),
     );
   }
 
@@ -65,7 +69,7 @@ export function DraftActions({ draft, onSaved }: { draft: WorkoutDraft; onSaved:
 
   return (
     <>
-      {cardio ? (
+      {cardio || planDay ? (
         <Button label="Save as done" onPress={openDetails} />
       ) : (
         <>

@@ -15,7 +15,8 @@ import { useExerciseLookup } from '@/hooks/training/library/useExerciseLookup';
 import { useProfile } from '@/hooks/useProfile';
 import { showToast } from '@/lib/toasts';
 
-import { AddExerciseButton, type EditableExercise, ExerciseListEditor } from '../common/ExerciseListEditor';
+import { AddExerciseButton } from '../common/AddExerciseButton';
+import { type EditableExercise, ExerciseListEditor } from '../common/ExerciseListEditor';
 
 interface DraftExercisesProps {
   exercises: DraftExercise[];
@@ -26,8 +27,8 @@ export function DraftExercises({ exercises, onChange }: DraftExercisesProps): Re
   const { units } = useProfile();
   const findExercise = useExerciseLookup();
 
-  /** Applies `nextExercises`, which introduce `exercise`, unless the draft cannot take it. */
-  function introduceExercise(exercise: Exercise, nextExercises: DraftExercise[]): void {
+  /** Applies `nextExercises`, which add `exercise`, unless it is a duplicate or the draft is full. */
+  function applyAddition(exercise: Exercise, nextExercises: DraftExercise[]): void {
     const problem = findAdditionProblem(exercises, exercise.id);
     if (problem) showToast({ message: problem });
     else onChange(nextExercises);
@@ -45,7 +46,7 @@ export function DraftExercises({ exercises, onChange }: DraftExercisesProps): Re
       summary: formatSets(entry.sets, units),
       note: name.toLowerCase() === entry.name.toLowerCase() ? null : `From “${entry.name}”`,
       onUpdate: (changes) => onChange(replaceEntry({ ...entry, sets: updateDraftSets(entry.sets, changes) })),
-      onSwap: (replacement) => introduceExercise(replacement, replaceEntry(swapDraftExercise(entry, replacement))),
+      onSwap: (replacement) => applyAddition(replacement, replaceEntry(swapDraftExercise(entry, replacement))),
       onMove: (offset) => onChange(moveItem(exercises, index, offset)),
       onRemove() {
         onChange(exercises.filter((other) => other !== entry));
@@ -57,9 +58,7 @@ export function DraftExercises({ exercises, onChange }: DraftExercisesProps): Re
   return (
     <>
       <ExerciseListEditor rows={exercises.map(createRow)} />
-      <AddExerciseButton
-        onAdd={(exercise) => introduceExercise(exercise, [...exercises, createDraftExercise(exercise)])}
-      />
+      <AddExerciseButton onAdd={(exercise) => applyAddition(exercise, [...exercises, createDraftExercise(exercise)])} />
     </>
   );
 }

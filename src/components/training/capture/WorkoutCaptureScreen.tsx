@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PhotoCaptureScreen } from '@/components/capture/PhotoCaptureScreen';
-import { useWorkoutDraft } from '@/hooks/training/useWorkoutDraft';
+import { useReplaceWorkoutDraft } from '@/hooks/training/useWorkoutDraft';
 import { useApi } from '@/hooks/useMember';
 import { readData } from '@/lib/api/apiClient';
 
 export function WorkoutCaptureScreen(): ReactElement {
   const api = useApi();
-  const [, setDraft] = useWorkoutDraft();
+  const replaceDraft = useReplaceWorkoutDraft();
 
   function reviewDraft(draft: WorkoutDraft): void {
-    setDraft(draft);
+    replaceDraft(draft);
     router.replace('/workouts/draft');
   }
 

@@ -35,7 +35,7 @@ export function WorkoutDraftScreen(): ReactElement {
 
   function addContent(content: Omit<WorkoutDraft, 'title'>): void {
     const allExercises = mergeDraftExercises([...exercises, ...content.exercises]);
-    setDraft({ title, exercises: allExercises, cardio: allExercises.length === 0 ? content.cardio : null });
+    setDraft({ ...draft, exercises: allExercises, cardio: allExercises.length === 0 ? content.cardio : null });
     if (content.cardio && allExercises.length > 0) showToast({ message: 'Log cardio as a workout of its own.' });
   }
 

@@ -11,7 +11,6 @@ import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { SwipeableRow } from '@/components/ui/controls/SwipeableRow';
 import { Badge } from '@/components/ui/feedback/Badge';
@@ -123,27 +122,6 @@ function EditableRow(props: EditableRowProps): ReactElement {
         initialName={name}
         onSaved={swapExercise}
         onClose={closeSheet}
-      />
-    </>
-  );
-}
-
-export function AddExerciseButton({ onAdd }: { onAdd: (exercise: Exercise) => unknown }): ReactElement {
-  const [isPicking, setIsPicking] = useState(false);
-
-  function addExercise(exercise: Exercise): void {
-    setIsPicking(false);
-    onAdd(exercise);
-  }
-
-  return (
-    <>
-      <Button label="Add exercise" icon={Plus} variant="secondary" onPress={() => setIsPicking(true)} />
-      <ExercisePicker
-        visible={isPicking}
-        title="Add exercise"
-        onSelect={addExercise}
-        onClose={() => setIsPicking(false)}
       />
     </>
   );

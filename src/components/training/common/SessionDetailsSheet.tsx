@@ -1,11 +1,13 @@
+import { getTimeOfDay } from '@core/dates/localDate';
 import type { Session } from '@core/training/workoutRecords';
 import { DISTANCE_UNITS } from '@core/units/conversions';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
 import { DateChip, TimeChip } from '@/components/ui/controls/DateTimeChips';
-import { NumberField, TextField, type TextFieldProps } from '@/components/ui/controls/TextField';
+import { FieldError, NumberField, TextField, type TextFieldProps } from '@/components/ui/controls/TextField';
 import { Row } from '@/components/ui/layout/Flex';
+import { useEndOfMinute } from '@/hooks/useEndOfMinute';
 import { useToday } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
 import { createSessionInput, readSessionInput, type SessionInput } from '@/lib/training/sessionInput';
@@ -26,7 +28,8 @@ export function SessionDetailsSheet({ title, session, onSave, onClose }: Session
   const [edits, setEdits] = useState<Partial<SessionInput>>({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const input = { ...createSessionInput(session, units), ...edits };
-  const { editedSession, errors } = readSessionInput(input, session, units);
+  const { editedSession, errors } = readSessionInput(input, session, units, useEndOfMinute());
+  const startTime = editedSession ? getTimeOfDay(new Date(editedSession.startedAt)) : input.time;
 
   function bindField(name: keyof SessionInput): Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'> {
     return {
@@ -47,11 +50,12 @@ export function SessionDetailsSheet({ title, session, onSave, onClose }: Session
       <TextField label="Name" returnKeyType="done" {...bindField('title')} />
       <Row wrap>
         <DateChip label="Date" value={input.date} maxDate={today} onChange={(date) => setEdits({ ...edits, date })} />
-        <TimeChip label="Start time" value={input.time} onChange={(time) => setEdits({ ...edits, time })} />
+        <TimeChip label="Start time" value={startTime} onChange={(time) => setEdits({ ...edits, time })} />
       </Row>
+      <FieldError message={errors.time} />
       <Row align="flex-start">
-        <NumberField label="Minutes" fill {...bindField('minutes')} />
-        <NumberField label="Seconds" fill {...bindField('seconds')} />
+        <NumberField label="Minutes" placeholder="0" fill {...bindField('minutes')} />
+        <NumberField label="Seconds" placeholder="0" fill {...bindField('seconds')} />
       </Row>
       {session.kind === 'cardio' && (
         <NumberField

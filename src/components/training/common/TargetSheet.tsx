@@ -1,4 +1,5 @@
 import type { Exercise } from '@core/training/exerciseOptions';
+import { getLoadType } from '@core/training/exerciseTraits';
 import type { ItemTarget } from '@core/training/schedule/editPlanDay';
 import { SET_COUNT_RANGE } from '@core/training/setRanges';
 import { EMPTY_SET_VALUES } from '@core/training/workoutRecords';
@@ -30,7 +31,7 @@ export function TargetSheet({ exercise, target, onSave, onClose }: TargetSheetPr
   function saveTarget(): void {
     if (!values) return;
     onClose();
-    const weightKg = values.weightKg === 0 && exercise.measure === 'weight_reps' ? null : values.weightKg;
+    const weightKg = values.weightKg === 0 && getLoadType(exercise) === 'external' ? null : values.weightKg;
     onSave({
       sets: setCount,
       ...(isEdited && { weightKg, reps: values.reps, durationSeconds: values.durationSeconds }),

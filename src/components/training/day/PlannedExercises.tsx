@@ -13,7 +13,8 @@ import { useTrainingContext } from '@/hooks/training/useTrainingContext';
 import { useProfile } from '@/hooks/useProfile';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
 
-import { AddExerciseButton, type EditableExercise, ExerciseListEditor } from '../common/ExerciseListEditor';
+import { AddExerciseButton } from '../common/AddExerciseButton';
+import { type EditableExercise, ExerciseListEditor } from '../common/ExerciseListEditor';
 import { getExerciseName, WorkoutExerciseRow } from '../common/WorkoutExerciseRow';
 
 /** The targets of a workout that has started or passed. */

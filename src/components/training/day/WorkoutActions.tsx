@@ -13,6 +13,7 @@ import { useSaveChanges } from '@/hooks/useSaveChanges';
 import { openSession } from '@/lib/training/trainingRoutes';
 
 import { CardioStartSheet } from '../cardio/CardioStartSheet';
+import { BackdateButton } from './BackdateButton';
 
 function StartButton({ workout }: { workout: WorkoutProgress }): ReactElement {
   const { day, plannedAmount } = workout;
@@ -43,13 +44,20 @@ function StartButton({ workout }: { workout: WorkoutProgress }): ReactElement {
   );
 }
 
-/** The main buttons of a planned workout: start, resume, continue or review it. */
+/** The main buttons of a planned workout: start, backdate, resume, continue or review it. */
 export function WorkoutActions({ workout, status }: { workout: WorkoutProgress; status: WorkoutStatus }): ReactElement {
   const now = useCurrentMinute();
   const activeSession = useActiveSession();
   const saveChanges = useSaveChanges();
   const [session] = workout.sessions;
-  if (!session) return <StartButton workout={workout} />;
+  if (!session) {
+    return (
+      <>
+        <StartButton workout={workout} />
+        {status === 'missed' && !workout.day.cardio && <BackdateButton day={workout.day} />}
+      </>
+    );
+  }
   if (activeSession && workout.sessions.includes(activeSession)) {
     return <Button label="Resume workout" icon={Play} onPress={() => openSession(activeSession.id)} />;
   }

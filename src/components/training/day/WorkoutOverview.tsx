@@ -21,6 +21,8 @@ import { EditableExercises, FixedExercises } from './PlannedExercises';
 import { ScheduleActions } from './ScheduleActions';
 import { WorkoutActions } from './WorkoutActions';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 function describeWorkout(workout: WorkoutProgress): string {
   const { day, doneAmount } = workout;
   if (day.cardio || doneAmount > 0) return describeProgress(workout);
@@ -42,7 +44,7 @@ function WorkoutCard({ workout }: { workout: WorkoutProgress }): ReactElement {
       </Row>
       <Row gap={12}>
         <Column fill gap={4}>
-          <Text variant="titleLarge" role="heading">
+          <Text variant={day.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'titleLarge'} role="heading">
             {day.title}
           </Text>
           <Text color="textSecondary">{describeWorkout(workout)}</Text>

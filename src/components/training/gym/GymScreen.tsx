@@ -1,4 +1,5 @@
 import type { Exercise } from '@core/training/exerciseOptions';
+import { isTimed } from '@core/training/exerciseTraits';
 import { listPerformancesBefore } from '@core/training/history/exerciseHistory';
 import type { ExerciseLog } from '@core/training/session/exerciseLogs';
 import { prefillWarmUpSet, prefillWorkingSet } from '@core/training/session/nextSet';
@@ -13,7 +14,7 @@ import { ScreenScroll } from '@/components/ui/layout/ScreenScroll';
 import { type GymMode, useGymMode } from '@/hooks/training/useGymMode';
 import { type SetForm, useSetForm } from '@/hooks/training/useSetForm';
 
-import { AddExerciseButton } from '../common/ExerciseListEditor';
+import { AddExerciseButton } from '../common/AddExerciseButton';
 import { EffortPicker } from '../sets/EffortPicker';
 import { PlateDiagram } from '../sets/PlateDiagram';
 import { SetFields } from '../sets/SetFields';
@@ -38,13 +39,8 @@ function SetEntryCard({ form, log, exercise }: CurrentExercise & { form: SetForm
     <Card gap={12}>
       <SetFields fields={form.fields} />
       {exercise.equipment === 'barbell' && <PlateDiagram weightKg={weightKg} />}
-      {durationField && (
-        <SetStopwatch
-          targetSeconds={log.item.durationSeconds ?? 0}
-          onStop={(seconds) => durationField.setText(String(seconds))}
-        />
-      )}
-      {!form.values?.isWarmUp && <EffortPicker rpe={form.rpe} onChange={form.setRpe} />}
+      {durationField && <SetStopwatch targetSeconds={log.item.durationSeconds ?? 0} onTick={durationField.setValue} />}
+      {!form.values?.isWarmUp && <EffortPicker rpe={form.rpe} isTimed={isTimed(exercise)} onChange={form.setRpe} />}
     </Card>
   );
 }

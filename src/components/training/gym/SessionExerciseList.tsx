@@ -8,7 +8,7 @@ import { ListCard } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/Section';
 import type { GymMode } from '@/hooks/training/useGymMode';
 
-import { AddExerciseButton } from '../common/ExerciseListEditor';
+import { AddExerciseButton } from '../common/AddExerciseButton';
 import { WorkoutExerciseRow } from '../common/WorkoutExerciseRow';
 
 function ExerciseStatus({ log, isCurrent }: { log: ExerciseLog; isCurrent: boolean }): ReactElement {

@@ -1,7 +1,7 @@
 import { formatClock } from '@core/training/formatTraining';
 import Square from 'lucide-react-native/icons/square';
 import Timer from 'lucide-react-native/icons/timer';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
 import { useCurrentSecond } from '@/hooks/training/useCurrentSecond';
@@ -10,25 +10,26 @@ import { useVibrationAt } from '@/hooks/training/useVibrationAt';
 
 interface SetStopwatchProps {
   targetSeconds: number;
-  onStop: (seconds: number) => void;
+  /** Called each second, so that a set logged while the stopwatch runs has the measured time. */
+  onTick: (elapsedSeconds: number) => void;
 }
 
 /** Times a hold, and vibrates when it reaches `targetSeconds`. */
-export function SetStopwatch({ targetSeconds, onStop }: SetStopwatchProps): ReactElement {
+export function SetStopwatch({ targetSeconds, onTick }: SetStopwatchProps): ReactElement {
   const [startMs, setStartMs] = useState<number | null>(null);
   const { clearRest } = useRestTimer();
   const nowMs = useCurrentSecond();
   useVibrationAt(startMs === null ? null : startMs + targetSeconds * 1000);
   const elapsedSeconds = Math.max(0, Math.ceil((nowMs - (startMs ?? nowMs)) / 1000));
 
+  const reportTick = useEffectEvent(onTick);
+  useEffect(() => {
+    if (elapsedSeconds > 0) reportTick(elapsedSeconds);
+  }, [elapsedSeconds]);
+
   function startStopwatch(): void {
     clearRest();
     setStartMs(Date.now());
-  }
-
-  function stopStopwatch(): void {
-    setStartMs(null);
-    if (elapsedSeconds > 0) onStop(elapsedSeconds);
   }
 
   return startMs === null ? (
@@ -39,7 +40,7 @@ export function SetStopwatch({ targetSeconds, onStop }: SetStopwatchProps): Reac
       accessibilityLabel="Stop timer"
       icon={Square}
       isCompact
-      onPress={stopStopwatch}
+      onPress={() => setStartMs(null)}
     />
   );
 }

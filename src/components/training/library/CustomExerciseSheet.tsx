@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
@@ -7,8 +7,6 @@ import { createOptions } from '@/components/ui/controls/option';
 import type { OptionListProps } from '@/components/ui/controls/OptionList';
 import { TextField } from '@/components/ui/controls/TextField';
 import { Column } from '@/components/ui/layout/Flex';
-import { ConfirmSheet } from '@/components/ui/overlays/ConfirmSheet';
-import { Sheet } from '@/components/ui/overlays/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCustomExerciseForm } from '@/hooks/training/library/useCustomExerciseForm';
 import { getInputMeasure } from '@core/training/catalog/customExerciseInput';
@@ -22,6 +20,8 @@ import {
   MUSCLES,
 } from '@core/training/exerciseOptions';
 import { matchExercise } from '@core/training/matchExercise';
+
+import { FormSheet } from '../common/FormSheet';
 
 const MAX_LINK_LENGTH = 1900;
 
@@ -58,7 +58,6 @@ interface CustomExerciseFormProps {
 
 function CustomExerciseForm({ exercise, initialName = '', onSaved, onClose }: CustomExerciseFormProps): ReactElement {
   const { input, errors, hasUnsavedInput, updateInput, saveExercise } = useCustomExerciseForm(exercise, initialName);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const builtInMatch = matchExercise(input.name);
 
   async function handleSave(): Promise<void> {
@@ -80,10 +79,10 @@ function CustomExerciseForm({ exercise, initialName = '', onSaved, onClose }: Cu
   );
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={exercise ? 'Edit exercise' : 'Custom exercise'}
-      onClose={hasUnsavedInput ? () => setIsConfirmingDiscard(true) : onClose}
+      isEdited={hasUnsavedInput}
+      onClose={onClose}
       footer={footer}
     >
       <TextField
@@ -126,17 +125,7 @@ function CustomExerciseForm({ exercise, initialName = '', onSaved, onClose }: Cu
         autoCorrect={false}
         maxLength={MAX_LINK_LENGTH}
       />
-      <ConfirmSheet
-        visible={isConfirmingDiscard}
-        title="Discard your changes?"
-        message="This exercise hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
 
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
+import { Overlay } from '@/components/ui/overlays/Overlay';
 import { useExerciseLookup } from '@/hooks/training/library/useExerciseLookup';
 import type { Exercise } from '@core/training/exerciseOptions';
 
@@ -29,16 +29,10 @@ export function ExercisePicker({
   if (!visible) return null;
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <Screen header={<ScreenHeader title={title} isModal onClose={onClose} />} resizesForKeyboard>
         <ExerciseBrowser onSelect={onSelect} similarTo={similarToId ? findExercise(similarToId) : null} />
       </Screen>
-    </Modal>
+    </Overlay>
   );
 }

@@ -8,22 +8,31 @@ import { createThemedStyles } from '@/theme/themeContext';
 import { RADII, TOUCH_TARGET } from '@/theme/tokens';
 
 /** RPE, with the reps in reserve that it stands for. */
-const EFFORT_DESCRIPTIONS = new Map([
+const REP_DESCRIPTIONS = new Map([
   [6, '4+ reps left'],
   [7, '3 reps left'],
   [8, '2 reps left'],
   [9, '1 rep left'],
   [10, 'All out'],
 ]);
+const TIMED_DESCRIPTIONS = new Map([
+  [6, 'Easy'],
+  [7, 'Steady'],
+  [8, 'Hard'],
+  [9, 'Very hard'],
+  [10, 'All out'],
+]);
 
 interface EffortPickerProps {
   rpe: number | null;
+  isTimed?: boolean;
   /** Receives null when the selected value is tapped again. */
   onChange: (rpe: number | null) => void;
 }
 
-export function EffortPicker({ rpe, onChange }: EffortPickerProps): ReactElement {
+export function EffortPicker({ rpe, isTimed, onChange }: EffortPickerProps): ReactElement {
   const styles = useStyles();
+  const descriptions = isTimed ? TIMED_DESCRIPTIONS : REP_DESCRIPTIONS;
 
   function selectRpe(value: number): void {
     playSelectionHaptic();
@@ -37,11 +46,11 @@ export function EffortPicker({ rpe, onChange }: EffortPickerProps): ReactElement
           Effort
         </Text>
         <Text variant="caption" color="textTertiary">
-          {rpe === null ? 'RPE' : (EFFORT_DESCRIPTIONS.get(rpe) ?? `RPE ${rpe}`)}
+          {rpe === null ? 'RPE' : (descriptions.get(rpe) ?? `RPE ${rpe}`)}
         </Text>
       </Column>
       <Row gap={4} role="radiogroup" aria-label="Effort">
-        {[...EFFORT_DESCRIPTIONS].map(([value, description]) => (
+        {[...descriptions].map(([value, description]) => (
           <Touchable
             key={value}
             role="radio"

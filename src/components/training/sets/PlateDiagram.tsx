@@ -1,3 +1,4 @@
+import { groupItems } from '@core/collections/lists';
 import { getBarbell, listPlatesPerSide } from '@core/training/progression/plates';
 import { formatNumber } from '@core/units/formatNumber';
 import type { ReactElement } from 'react';
@@ -14,9 +15,11 @@ const MAX_DRAWN_PLATES = 8;
 
 function describePlates(plates: number[] | null): string {
   if (!plates) return 'Your bar and plates can’t make this weight';
-  return plates.length === 0
-    ? 'Just the bar'
-    : `Each side: ${plates.map((plate) => formatNumber(plate, 2)).join(' + ')}`;
+  if (plates.length === 0) return 'Just the bar';
+  const terms = [...groupItems(plates, (plate) => formatNumber(plate, 2))].map(([weightText, { length }]) =>
+    length > 1 ? `${length} × ${weightText}` : weightText,
+  );
+  return `Each side: ${terms.join(' + ')}`;
 }
 
 export function PlateDiagram({ weightKg }: { weightKg: number }): ReactElement {

@@ -1,5 +1,6 @@
 import type { RecordChange } from '@core/records/entities';
 import type { Exercise } from '@core/training/exerciseOptions';
+import { isTimed } from '@core/training/exerciseTraits';
 import { createSetChange, type LoggedSet, markDeleted } from '@core/training/workoutRecords';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
@@ -46,10 +47,15 @@ export function SetEditSheet({ set, exercise, onClose }: SetEditSheetProps): Rea
     </Row>
   );
   return (
-    <FormSheet title={exercise.name} isEdited={form.isEdited} footer={footer} onClose={onClose}>
+    <FormSheet
+      title={exercise.name}
+      isEdited={form.isEdited || isWarmUp !== set.isWarmUp}
+      footer={footer}
+      onClose={onClose}
+    >
       <Card gap={14}>
         <SetFields fields={form.fields} />
-        <EffortPicker rpe={form.rpe} onChange={form.setRpe} />
+        <EffortPicker rpe={form.rpe} isTimed={isTimed(exercise)} onChange={form.setRpe} />
       </Card>
       <ListCard>
         <SwitchRow

@@ -1,3 +1,4 @@
+import { MISSING_VALUE_TEXT } from '@core/units/formatNumber';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -13,7 +14,7 @@ import { TEXT_STYLES, TOUCH_TARGET } from '@/theme/tokens';
 
 function SteppedInput({ field }: { field: SetFormField }): ReactElement {
   const styles = useStyles();
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const { label, unit, text, error } = field;
   const hasDecimals = unit.decimalCount > 0;
 
@@ -32,6 +33,8 @@ function SteppedInput({ field }: { field: SetFormField }): ReactElement {
         <TextInput
           aria-label={label}
           value={text}
+          placeholder={MISSING_VALUE_TEXT}
+          placeholderTextColor={colors.textTertiary}
           onChangeText={field.setText}
           inputMode={hasDecimals ? 'decimal' : 'numeric'}
           keyboardAppearance={scheme}

@@ -1,6 +1,6 @@
 import type { Exercise } from '@core/training/exerciseOptions';
+import { isTimed } from '@core/training/exerciseTraits';
 import { formatClock, formatLoadNumber, formatSet, getLoadUnit } from '@core/training/formatTraining';
-import { isTimed } from '@core/training/schedule/planItems';
 import type { LoggedSet, SetValues } from '@core/training/workoutRecords';
 import type { UnitSystem } from '@core/units/conversions';
 import { formatNumber, MISSING_VALUE_TEXT } from '@core/units/formatNumber';
@@ -72,7 +72,7 @@ function SetRow({ setNumber, values, previousSet, status, onPress }: SetRowProps
         {formatPreviousSet(previousSet, units)}
       </Text>
       <Text {...cellProps} style={styles.loadColumn}>
-        {values.weightKg > 0 ? formatLoadNumber(values.weightKg, units) : MISSING_VALUE_TEXT}
+        {status !== 'skipped' && values.weightKg > 0 ? formatLoadNumber(values.weightKg, units) : MISSING_VALUE_TEXT}
       </Text>
       <Text {...cellProps} style={styles.amountColumn}>
         {status === 'skipped' ? MISSING_VALUE_TEXT : formatAmount(values)}

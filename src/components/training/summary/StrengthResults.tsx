@@ -14,14 +14,11 @@ import { Section } from '@/components/ui/layout/Section';
 import { useTrainingContext } from '@/hooks/training/useTrainingContext';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
 
-import { AddExerciseButton } from '../common/ExerciseListEditor';
+import { AddExerciseButton } from '../common/AddExerciseButton';
 import { getExerciseName } from '../common/WorkoutExerciseRow';
 import { SetEditSheet } from '../sets/SetEditSheet';
 import { ExerciseResultCard } from './ExerciseResultCard';
 import { WorkedMuscles } from './WorkedMuscles';
-
-/** iOS refuses to present a sheet until the exercise picker has slid away. */
-const PICKER_DISMISSAL_MS = 550;
 
 export function StrengthResults({ session, sets }: { session: Session; sets: readonly LoggedSet[] }): ReactElement {
   const context = useTrainingContext();
@@ -65,7 +62,7 @@ export function StrengthResults({ session, sets }: { session: Session; sets: rea
             onAddSet={() => addSet(context.findExercise(summary.exerciseId))}
           />
         ))}
-        <AddExerciseButton onAdd={(exercise) => setTimeout(() => addSet(exercise), PICKER_DISMISSAL_MS)} />
+        <AddExerciseButton onAdd={addSet} />
       </Section>
       {editedSet && editedExercise && (
         <SetEditSheet set={editedSet} exercise={editedExercise} onClose={() => setEditedSet(null)} />

@@ -1,6 +1,6 @@
 import { formatRelativeDate, formatTime } from '@core/dates/formatDate';
 import { formatClock, formatVolume } from '@core/training/formatTraining';
-import { countsForProgression } from '@core/training/progression/judgePerformance';
+import { countsForProgression } from '@core/training/progression/evaluatePerformance';
 import { getSessionSeconds } from '@core/training/session/sessionLifecycle';
 import { computeVolumeKg } from '@core/training/session/summarizeSession';
 import { isWorkingSet, type LoggedSet, type Session } from '@core/training/workoutRecords';

@@ -9,7 +9,7 @@ const TRIAL_SET_SHARE = 0.8;
 /** Only `passed` raises the target. `failed` means that a set fell short of its reps or time. */
 export type Outcome = 'passed' | 'failed' | 'too_hard' | 'unrated' | 'incomplete';
 
-export function judgeSets(
+export function evaluateSets(
   sets: readonly SetValues[],
   target: Pick<PlanItem, 'sets' | 'reps' | 'durationSeconds'>,
 ): Outcome {
