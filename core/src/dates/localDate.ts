@@ -38,6 +38,9 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+/** In lowercase and in the order of `getWeekdayIndex`, for parsing text. */
+export const WEEKDAY_NAMES = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
+
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(date: LocalDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;

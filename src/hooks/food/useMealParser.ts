@@ -13,6 +13,7 @@ export interface TypedMeal extends TextIntent {
   items: SourcedItem[];
   /** The day and meal that the text names. */
   statedSlot: Partial<MealSlot>;
+  namesSeveralMeals: boolean;
 }
 
 /** Returns the function that reads a typed or spoken meal against the phone's food index. */
@@ -21,12 +22,17 @@ export function useMealParser(): (text: string) => TypedMeal {
   const today = useToday();
   return useCallback(
     (text) => {
-      const parsedMeal = parseMealText(index, text, getDeviceLocale());
-      const { meal, dayOffset } = parsedMeal;
+      const parsedMeal = parseMealText(index, text, getDeviceLocale(), today);
+      const { meal, namesSeveralMeals, dayOffset } = parsedMeal;
       const items = listTypedItems(parsedMeal);
       const statedSlot = { ...(meal && { meal }), ...(dayOffset !== 0 && { date: addDays(today, dayOffset) }) };
       // Without a food, "breakfast" is the start of a search instead of a choice of meal.
-      return { ...getTextIntent(text, parsedMeal), items, statedSlot: items.length > 0 ? statedSlot : {} };
+      return {
+        ...getTextIntent(text, parsedMeal),
+        items,
+        namesSeveralMeals,
+        statedSlot: items.length > 0 ? statedSlot : {},
+      };
     },
     [index, today],
   );

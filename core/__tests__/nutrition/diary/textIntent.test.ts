@@ -7,6 +7,7 @@ test.each([
   ['eggs', false, 'eggs'],
   ['2 eggs', true, 'eggs'],
   ['eggs for lunch', false, 'eggs'],
+  ['I had eggs', false, 'eggs'],
   ['eggs and toast', true, 'eggs and toast'],
   ['450', true, ''],
   ['breakfast', false, 'breakfast'],

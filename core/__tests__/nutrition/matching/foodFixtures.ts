@@ -45,7 +45,7 @@ export const foodIndex = createFoodIndex([
   createCommonFood('Salt', { tsp: 6, pinch: 0.4 }),
   createCommonFood('Lemon juice', { tbsp: 15, lemon: 48 }),
   createCommonFood('Arugula', { cup: 20 }, { aliases: ['rocket'] }),
-  createCommonFood('Tomato', { medium: 123 }),
+  createCommonFood('Tomato', { medium: 123 }, { aisle: 'produce' }),
   createCommonFood('Canned tomatoes', { can: 400 }),
   createCommonFood('Almonds', { handful: 28, almond: 1.2 }, { allergens: ['tree_nuts'] }),
   createCommonFood('Toast', { slice: 26 }),
@@ -65,7 +65,7 @@ export const foodIndex = createFoodIndex([
   createCommonFood('Mac and cheese', { serving: 285 }),
   createCommonFood("Shepherd's pie", { serving: 380 }),
   createCommonFood('Potato chips', { package: 28 }, { aliases: ['chips'] }),
-  createCommonFood('French fries', { medium: 117 }, { aliases: ['fries'] }),
+  createCommonFood('French fries', { medium: 117, fry: 4 }, { aliases: ['fries'] }),
   createCommonFood('Coffee', { cup: 237, mug: 300 }),
   createCommonFood('Beer', { bottle: 355, ml: 1 }),
 ]);

@@ -4,6 +4,8 @@ import { parseMealText } from '@core/nutrition/matching/parseMealText';
 
 import { foodIndex } from './foodFixtures';
 
+const WEDNESDAY = '2027-01-13';
+
 function describeItems(text: string) {
   return parseMealText(foodIndex, text).items.map(({ food, name, grams }) =>
     food ? `${food.name}: ${Math.round(grams!)}` : `unmatched ${name}`,
@@ -44,6 +46,67 @@ describe('parseMealText', () => {
 
   it('leaves out a food that was omitted', () => {
     expect(describeItems('an omelet with no cheese and toast')).toEqual(['Omelet: 120', 'Toast: 26']);
+  });
+
+  it.each(['salad without the olive oil', 'salad no cheese no egg', 'salad instead of fries'])(
+    'logs only the salad for "%s"',
+    (text) => {
+      expect(describeItems(text)).toEqual(['Garden salad: 145']);
+    },
+  );
+
+  it('does not drop a food whose name starts with "no"', () => {
+    expect(describeItems('no sugar muffin')).toEqual(['unmatched no sugar muffin']);
+  });
+
+  it.each(['I grabbed a banana on the train', 'at 8am a banana', 'a banana 20 minutes ago with friends'])(
+    'ignores the circumstances in "%s"',
+    (text) => {
+      expect(describeItems(text)).toEqual(['Banana: 118']);
+    },
+  );
+
+  it('keeps the two fillings of a dish together', () => {
+    expect(describeItems('tomato and cheese omelet')).toEqual(['unmatched tomato and cheese omelet']);
+  });
+
+  it.each([
+    ['10 fries', 'French fries: 40'],
+    ['half the fries', 'French fries: 59'],
+    ['2 beers 0,5 l', 'Beer: 1000'],
+    ['one point five cups of rice', 'White rice, cooked: 237'],
+  ])('reads the amount of "%s"', (text, expected) => {
+    expect(describeItems(text)).toEqual([expected]);
+  });
+
+  it.each([
+    ['100 g 1,5% milk', '2% milk: 100'],
+    ['milk 3,5% 100 g', 'Milk, whole: 100'],
+  ])('matches the fat content in "%s" to the nearest grade', (text, expected) => {
+    expect(describeItems(text)).toEqual([expected]);
+  });
+
+  it('marks a weight that may be for each piece or for all as a guess', () => {
+    expect(parseMealText(foodIndex, '2 muffins 150 g').items).toMatchObject([{ grams: 150, isAmountGuessed: true }]);
+  });
+
+  it.each([
+    ['rice on Monday', null, -2],
+    ['Friday’s lunch was rice', 'lunch', -5],
+    ['rice on Wednesday', null, 0],
+    ['last Wednesday I had rice', null, -7],
+    ['tuesday night rice', 'dinner', -1],
+    ['leftover rice from Monday', null, 0],
+  ])('dates "%s" on a Wednesday', (text, meal, dayOffset) => {
+    expect(parseMealText(foodIndex, text, 'en-US', WEDNESDAY)).toMatchObject({
+      meal,
+      dayOffset,
+      items: [{ food: { name: 'White rice, cooked' } }],
+    });
+  });
+
+  it("does not take a day from a food's name", () => {
+    expect(parseMealText(foodIndex, 'Sunday roast', 'en-US', WEDNESDAY).dayOffset).toBe(0);
   });
 
   it('reads milk in coffee as a splash', () => {

@@ -21,9 +21,12 @@ const SIZE_FACTORS: Record<Size, number> = { small: 0.7, medium: 1, large: 1.35 
 /** A bare number of at least this, as in "rice 150", means grams if that many pieces would exceed `MAX_COUNTED_GRAMS`. */
 const MIN_BARE_GRAMS = 30;
 const MAX_COUNTED_GRAMS = 1000;
+/** From this count on, "10 fries" and "6 sushi" are single pieces, not orders. */
+const MIN_SMALL_PIECE_COUNT = 3;
+const SMALL_PIECE_LABELS = new Set(['piece', 'fry', 'chip']);
 const BULK_LABELS = new Set(['handful', 'bunch', 'package', 'jar', 'block', 'loaf']);
 
-function findPortion(food: Food, label: string): Portion | undefined {
+function findPortionByMeasure(food: Food, label: string): Portion | undefined {
   return food.portions.find((portion) => portion.label === label || findMeasure(portion.label)?.label === label);
 }
 
@@ -39,20 +42,28 @@ function findGramsPerMilliliter(food: Food): number | null {
   return null;
 }
 
+/** A food that is also counted whole, such as a pineapple, has none. */
+function findSmallPiece(food: Food): Portion | undefined {
+  return findPortionByMeasure(food, 'whole')
+    ? undefined
+    : food.portions.find(({ label }) => SMALL_PIECE_LABELS.has(label));
+}
+
 /** Finds what "one" of a food is: the first portion that `name` mentions ("3 egg omelet"), or else any piece. */
-function findPiecePortion(food: Food, name: string): UnitPortion {
+function findPiecePortion(food: Food, name: string, count = 1): UnitPortion {
   const pieces = food.portions.filter(({ label }) => !isStandardMeasure(findMeasure(label.replace(/,.*/, ''))));
   const [mentionedPiece] = tokenizeFoodText(name).flatMap((token) =>
     pieces.filter(({ label }) => tokenizeFoodText(label).join(' ') === token),
   );
   const piece =
     mentionedPiece ??
+    (count >= MIN_SMALL_PIECE_COUNT ? findSmallPiece(food) : undefined) ??
     pieces.find(({ label }, index) => !BULK_LABELS.has(label) || (label === 'package' && index === 0));
   return { portion: piece ?? getDefaultPortion(food), isGuessed: !piece };
 }
 
 function findSizedPortion(food: Food, name: string, size: Size): UnitPortion {
-  const portion = findPortion(food, size);
+  const portion = findPortionByMeasure(food, size);
   return portion ? { portion, isGuessed: false } : scalePortion(findPiecePortion(food, name), size);
 }
 
@@ -65,7 +76,7 @@ function scalePortion(unit: UnitPortion, size: Size | null): UnitPortion {
 
 function findMeasurePortion(food: Food, name: string, measure: Exclude<Measure, { kind: 'weight' }>): UnitPortion {
   const { label } = measure;
-  const portion = findPortion(food, label);
+  const portion = findPortionByMeasure(food, label);
   if (portion) return { portion, isGuessed: false };
 
   if (measure.kind === 'volume') {
@@ -82,7 +93,7 @@ function findMeasurePortion(food: Food, name: string, measure: Exclude<Measure, 
 
 function convertCount(food: Food, name: string, { quantity, isVague }: Amount): FoodAmount {
   const { portion, isGuessed } =
-    quantity === null ? { portion: getDefaultPortion(food), isGuessed: true } : findPiecePortion(food, name);
+    quantity === null ? { portion: getDefaultPortion(food), isGuessed: true } : findPiecePortion(food, name, quantity);
   const count = quantity ?? 1;
   if (count >= MIN_BARE_GRAMS && (isGuessed || count * portion.grams > MAX_COUNTED_GRAMS)) {
     return { grams: count, portion: null, isAmountGuessed: true };

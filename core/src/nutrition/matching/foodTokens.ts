@@ -29,7 +29,7 @@ const SPELLING_GROUPS = [
   'loaf loaves',
   'half halves',
   'chili chilli chile',
-  'yogurt yoghurt yogourt',
+  'yogurt yoghurt yogourt joghurt',
   'donut doughnut',
   'omelet omelette',
   'lasagna lasagne',

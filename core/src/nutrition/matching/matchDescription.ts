@@ -33,6 +33,14 @@ function extractName(clauses: string[]): string {
     .trim();
 }
 
+/** Rewrites a European fat content as the table's nearest grade: "1,5%" as "2%", and "3,5%" as "whole". */
+function roundFatPercentage(name: string): string {
+  return name.replace(/\b\d[.,]\d+ ?%/, (percentageText) => {
+    const percentage = Number.parseFloat(percentageText.replace(',', '.'));
+    return Math.floor(percentage) === 3 ? 'whole' : `${Math.round(percentage)}%`;
+  });
+}
+
 /** Lists "chicken stock" for "chicken or vegetable stock": the first alternative with each ending of the last. */
 function listSharedHeadNames(alternatives: string[]): string[] {
   const lastWords = alternatives[alternatives.length - 1]?.split(' ') ?? [];
@@ -52,7 +60,7 @@ export function matchDescription(
   context: MatchContext,
 ): DescribedFood {
   const unbracketed = description.replace(BRACKET_PATTERN, ' ');
-  const clauses = unbracketed.split(/[,;:]| - /).map((clause) => clause.trim());
+  const clauses = unbracketed.split(/,(?!\d+ ?%)|[;:]| - /).map((clause) => clause.trim());
   const name = extractName(clauses);
   // A recipe's "salt and pepper" is still mostly its first food; in a meal, the second would be lost.
   const alternatives = name.split(context === 'recipe' ? / (?:and\/or|or|and|&) |\/(?!\d)/i : / or /i);
@@ -61,7 +69,7 @@ export function matchDescription(
   const completeNames = [
     ...(citrusPart && /\b(lemon|lime|orange)/i.test(name) ? [`${name} ${citrusPart}`] : []),
     ...(context === 'meal' ? [description, unbracketed] : []),
-    ...clauses.slice(0, 1).filter(namesFood),
+    ...clauses.slice(0, 1).filter(namesFood).map(roundFatPercentage),
     ...listSharedHeadNames(alternatives),
   ];
   for (const completeName of completeNames) {

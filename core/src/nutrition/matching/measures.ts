@@ -10,6 +10,8 @@ export type Measure =
 
 const GRAMS_PER_POUND = WEIGHT_UNITS.imperial.storedPerUnit * 1000;
 const FLUID_OUNCE_ML = VOLUME_UNITS.imperial.storedPerUnit;
+export const GRAMS_PER_OUNCE = GRAMS_PER_POUND / 16;
+export const CUP_ML = FLUID_OUNCE_ML * 8;
 const IMPERIAL_PINT_ML = 568;
 
 /** Spellings in the singular, separated by "|" with the label first, and the size of the measure. */
@@ -18,7 +20,7 @@ type MeasureRow<Size> = [spellings: string, size: Size];
 const WEIGHTS: MeasureRow<number>[] = [
   ['g|gr|gm|gram|gramme', 1],
   ['kg|kilo|kilogram', 1000],
-  ['oz|ounce', GRAMS_PER_POUND / 16],
+  ['oz|ounce', GRAMS_PER_OUNCE],
   ['lb|pound', GRAMS_PER_POUND],
 ];
 
@@ -31,7 +33,7 @@ const VOLUMES: MeasureRow<number>[] = [
   ['tbsp|tablespoon|tablespoonful|tbs|tbl|tblsp', FLUID_OUNCE_ML / 2],
   ['dessertspoon', 10],
   ['fl oz|floz|fluid ounce|fluid oz', FLUID_OUNCE_ML],
-  ['cup|cupful|c', FLUID_OUNCE_ML * 8],
+  ['cup|cupful|c', CUP_ML],
   ['pint|pt', FLUID_OUNCE_ML * 16],
   ['quart|qt', FLUID_OUNCE_ML * 32],
   ['gallon|gal', FLUID_OUNCE_ML * 128],
@@ -45,6 +47,7 @@ const APPROXIMATE_VOLUMES: MeasureRow<number>[] = [
   ['drizzle|squeeze', 7],
   ['spoon|spoonful', 15],
   ['splash|glug', 20],
+  ['sip', 20],
   ['dollop', 30],
   ['shot', 44],
   ['ladle', 120],
@@ -58,6 +61,7 @@ const COUNTS: MeasureRow<number | null>[] = [
   ['sprig', 1],
   ['knob|pat', 12],
   ['square', 10],
+  ['bite|mouthful|forkful', 15],
   ['slice|rasher', 25],
   ['handful', 30],
   ['scoop', 60],

@@ -26,6 +26,7 @@ function parseCardinal(words: string): number {
 export function replaceNumberWords(text: string): string {
   return text
     .replace(CARDINAL_PATTERN, (words) => String(parseCardinal(words)))
+    .replace(/(\d) point (\d{1,2})\b/gi, '$1.$2')
     .replace(/(\d) and (?:a half|1\/2)\b/gi, '$1 1/2')
     .replace(/\b(?:an?|1) ([a-z]+) and a half(?= of\b|\s*(?:$|[,.]))/gi, '1 1/2 $1');
 }

@@ -59,6 +59,7 @@ const QUANTITY_PHRASES: [pattern: RegExp, quantity: number, isVague: boolean][] 
   [/^2[ -]thirds\b(?: of)?(?: an?\b)?/i, 2 / 3, false],
   [/^3[ -]quarters\b(?: of)?(?: an?\b)?/i, 3 / 4, false],
   [/^(?:a )?(?:couple|pair)\b(?: of\b)?/i, 2, false],
+  [/^(?:a )?double(?= (?:espresso|shot|vodka|whiske?y|gin|rum)(?: of |$))/i, 2, false],
   [/^(?:(?:a )?few|several)\b/i, 3, true],
   [/^(?:an?|another)(?= )/i, 1, false],
 ];
@@ -158,10 +159,15 @@ function applyEmbeddedAmount(leading: ParsedAmount, locale: string): ParsedAmoun
 
   const precedesContainer = followsQuantity && amount.measure === null;
   const isContainerSize = followsQuantity && /^(can|jar|package|container|bottle)$/.test(amount.measure?.label ?? '');
-  const isPerPiece = precedesContainer || isContainerSize || /\beach\b/i.test(description);
+  // "2 beers 500 ml" states the size of each. "2 yogurts 150 g" may state the total, so its reading is a guess.
+  const isBareSuffix =
+    (amount.quantity ?? 1) > 1 && /^[a-z ]+ [\d.,]+ ?[a-z]+$/i.test(description) && /^\d/.test(match[0]);
+  const isDrinkSize = isBareSuffix && measure?.kind === 'volume';
+  const isPerPiece = precedesContainer || isContainerSize || isDrinkSize || /\beach\b/i.test(description);
+  const totalQuantity = quantity * (isPerPiece ? (amount.quantity ?? 1) : 1);
   return {
     ...(precedesContainer ? parseLeadingAmount(remainder, locale) : { ...leading, description: remainder }),
-    amount: { ...NO_AMOUNT, quantity: quantity * (isPerPiece ? (amount.quantity ?? 1) : 1), measure },
+    amount: { ...NO_AMOUNT, quantity: totalQuantity, measure, isVague: isBareSuffix && !isPerPiece },
     isItemCount: leading.isItemCount,
   };
 }

@@ -58,6 +58,8 @@ function parseWholeName(index: FoodIndex, text: string, context: MatchContext): 
 
 /** A count of a one-word name implies a whole item: "2 peppers" are medium peppers, not black pepper. */
 function getHint({ description, countLabel, isItemCount }: ParsedAmount): string {
+  // As a word of a name, "bite" would make it another food.
+  if (countLabel === 'bite') return '';
   return countLabel ?? (isItemCount && /^\w+ ?([,(]|$)/.test(description) ? 'medium' : '');
 }
 

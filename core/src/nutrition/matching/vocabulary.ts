@@ -23,7 +23,7 @@ const DESCRIPTOR_TOKENS = createTokenSet(`
   carton container tub pot cup glass mug bowl plate serving portion helping side scoop shot slice piece chunk cube strip
   wedge round sliver segment spear floret leaf sprig stalk stem stick bunch head bulb clove pod ear fillet rasher link
   sheet square block knob pinch dash splash drizzle handful top tip cap thread strand shaving branch
-  curl button blend mild clean picked julienne matchstick ribbon sprinkle`);
+  curl button blend mild clean picked julienne matchstick ribbon sprinkle sip rare done`);
 
 /** Words that change a food's energy, so that a food without the word is not a match. */
 export const SIGNIFICANT_TOKENS = createTokenSet(`

@@ -93,7 +93,7 @@ async function draftImageItems(
  */
 export async function draftFood(services: Services, userId: string, request: FoodDraftRequest): Promise<FoodDraft> {
   const index = await loadMemberFoodIndex(services.pool, userId);
-  const parsedMeal = parseMealText(index, request.text ?? '', request.locale);
+  const parsedMeal = parseMealText(index, request.text ?? '', request.locale, request.localDate);
   const draftedItems = request.mediaIds?.length
     ? await draftImageItems(services, userId, index, request)
     : await draftTextItems(services, userId, index, parsedMeal);

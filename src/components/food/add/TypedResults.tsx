@@ -1,4 +1,5 @@
 import { findItemProblem } from '@core/nutrition/diary/draftItems';
+import { MEAL_LABELS } from '@core/nutrition/diary/meals';
 import type { ReactElement } from 'react';
 
 import { Skeleton } from '@/components/ui/feedback/Skeleton';
@@ -17,7 +18,7 @@ import { ChoiceSection } from './ChoiceSection';
 import { OtherWaysSection } from './OtherWaysSection';
 
 function TypedMealPreview({ state }: { state: AddFoodState }): ReactElement {
-  const { items, query } = state.typedMeal;
+  const { items, query, namesSeveralMeals } = state.typedMeal;
   return (
     <Section title="What you typed">
       <ListCard>
@@ -28,6 +29,11 @@ function TypedMealPreview({ state }: { state: AddFoodState }): ReactElement {
           </ServingRow>
         ))}
       </ListCard>
+      {namesSeveralMeals && (
+        <Text variant="caption" color="warning">
+          These all go to {MEAL_LABELS[state.slot.meal]}. To keep meals apart, log one at a time.
+        </Text>
+      )}
       <Text variant="caption" color="textTertiary">
         {query === ''
           ? 'You can also type “pizza 450 kcal 20p 50c 18f”.'
