@@ -16,8 +16,8 @@ import { callCoachModel } from '../coach/model/callModel';
 import { Problem } from '../http/problem';
 import type { Services } from '../services';
 import { extractPageText } from './htmlText';
-import { type ParsedRecipe, parseRecipePage } from './parseRecipePage';
-import { runPageParser } from './runPageParser';
+import { type ParsedRecipe, parseRecipePage, parseUnstructuredPage } from './parseRecipePage';
+import { checkNestingDepth, runPageParser } from './runPageParser';
 
 interface RecipeDraft extends Omit<ParsedRecipe, 'ingredientLines'> {
   sourceUrl: string;
@@ -26,7 +26,7 @@ interface RecipeDraft extends Omit<ParsedRecipe, 'ingredientLines'> {
 
 async function readRecipeWithModel(services: Services, userId: string, html: string): Promise<ParsedRecipe | null> {
   const pageText = runPageParser(() => extractPageText(html));
-  if (!services.coachModel || pageText === '') return null;
+  if (pageText === '') return null;
   const { name, servings, ingredientLines, steps } = await callCoachModel(services, userId, (model) =>
     model.extractRecipe({ pageText }),
   );
@@ -40,7 +40,16 @@ async function readRecipeWithModel(services: Services, userId: string, html: str
   };
 }
 
-/** Drafts a recipe from the page at `url`. The model reads only a page whose structured data lists no ingredients. */
+/** Prefers structured data. A page without any is read by the model or, when none is configured, by its headings. */
+async function readRecipe(services: Services, userId: string, html: string): Promise<ParsedRecipe | null> {
+  checkNestingDepth(html);
+  const structuredRecipe = runPageParser(() => parseRecipePage(html));
+  if (structuredRecipe) return structuredRecipe;
+  if (services.coachModel) return readRecipeWithModel(services, userId, html);
+  return runPageParser(() => parseUnstructuredPage(html));
+}
+
+/** Drafts a recipe from the page at `url`. */
 export async function importRecipe(
   services: Services,
   userId: string,
@@ -48,7 +57,7 @@ export async function importRecipe(
   locale?: string,
 ): Promise<RecipeDraft> {
   const html = await services.pageFetcher.fetchPage(url);
-  const recipe = runPageParser(() => parseRecipePage(html)) ?? (await readRecipeWithModel(services, userId, html));
+  const recipe = await readRecipe(services, userId, html);
   if (!recipe?.ingredientLines.length)
     throw new Problem(422, 'recipe_not_found', 'The page at url lists no ingredients');
 

@@ -1,3 +1,4 @@
+import { DEFAULT_RECIPE_MEALS } from '@core/meals/mealOptions';
 import type { Recipe } from '@core/records/schemas/meals';
 import { type CheerioAPI, load } from 'cheerio/slim';
 
@@ -5,6 +6,7 @@ import { listTextLines } from './htmlText';
 import { listJsonLdRecipes } from './jsonLd';
 import { listMicrodataRecipes } from './microdata';
 import { parseServings, readIngredientLines, readMeals, readStatedNutrients, readSteps } from './recipeFields';
+import { findRecipeSections } from './recipeSections';
 import { readLines, type SchemaNode } from './schemaNodes';
 
 const SERVINGS_LINE_PATTERN = /^(?:serves|servings|yields?):? \d.{0,20}$/i;
@@ -47,4 +49,13 @@ export function parseRecipePage(html: string): ParsedRecipe | null {
     statedNutrients: readStatedNutrients(recipe),
     meals: readMeals(recipe),
   };
+}
+
+/** Reads a page without structured data by its headings. Returns null unless they clearly delimit a recipe. */
+export function parseUnstructuredPage(html: string): ParsedRecipe | null {
+  const $ = load(html);
+  const sections = findRecipeSections(listTextLines($.root()));
+  if (!sections) return null;
+  const name = readName($, []);
+  return { ...sections, name, servings: readServings($, []), statedNutrients: null, meals: DEFAULT_RECIPE_MEALS };
 }

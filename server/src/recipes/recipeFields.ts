@@ -7,6 +7,7 @@ import { KILOJOULES_PER_KCAL } from '@core/units/conversions';
 import { parseNumber } from '@core/units/parseNumber';
 import { isInRange, type NumberRange } from '@core/units/ranges';
 
+import { STEPS_HEADING_PATTERN } from './recipeSections';
 import { isSchemaNode, listValues, readLines, type SchemaNode } from './schemaNodes';
 
 const NUMBER = String.raw`(\d{1,6}(?:[.,]\d{1,20}){0,2})`;
@@ -29,7 +30,7 @@ const MEAL_PATTERNS: [pattern: RegExp, meals: Meal[]][] = [
   [/\b(?:sauce|condiment|dressing|drink|cocktail|beverage|side|bread)/i, []],
 ];
 
-/** Words an ingredient that is an item, such as a `PropertyValue` or a `HowToSupply`, as a line. */
+/** Describes an ingredient that is an item, such as a `PropertyValue` or a `HowToSupply`, as a line. */
 function describeIngredientNode(node: SchemaNode): string {
   if (node.text) return readLines(node.text).join(' ');
   const quantity = isSchemaNode(node.requiredquantity) ? node.requiredquantity : node;
@@ -58,7 +59,7 @@ export function readSteps(recipe: SchemaNode): string[] {
   const lines = readLines([recipe.recipeinstructions, recipe.instructions]);
   const isNumberedParagraph = lines.length === 1 && /^1[.)] /.test(lines[0] ?? '');
   const steps = isNumberedParagraph ? lines.flatMap((line) => line.split(/(?<=[.!]) ?(?=\d{1,2}[.)] )/)) : lines;
-  return cleanStepLines(steps.filter((step) => !/^(?:instructions|directions|method|preparation):?$/i.test(step)));
+  return cleanStepLines(steps.filter((step) => !STEPS_HEADING_PATTERN.test(step)));
 }
 
 function findCount(texts: string[], pattern: RegExp, multiplier = 1): number | undefined {

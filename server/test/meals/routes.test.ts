@@ -65,9 +65,13 @@ describe('POST /recipes/import', () => {
     });
   });
 
-  test('finds no recipe on that page without a model', async () => {
+  test('reads that page by its headings without a model', async () => {
     server.services.coachModel = null;
-    expect((await importPage('pancakes').expect(422)).body.code).toBe('recipe_not_found');
+    expect((await importPage('pancakes').expect(200)).body).toMatchObject({
+      name: 'Two-ingredient pancakes',
+      servings: 1,
+      ingredients: [{ name: 'Egg' }, { name: 'Banana' }],
+    });
   });
 
   test('reports a page without a recipe', async () => {
