@@ -13,6 +13,7 @@ CREATE TABLE food_items (
   carb_per_100g double precision NOT NULL,
   fat_per_100g double precision NOT NULL,
   portions jsonb NOT NULL,
+  allergens text[],
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON food_items (user_id, version);

@@ -7,6 +7,7 @@ import {
   createRecipeServing,
 } from '../../src/meals/recipes/recipeServing';
 import { cleanIngredientLines, cleanStepLines, extractWebUrl, splitLines } from '../../src/meals/recipes/recipeText';
+import { createServing } from '../../src/nutrition/diary/draftItems';
 import { createRecord } from '../support/createRecord';
 import { createRecipe, index, UNRESTRICTED } from './mealFixtures';
 
@@ -108,4 +109,9 @@ test('recipe search finds names before ingredients, in the singular or plural', 
     createRecipe('Egg rice', ['1 egg']),
   ];
   expect(searchRecipes(recipes, 'Eggs').map(({ name }) => name)).toEqual(['Egg rice', 'Cake']);
+});
+
+test('a recipe with an unmatched ingredient is an estimate when logged as a food', () => {
+  const food = convertRecipeToFood(createRecipe('Green eggs', ['2 eggs', '1 tsp zhoug']));
+  expect(createServing(food!).isEstimate).toBe(true);
 });

@@ -34,6 +34,12 @@ export interface Food extends NutrientDensity {
   allergens: Allergen[] | null;
   /** The strictest diet that includes this food; null when unknown. */
   diet: Diet | null;
+  /** True for a recipe whose nutrients omit or estimate an ingredient. */
+  isEstimate?: boolean;
+}
+
+export function findPortion(food: Food, label: string | undefined): Portion | undefined {
+  return food.portions.find((portion) => portion.label === label);
 }
 
 /** Returns unrounded nutrients for `grams` of a food. */

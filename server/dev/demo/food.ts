@@ -33,6 +33,7 @@ const SCANNED_FOOD: UnsavedRecord<FoodItem> = {
   carbPer100g: 60,
   fatPer100g: 20,
   portions: [{ label: 'serving', grams: 40 }],
+  allergens: null,
 };
 
 const YOGURT_BOWL: MenuLine[] = [

@@ -8,14 +8,18 @@ import { type FoodIndexState, getCommonFoodCache } from '@/lib/food/commonFoodCa
 import { useMember } from '../useMember';
 import { useRecords } from '../useRecords';
 
-/** Returns an index of the cached common foods and the member's own foods and recipes. The first use reads the cache. */
-export function useFoodIndex(): FoodIndexState {
+/** Returns the index of the cached common foods. The first use reads the cache. */
+export function useCommonFoodIndex(): FoodIndexState {
   const cache = getCommonFoodCache(useMember());
-  const { index: commonIndex, isLoading } = useStore(cache.state);
+  useEffect(() => void cache.loadFoods(), [cache]);
+  return useStore(cache.state);
+}
+
+/** Returns an index of the common foods and the member's own foods and recipes. */
+export function useFoodIndex(): FoodIndexState {
+  const { index: commonIndex, isLoading } = useCommonFoodIndex();
   const foodItems = useRecords('food-items');
   const recipes = useRecords('recipes');
-
-  useEffect(() => void cache.loadFoods(), [cache]);
 
   const index = useMemo(
     () => extendFoodIndex(commonIndex, listMemberFoods({ foodItems, recipes })),

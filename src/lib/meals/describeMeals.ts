@@ -1,10 +1,12 @@
+import { sumValues } from '@core/math/statistics';
+import { countOmittedIngredients } from '@core/meals/recipes/recipeServing';
 import { scaleItem } from '@core/nutrition/diary/draftItems';
 import { formatAmount, formatKcal, formatUnitCount, formatUnitLabel } from '@core/nutrition/diary/formatServing';
 import { formatTotals, type ServingTotals } from '@core/nutrition/diary/servingTotals';
 import type { Nutrients } from '@core/nutrition/food';
 import type { Targets } from '@core/records/schemas/goal';
-import type { Ingredient } from '@core/records/schemas/meals';
-import { formatNumber } from '@core/units/formatNumber';
+import type { Ingredient, Recipe } from '@core/records/schemas/meals';
+import { formatCount, formatNumber } from '@core/units/formatNumber';
 
 import { MACROS } from '@/theme/macros';
 
@@ -26,4 +28,12 @@ export function describeDayTotals(totals: Nutrients, targets: Targets | null): s
   if (!targets) return formatTotals({ ...totals, isEstimate: false });
   const kcalText = `${formatNumber(totals.kcal)} of ${formatNumber(targets.targetKcal)} kcal`;
   return `${kcalText} · ${formatNumber(totals.proteinG)} of ${formatNumber(targets.proteinG)} g protein`;
+}
+
+/** Returns "2 ingredients not counted", or null when the nutrients of `recipes` omit none. */
+export function describeOmittedIngredients(
+  recipes: readonly Pick<Recipe, 'servings' | 'ingredients' | 'statedNutrients'>[],
+): string | null {
+  const omittedCount = sumValues(recipes.map(countOmittedIngredients));
+  return omittedCount > 0 ? `${formatCount(omittedCount, 'ingredient')} not counted` : null;
 }

@@ -4,7 +4,7 @@ import {
   type FoodItemInput,
   parseFoodItemInput,
 } from '../../../src/nutrition/diary/foodItemInput';
-import { findFoodItemByBarcode } from '../../../src/nutrition/diary/memberFoods';
+import { convertFoodItemToFood, findFoodItemByBarcode } from '../../../src/nutrition/diary/memberFoods';
 import { createRecord } from '../../support/createRecord';
 
 function parseInput(overrides: Partial<FoodItemInput>) {
@@ -77,4 +77,9 @@ test('the latest correction of a barcode wins', () => {
     createRecord('food-items', { barcode: '123456', updatedAt }),
   );
   expect(findFoodItemByBarcode(foodItems, '123456')?.updatedAt).toBe('2027-02-01T00:00:00Z');
+});
+
+test('a corrected product keeps its allergens', () => {
+  const foodItem = createRecord('food-items', { allergens: ['shellfish'] });
+  expect(convertFoodItemToFood(foodItem).allergens).toEqual(['shellfish']);
 });

@@ -1,6 +1,7 @@
 import { formatUnitCount, formatUnitLabel } from '../../nutrition/diary/formatServing';
-import type { Portion } from '../../nutrition/food';
+import { findPortion, type Portion } from '../../nutrition/food';
 import type { SearchableFood } from '../../nutrition/matching/commonFood';
+import { CUP_ML } from '../../nutrition/matching/measures';
 import { convertToDisplay, type UnitSystem, VOLUME_UNITS, WEIGHT_UNITS } from '../../units/conversions';
 import { formatNumber } from '../../units/formatNumber';
 
@@ -10,7 +11,6 @@ export interface ShoppingAmount {
   name: string;
 }
 
-const MILLILITERS_PER_CUP = 236.6;
 const OUNCES_PER_POUND = 16;
 const FLUID_OUNCES_PER_QUART = 32;
 const MAX_TABLESPOON_COUNT = 12;
@@ -50,10 +50,6 @@ function formatVolume(milliliters: number, units: UnitSystem): string {
 function formatPieces(grams: number, portion: Portion): string {
   const count = roundUp(grams / portion.grams, 1);
   return `${count} ${formatUnitLabel(portion.label, count)}`;
-}
-
-function findPortion(food: SearchableFood, label: string): Portion | undefined {
-  return food.portions.find((portion) => portion.label === label);
 }
 
 /** Returns the spoon in which a small amount of a pantry food is listed. */
@@ -97,10 +93,10 @@ function describeByMeasure(
 
   const cup = findPortion(food, 'cup');
   const isLiquid = findPortion(food, 'glass') !== undefined || ['juice', 'milk'].includes(lastWord);
-  return cup && isLiquid ? { qty: formatVolume((grams / cup.grams) * MILLILITERS_PER_CUP, units), name } : null;
+  return cup && isLiquid ? { qty: formatVolume((grams / cup.grams) * CUP_ML, units), name } : null;
 }
 
-/** Words `grams` of a food as it is bought, rounded up. Without `food`, its measures are unknown and it is weighed. */
+/** Describes `grams` of a food as it is bought, rounded up. Without `food`, its measures are unknown and it is weighed. */
 export function describeShoppingAmount(
   foodName: string,
   grams: number,

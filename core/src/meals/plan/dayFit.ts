@@ -7,7 +7,7 @@ const TARGET_TOLERANCE = 0.1;
 /** The cost rises steeply from just inside the tolerance, so that the search does not settle on its edge. */
 const SEARCH_TOLERANCE = 0.09;
 
-/** Words each way in which `totals` miss `targets`; empty for a day that is on target. */
+/** Describes each way in which `totals` miss `targets`; empty for a day that is on target. */
 export function listTargetMisses(totals: Nutrients, targets: Targets): string[] {
   const kcalExcess = totals.kcal - targets.targetKcal;
   const proteinShortfall = targets.proteinG - totals.proteinG;

@@ -6,16 +6,23 @@ import { combineLabels, inferLabels } from '../dietLabels';
 
 export type DietProfile = Pick<Profile, 'allergies' | 'diet'>;
 
-function hasTableLabels({ allergens, diet, isEstimate }: Ingredient): boolean {
+type LabeledItem = Pick<Ingredient, 'name' | 'allergens' | 'diet' | 'isEstimate'>;
+
+function hasRestrictions({ allergies, diet }: DietProfile): boolean {
+  return allergies.length > 0 || diet !== 'omnivore';
+}
+
+function hasTableLabels({ allergens, diet, isEstimate }: LabeledItem): boolean {
   return allergens !== null && diet !== null && !isEstimate;
 }
 
-/** Words each conflict once. An ingredient without labels is judged by the foods that it mentions, as "May contain". */
+/** Describes each conflict once. An ingredient without labels is judged by the foods that it mentions, as "May contain". */
 export function listIngredientConflicts(
   index: FoodIndex,
-  ingredients: readonly Ingredient[],
+  ingredients: readonly LabeledItem[],
   profile: DietProfile,
 ): string[] {
+  if (!hasRestrictions(profile)) return [];
   const knownLabels = combineLabels(ingredients.filter(hasTableLabels));
   const possibleLabels = combineLabels(
     ingredients
@@ -43,7 +50,7 @@ export function listUncheckedIngredients(
   ingredients: readonly Ingredient[],
   profile: DietProfile,
 ): Ingredient[] {
-  if (profile.allergies.length === 0 && profile.diet === 'omnivore') return [];
+  if (!hasRestrictions(profile)) return [];
   return ingredients.filter(
     (ingredient) => !hasTableLabels(ingredient) || index.foodsById.get(ingredient.foodItemId ?? '')?.source !== 'db',
   );

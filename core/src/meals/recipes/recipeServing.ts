@@ -60,7 +60,7 @@ export function createRecipeServing(recipe: RecipeContent): Ingredient {
 /** Returns null for a recipe without any weight or calories, which has no nutrient density. */
 export function convertRecipeToFood(recipe: RecipeContent): Food | null {
   const portion = computeServingPortion(recipe);
-  const { kcal, proteinG, carbG, fatG, allergens, diet } = createRecipeServing(recipe);
+  const { kcal, proteinG, carbG, fatG, allergens, diet, isEstimate } = createRecipeServing(recipe);
   if (portion.grams === 0 || kcal === null) return null;
   const factor = 100 / portion.grams;
   return {
@@ -76,5 +76,6 @@ export function convertRecipeToFood(recipe: RecipeContent): Food | null {
     portions: [portion],
     allergens,
     diet,
+    isEstimate,
   };
 }

@@ -12,7 +12,7 @@ export function computeDayBalance(targets: Targets, eaten: Nutrients): DayBalanc
   return { kcal: targets.targetKcal - Math.round(eaten.kcal), proteinG: targets.proteinG - Math.round(eaten.proteinG) };
 }
 
-/** Words the balance after a meal. `dayName` is "today" or "that day". */
+/** Describes the balance after a meal. `dayName` is "today" or "that day". */
 export function describeDayBalance({ kcal, proteinG }: DayBalance, dayName: string): string {
   const proteinText = `${formatNumber(proteinG)} g of protein`;
   if (kcal < 0) {

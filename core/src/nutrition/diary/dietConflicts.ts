@@ -3,7 +3,7 @@ import type { Profile } from '../../records/schemas/profile';
 import type { Food } from '../food';
 
 /**
- * Words each known conflict between `food` and the member's allergies and diet. The labels of an estimate come from the
+ * Describes each known conflict between `food` and the member's allergies and diet. The labels of an estimate come from the
  * model, so they read "May contain". An empty list does not mean that the food is safe: labels can be missing.
  */
 export function listDietConflicts(

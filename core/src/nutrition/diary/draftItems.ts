@@ -1,7 +1,7 @@
 import type { DraftItem, FoodServing } from '../../records/schemas/food';
 import { capitalizeText } from '../../text/normalizeText';
 import { isInRange } from '../../units/ranges';
-import { computeNutrients, type Food, type Portion } from '../food';
+import { computeNutrients, findPortion, type Food, type Portion } from '../food';
 import { ENTRY_KCAL_RANGE, ENTRY_MACRO_RANGE, GRAMS_RANGE } from '../foodOptions';
 import type { ParsedMeal } from '../matching/parseMealText';
 import type { ResolvedItem } from '../matching/resolveIngredientLine';
@@ -36,7 +36,8 @@ export function createItemName(text: string): string {
 }
 
 export function createServing(food: Food, { grams, portion } = getDefaultAmount(food)): FoodServing {
-  return { foodItemId: food.id, name: food.name, grams, portion, ...computeNutrients(food, grams), isEstimate: false };
+  const { id, name, isEstimate = false } = food;
+  return { foodItemId: id, name, grams, portion, ...computeNutrients(food, grams), isEstimate };
 }
 
 function pickServing(item: FoodServing): FoodServing {
@@ -113,7 +114,7 @@ export function changeAmount<Item extends EditableItem>(item: Item, amount: Serv
 /** Returns `food` in the amount of `item`: the same count of a measure that both have, or else the same weight. */
 export function swapFood({ grams, portion }: DraftItem, food: Food): DraftItem {
   if (grams === null) return createDraftItem(food);
-  const sharedPortion = food.portions.find(({ label }) => label === portion?.label);
+  const sharedPortion = findPortion(food, portion?.label);
   return portion && sharedPortion
     ? createDraftItem(food, { grams: (grams / portion.grams) * sharedPortion.grams, portion: sharedPortion })
     : createDraftItem(food, { grams, portion: null });

@@ -37,13 +37,15 @@ interface Destination {
   meal?: Meal;
 }
 
-/** Moves entries to another day or meal. Each keeps its time of day. */
-export function moveEntries(entries: readonly FoodEntry[], { date, meal }: Destination): FoodEntryChange[] {
-  return entries.map((entry) => {
-    const offsetMs = countDaysBetween(entry.localDate, date) * DAY_MS;
-    const loggedAt = new Date(Date.parse(entry.loggedAt) + offsetMs).toISOString();
-    return { entity: 'food-entries', record: { ...entry, meal: meal ?? entry.meal, localDate: date, loggedAt } };
-  });
+/** Moves `entry` to another day or meal. It keeps its time of day. */
+export function moveEntry(entry: FoodEntry, { date, meal }: Destination): FoodEntry {
+  const offsetMs = countDaysBetween(entry.localDate, date) * DAY_MS;
+  const loggedAt = new Date(Date.parse(entry.loggedAt) + offsetMs).toISOString();
+  return { ...entry, meal: meal ?? entry.meal, localDate: date, loggedAt };
+}
+
+export function moveEntries(entries: readonly FoodEntry[], destination: Destination): FoodEntryChange[] {
+  return entries.map((entry) => ({ entity: 'food-entries', record: moveEntry(entry, destination) }));
 }
 
 export function copyEntries(

@@ -31,7 +31,7 @@ export interface FoodItemInput {
 
 export type FoodItemErrors = Partial<Record<keyof FoodItemInput, string>>;
 
-type FoodItemFields = RecordFields<FoodItem>;
+type FoodItemFields = Omit<RecordFields<FoodItem>, 'allergens'>;
 
 export const EMPTY_FOOD_ITEM_INPUT: FoodItemInput = {
   name: '',

@@ -12,7 +12,7 @@ interface MemberFoodRecords {
 }
 
 export function convertFoodItemToFood(foodItem: UnsavedRecord<FoodItem>): Food {
-  return { ...foodItem, allergens: null, diet: null };
+  return { ...foodItem, diet: null };
 }
 
 /** Lists everything of the member's own that search and the parser can find. */

@@ -1,12 +1,13 @@
 import { roundToDecimals, roundToStep } from '../../math/rounding';
 import type { DraftItem } from '../../records/schemas/food';
 import type { Portion } from '../food';
+import { GRAMS_PER_OUNCE } from '../matching/measures';
 import type { ServingAmount } from './draftItems';
 
 /** A household measure, or null for grams. */
 export type ServingUnit = Portion | null;
 
-const OUNCE: Portion = { label: 'oz', grams: 28.349523125 };
+const OUNCE: Portion = { label: 'oz', grams: GRAMS_PER_OUNCE };
 /** The stepper increments of the units that measure instead of counting pieces. */
 const MEASURING_STEPS = new Map([
   ['g', 10],

@@ -2,7 +2,7 @@ import { groupItems, sortItems } from '../../collections/lists';
 import { countDaysBetween, type LocalDate } from '../../dates/localDate';
 import type { DraftItem, FoodEntry, FoodServing } from '../../records/schemas/food';
 import type { Profile } from '../../records/schemas/profile';
-import type { Food } from '../food';
+import { findPortion, type Food } from '../food';
 import type { Meal } from '../foodOptions';
 import type { FoodIndex } from '../matching/foodIndex';
 import { matchFood } from '../matching/matchFood';
@@ -83,7 +83,7 @@ export function repeatServing(serving: FoodServing, foodsById: ReadonlyMap<strin
   const food = foodItemId === null ? undefined : foodsById.get(foodItemId);
   if (!food || grams === null) return convertServingToDraftItem(serving);
   // An edit can change the weight of a measure, such as a recipe's serving, and the count is what repeats.
-  const currentPortion = food.portions.find(({ label }) => label === portion?.label) ?? portion;
+  const currentPortion = findPortion(food, portion?.label) ?? portion;
   const weightRatio = portion && currentPortion ? currentPortion.grams / portion.grams : 1;
   return createDraftItem(food, { grams: grams * weightRatio, portion: currentPortion });
 }

@@ -23,6 +23,9 @@ import {
 
 export const portionSchema = z.object({ label: nameSchema, grams: z.number().positive().max(50_000) });
 
+/** Null when unknown. */
+export const allergensSchema = defaultToNull(z.array(z.enum(ALLERGENS)).max(ALLERGENS.length));
+
 /** A food that the member created or corrected. */
 export const foodItemSchema = baseRecordSchema.extend({
   source: z.enum(['barcode', 'custom']),
@@ -34,6 +37,8 @@ export const foodItemSchema = baseRecordSchema.extend({
   carbPer100g: createNumberSchema(MACRO_PER_100G_RANGE),
   fatPer100g: createNumberSchema(MACRO_PER_100G_RANGE),
   portions: z.array(portionSchema).max(20).default([]),
+  /** Those of the imported product that this food corrects. */
+  allergens: allergensSchema,
 });
 export type FoodItem = z.infer<typeof foodItemSchema>;
 

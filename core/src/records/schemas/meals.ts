@@ -10,7 +10,7 @@ import {
   RECIPE_SERVINGS_RANGE,
 } from '../../meals/mealOptions';
 import { MEALS } from '../../nutrition/foodOptions';
-import { ALLERGENS, DIETS } from '../../profile/profileOptions';
+import { DIETS } from '../../profile/profileOptions';
 import {
   baseRecordSchema,
   catalogIdSchema,
@@ -21,14 +21,14 @@ import {
   nameSchema,
   webUrlSchema,
 } from './fields';
-import { foodServingSchema } from './food';
+import { allergensSchema, foodServingSchema } from './food';
 
 /** An amount of a food with its own name, nutrients and labels, so that it is usable without the food table. */
 export const ingredientSchema = foodServingSchema.extend({
   name: nameSchema.default('Ingredient'),
   /** Null for an ingredient that matches no food. */
   kcal: defaultToNull(foodServingSchema.shape.kcal),
-  allergens: defaultToNull(z.array(z.enum(ALLERGENS)).max(ALLERGENS.length)),
+  allergens: allergensSchema,
   diet: defaultToNull(z.enum(DIETS)),
   /** The imported or pasted line, which may hold preparation notes. */
   text: defaultToNull(createTextSchema(MAX_INGREDIENT_TEXT_LENGTH)),

@@ -25,6 +25,8 @@ interface CustomFoodFormProps extends PropsWithChildren {
   initialInput: FoodItemInput;
   /** The record to replace; null creates one. */
   foodItem: FoodItem | null;
+  /** Stored with the food; the form has no field for them. */
+  allergens: FoodItem['allergens'];
   onSaved: (food: Food) => void;
 }
 
@@ -32,6 +34,7 @@ export function CustomFoodForm({
   title,
   initialInput,
   foodItem,
+  allergens,
   onSaved,
   children,
 }: CustomFoodFormProps): ReactElement {
@@ -47,7 +50,7 @@ export function CustomFoodForm({
   async function saveFood(): Promise<void> {
     setShowsErrors(true);
     if (!fields) return;
-    const record = { ...fields, id };
+    const record = { ...fields, id, allergens };
     await saveAndClose({ entity: 'food-items', record }, undefined, () => onSaved(convertFoodItemToFood(record)));
   }
 

@@ -22,6 +22,7 @@ export function EditFoodScreen(): ReactElement {
       title={TITLE}
       initialInput={createFoodItemInput(foodItem)}
       foodItem={foodItem}
+      allergens={foodItem.allergens}
       onSaved={closeScreen}
     >
       <Notice icon={Info} message="Changes apply from now on. What you’ve already logged stays as it is." />

@@ -28,6 +28,7 @@ export function NewFoodScreen(): ReactElement {
         title="Correct this food"
         initialInput={createFoodItemInput(foodToCorrect)}
         foodItem={foodItem}
+        allergens={foodToCorrect.allergens}
         onSaved={reviewFood}
       >
         <Notice icon={ScanBarcode} message="Your version is used whenever you scan this barcode." />
@@ -39,6 +40,7 @@ export function NewFoodScreen(): ReactElement {
       title="New food"
       initialInput={{ ...EMPTY_FOOD_ITEM_INPUT, name: createItemName(name), barcode }}
       foodItem={null}
+      allergens={null}
       onSaved={meal || reviewId ? reviewFood : closeScreen}
     >
       {barcode !== '' && (

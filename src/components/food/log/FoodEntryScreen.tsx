@@ -4,6 +4,7 @@ import {
   findItemProblem,
   listServings,
 } from '@core/nutrition/diary/draftItems';
+import { moveEntry } from '@core/nutrition/diary/foodEntries';
 import type { FoodEntry } from '@core/records/schemas/food';
 import { useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
@@ -40,7 +41,7 @@ function EntryEditor({ entry }: { entry: FoodEntry }): ReactElement {
   const [isCopying, setIsCopying] = useState(false);
   const { saveAndClose, discardSheet } = useSaveAndClose(Object.keys(edits).length > 0);
   const { item = convertServingToDraftItem(entry, food), meal = entry.meal, localDate = entry.localDate } = edits;
-  const record = { ...entry, ...listServings([item])[0], meal, localDate };
+  const record = { ...moveEntry(entry, { date: localDate, meal }), ...listServings([item])[0] };
   const isValid = findItemProblem(item) === null;
 
   const deleteButton = (

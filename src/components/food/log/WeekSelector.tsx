@@ -5,7 +5,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
@@ -17,7 +17,7 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { useToday } from '@/hooks/useNow';
 import { useRecordsBetween } from '@/hooks/useRecords';
 import { playSelectionHaptic } from '@/lib/haptics';
-import { TOUCH_TARGET } from '@/theme/tokens';
+import { GUTTER, TOUCH_TARGET } from '@/theme/tokens';
 
 import { DayButton } from './DayButton';
 
@@ -32,6 +32,9 @@ export function WeekSelector({ date, plannedKcalByDate, onChange }: WeekSelector
   const { DateTimePicker } = useAdapters();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { width } = useWindowDimensions();
+  // On a narrow phone, the days extend into the gutters to keep their touch targets.
+  const overhang = Math.max(0, (7 * TOUCH_TARGET - width) / 2 + GUTTER);
   const weekStart = getWeekStart(date);
   const weekEnd = addDays(weekStart, 6);
   const entries = useRecordsBetween('food-entries', weekStart, weekEnd);
@@ -48,7 +51,7 @@ export function WeekSelector({ date, plannedKcalByDate, onChange }: WeekSelector
   }
 
   return (
-    <View>
+    <View style={{ marginHorizontal: -overhang }}>
       <Row gap={0} role="radiogroup" aria-label="Day">
         {listDates(weekStart, weekEnd).map((day) => (
           <DayButton
@@ -61,7 +64,7 @@ export function WeekSelector({ date, plannedKcalByDate, onChange }: WeekSelector
           />
         ))}
       </Row>
-      <Row gap={0} style={styles.navigation}>
+      <Row gap={0} style={[styles.navigation, { marginHorizontal: overhang }]}>
         <Touchable aria-label="Choose a day" onPress={() => setIsPickerOpen(true)} style={styles.range}>
           <Icon icon={Calendar} color="textTertiary" size={16} />
           <Text variant="label" color="textSecondary" numberOfLines={1} fill>

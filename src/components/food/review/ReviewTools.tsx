@@ -9,20 +9,15 @@ import { Chip } from '@/components/ui/controls/Chip';
 import { DateChip } from '@/components/ui/controls/DateTimeChips';
 import { Row } from '@/components/ui/layout/Flex';
 import { useFoodReviews } from '@/hooks/food/useFoodDrafts';
+import { useItemWarnings } from '@/hooks/food/useItemWarnings';
 import { openCoach } from '@/lib/coach/openCoach';
 import { describeFoods } from '@/lib/food/describeLog';
 import type { FoodReview } from '@/lib/food/foodReview';
 
-function askCoach({ meal, items }: FoodReview): void {
-  const lines = items.map(
-    (item) => `${item.name}: ${[formatServing(item), formatTotals(item)].filter(Boolean).join(', ')}`,
-  );
-  openCoach({ screen: 'review', title: `${MEAL_LABELS[meal]} · ${describeFoods(items)}`, details: lines.join('\n') });
-}
-
 /** The controls that apply to the whole meal. */
 export function ReviewTools({ review }: { review: FoodReview }): ReactElement {
   const { updateReview } = useFoodReviews();
+  const listWarnings = useItemWarnings();
   // Switching off doubles only the items that were halved, not those added since.
   const [halvedIds, setHalvedIds] = useState<string[] | null>(null);
 
@@ -35,11 +30,20 @@ export function ReviewTools({ review }: { review: FoodReview }): ReactElement {
     setHalvedIds(halvedIds ? null : itemIds);
   }
 
+  function askCoach(): void {
+    const lines = review.items.map((item) => {
+      const facts = [formatServing(item), formatTotals(item), ...listWarnings([item]).conflicts];
+      return `${item.name}: ${facts.filter(Boolean).join(', ')}`;
+    });
+    const title = `${MEAL_LABELS[review.meal]} · ${describeFoods(review.items)}`;
+    openCoach({ screen: 'review', title, details: lines.join('\n') });
+  }
+
   return (
     <Row gap={6} wrap>
       <DateChip label="Day" value={review.date} onChange={(date) => updateReview(review.id, () => ({ date }))} />
       <Chip label="Half" isSelected={halvedIds !== null} onPress={toggleHalf} />
-      <Chip icon={MessageCircle} label="Ask your coach" onPress={() => askCoach(review)} />
+      <Chip icon={MessageCircle} label="Ask your coach" onPress={askCoach} />
     </Row>
   );
 }

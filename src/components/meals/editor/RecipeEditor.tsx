@@ -1,8 +1,7 @@
 import { toggleItem } from '@core/collections/lists';
-import { computeServingTotals, countOmittedIngredients, type RecipeContent } from '@core/meals/recipes/recipeServing';
+import { computeServingTotals, type RecipeContent } from '@core/meals/recipes/recipeServing';
 import type { RecordFields } from '@core/records/entities';
 import type { Recipe } from '@core/records/schemas/meals';
-import { formatCount } from '@core/units/formatNumber';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
@@ -23,6 +22,7 @@ import { ScreenScroll } from '@/components/ui/layout/ScreenScroll';
 import { Section } from '@/components/ui/layout/Section';
 import { Text } from '@/components/ui/Text';
 import { useSaveAndClose } from '@/hooks/food/useSaveAndClose';
+import { describeOmittedIngredients } from '@/lib/meals/describeMeals';
 import { appendIngredients, readRecipeForm, type RecipeForm } from '@/lib/meals/recipeForm';
 import { closeScreen } from '@/lib/navigation';
 
@@ -54,16 +54,16 @@ function SourceText({ text }: { text: string | null | undefined }): ReactElement
 }
 
 function EditorTotals({ fields, hasServings }: { fields: RecordFields<Recipe>; hasServings: boolean }): ReactElement {
-  const omittedCount = countOmittedIngredients(fields);
+  const omissionNote = describeOmittedIngredients([fields]);
   return (
     <Column>
       <Row wrap gap={0} justify="space-between">
         <Text variant="overline" color="textTertiary">
           {hasServings || fields.statedNutrients ? 'One serving' : 'Whole recipe'}
         </Text>
-        {omittedCount > 0 && (
+        {omissionNote !== null && (
           <Text variant="badge" color="warning">
-            {formatCount(omittedCount, 'ingredient')} not counted
+            {omissionNote}
           </Text>
         )}
       </Row>

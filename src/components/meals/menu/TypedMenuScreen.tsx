@@ -1,4 +1,5 @@
 import type { LocalDate } from '@core/dates/localDate';
+import { createTypedDish, listDishNames, MAX_TYPED_DISH_COUNT } from '@core/meals/typedMenu';
 import type { DraftItem } from '@core/records/schemas/food';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,13 +10,13 @@ import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/ui/layout/ScreenScroll';
+import { useCommonFoodIndex } from '@/hooks/food/useFoodIndex';
 import { useMealParser } from '@/hooks/food/useMealParser';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDraft } from '@/hooks/useDraft';
 import { useApi } from '@/hooks/useMember';
 import { readData } from '@/lib/api/apiClient';
 import { getDeviceLocale } from '@/lib/locale';
-import { showToast } from '@/lib/toasts';
 
 interface TypedMenuScreenProps {
   date: LocalDate;
@@ -27,17 +28,23 @@ interface TypedMenuScreenProps {
 export function TypedMenuScreen({ date, onResult, onClose }: TypedMenuScreenProps): ReactElement {
   const api = useApi();
   const parseMeal = useMealParser();
+  const { index } = useCommonFoodIndex();
   const [draftText, setDraftText] = useDraft<string>('menu-scan/text');
   const text = draftText ?? '';
+  const dishNames = listDishNames(text);
+  const hasTooManyDishes = dishNames.length > MAX_TYPED_DISH_COUNT;
+
+  async function draftDish(name: string): Promise<DraftItem> {
+    const parsedItems = parseMeal(name).items;
+    if (parsedItems.every((item) => item.kcal !== null)) return createTypedDish(index, name, parsedItems);
+    const body = { text: name, localDate: date, locale: getDeviceLocale() };
+    const { items } = await readData(api.POST('/coach/draft-food', { body }));
+    return createTypedDish(index, name, items);
+  }
 
   const comparison = useAsyncAction(async () => {
-    const parsedItems = parseMeal(text).items;
-    const body = { text, localDate: date, locale: getDeviceLocale() };
-    const needsServer = parsedItems.some((item) => item.kcal === null);
-    const items = needsServer ? (await readData(api.POST('/coach/draft-food', { body }))).items : parsedItems;
-    if (items.length === 0) return showToast({ message: 'Type the name of at least one dish.' });
+    onResult(await Promise.all(dishNames.map(draftDish)));
     setDraftText(null);
-    onResult(items.map((item) => ({ ...item, isEstimate: true })));
   });
 
   return (
@@ -46,7 +53,7 @@ export function TypedMenuScreen({ date, onResult, onClose }: TypedMenuScreenProp
       footer={
         <Button
           label="See what fits"
-          disabled={text.trim() === ''}
+          disabled={dishNames.length === 0 || hasTooManyDishes}
           isLoading={comparison.isPending}
           onPress={comparison.run}
         />
@@ -60,6 +67,7 @@ export function TypedMenuScreen({ date, onResult, onClose }: TypedMenuScreenProp
           placeholder={'Chicken tikka masala\nPad thai\nCaesar salad'}
           hint="Just the ones you’re choosing between."
           value={text}
+          error={hasTooManyDishes ? `Compare up to ${MAX_TYPED_DISH_COUNT} dishes at a time.` : null}
           style={styles.field}
           onChangeText={setDraftText}
         />
