@@ -23,7 +23,7 @@ async function* generateJson(tables: ExportTable[]): AsyncIterable<string> {
   yield '\n}\n';
 }
 
-async function* generateCsv({ columns, readBatches }: ExportTable): AsyncIterable<string> {
+async function* generateCsv({ columns, readBatches }: ExportTable): AsyncGenerator<string, void> {
   // The byte order mark makes spreadsheets read the file as UTF-8.
   yield stringify([columns], { bom: true });
   for await (const rows of readBatches()) yield stringify(rows, { ...CSV_OPTIONS, columns });
@@ -39,16 +39,18 @@ export async function writeZipExport(
   destination: Writable,
 ): Promise<void> {
   const archive = new ZipArchive();
-
-  async function addEntries(): Promise<void> {
-    for (const table of tables) {
-      const csvStream = Readable.from(generateCsv(table)).on('error', (error) => archive.destroy(error));
-      archive.append(csvStream, { name: `${table.name}.csv` });
-      await once(archive, 'entry');
+  const transfer = pipeline(archive, destination);
+  for (const table of tables) {
+    const csvChunks = generateCsv(table);
+    const csvStream = Readable.from(csvChunks).on('error', (error) => archive.destroy(error));
+    archive.append(csvStream, { name: `${table.name}.csv` });
+    try {
+      await Promise.race([once(archive, 'entry'), transfer]);
+    } finally {
+      // After an aborted download, the reader must stop before its connection returns to the pool.
+      await csvChunks.return();
     }
-    archive.directory(photoDirectory, 'photos');
-    await archive.finalize();
   }
-
-  await Promise.all([pipeline(archive, destination), addEntries()]);
+  archive.directory(photoDirectory, 'photos');
+  await Promise.all([archive.finalize(), transfer]);
 }
