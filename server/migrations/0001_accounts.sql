@@ -28,6 +28,13 @@ CREATE TABLE session_tokens (
 CREATE INDEX ON session_tokens (session_id);
 CREATE INDEX ON session_tokens (user_id);
 
+-- What remains of a purged session, so that a later account deletion still revokes its token.
+CREATE TABLE expired_tokens (
+  token_hash bytea PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE
+);
+CREATE INDEX ON expired_tokens (user_id);
+
 -- Token hashes of deleted accounts. They hold no user data and let a phone learn of the deletion.
 CREATE TABLE revoked_tokens (
   token_hash bytea PRIMARY KEY

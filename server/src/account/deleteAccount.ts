@@ -9,7 +9,8 @@ export function deleteAccount(pool: Pool, userId: string): Promise<void> {
     await client.query('SELECT 1 FROM users WHERE id = $1 FOR UPDATE', [userId]);
     await client.query(
       `INSERT INTO revoked_tokens (token_hash)
-       SELECT unnest(ARRAY[access_token_hash, refresh_token_hash]) FROM session_tokens WHERE user_id = $1`,
+       SELECT unnest(ARRAY[access_token_hash, refresh_token_hash]) FROM session_tokens WHERE user_id = $1
+       UNION ALL SELECT token_hash FROM expired_tokens WHERE user_id = $1`,
       [userId],
     );
     await client.query('INSERT INTO media_deletion_jobs (directory_name) VALUES ($1) ON CONFLICT DO NOTHING', [userId]);

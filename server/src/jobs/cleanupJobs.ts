@@ -12,7 +12,11 @@ async function purgeExpiredRows({ pool, getNow }: Services): Promise<void> {
   const now = getNow();
   // An expired code is kept for a day, so that its use is reported as expired and not as wrong.
   await pool.query(`DELETE FROM sign_in_codes WHERE expires_at < $1::timestamptz - interval '1 day'`, [now]);
-  await pool.query('DELETE FROM session_tokens WHERE refresh_expires_at < $1', [now]);
+  await pool.query(
+    `WITH purged AS (DELETE FROM session_tokens WHERE refresh_expires_at < $1 RETURNING refresh_token_hash, user_id)
+     INSERT INTO expired_tokens (token_hash, user_id) SELECT refresh_token_hash, user_id FROM purged`,
+    [now],
+  );
   await pool.query('DELETE FROM rate_limits WHERE expire < $1', [now.getTime()]);
 }
 

@@ -29,7 +29,7 @@ const TABLES_WITHOUT_MEMBER_DATA = [
   'media_deletion_jobs',
 ];
 /** These hold credentials and sync positions, which are deleted with the account and not exported. */
-const UNEXPORTED_TABLES = ['session_tokens', 'sign_in_codes', 'sync_cursors'];
+const UNEXPORTED_TABLES = ['session_tokens', 'expired_tokens', 'sign_in_codes', 'sync_cursors'];
 
 type Member = Awaited<ReturnType<typeof server.signIn>>;
 
@@ -124,6 +124,13 @@ describe('deletion', () => {
       status: 410,
       code: 'account_deleted',
     });
+  });
+
+  test('a refresh token that was purged before the deletion gets 410', async () => {
+    const { email, refreshToken } = await server.signIn();
+    await runCleanupJobs({ ...server.services, getNow: () => new Date(Date.now() + 91 * DAY_MS) });
+    await (await server.signIn(email)).request.delete('/account');
+    expect((await server.request.post('/auth/refresh').send({ refreshToken })).status).toBe(410);
   });
 
   test('a failed media removal is retried by the next run', async () => {
