@@ -39,6 +39,21 @@ describe('sessions', () => {
     expect(await renewedMember.pullRecords('metrics')).toHaveLength(5);
   });
 
+  test('a write from a screen that was open before a new sign-in is synced', async () => {
+    const { recordStore } = phone.getMember();
+    await phone.getAccountManager().signIn((await server.createMember({ email: member.email })).credentials);
+    await recordStore.saveChanges([{ entity: 'metrics', record: createRecord('metrics') }]);
+    await phone.syncNow();
+    expect(await member.pullRecords('metrics')).toHaveLength(1);
+  });
+
+  test("signing in to a recreated account removes the deleted account's data", async () => {
+    await phone.saveMetrics(...createMetrics(1));
+    await phone.getMember().session.api.DELETE('/account');
+    await phone.getAccountManager().signIn((await server.createMember({ email: member.email })).credentials);
+    expect([...phone.storage.values.keys()].filter((key) => key.includes(member.id))).toEqual([]);
+  });
+
   test('five parallel 401s cause one refresh', async () => {
     await server.configureServices({ clockOffsetMs: 2 * HOUR_MS });
     await Promise.all(Array.from({ length: 5 }, () => phone.getMember().session.api.GET('/goals')));
@@ -95,6 +110,24 @@ describe('writes', () => {
     await phone.syncNow();
     await phone.getMember().recordStore.discardWrite(phone.listQueuedWrites()[0] as QueuedWrite);
     expect(phone.listMetrics()).toMatchObject([{ value: 80 }]);
+  });
+
+  test('deleting a rejected record empties the queue', async () => {
+    const invalidMetric = { ...createRecord('metrics'), value: 9000 };
+    await phone.saveMetrics(invalidMetric);
+    await phone.syncNow();
+    await phone.deleteMetric(invalidMetric);
+    await phone.syncNow();
+    expect(phone.listQueuedWrites()).toEqual([]);
+  });
+
+  test('a response that a suspended app reads an hour late does not set its clock back', async () => {
+    phone.device.transport = (request) =>
+      sendWithFetch(request).finally(() => {
+        phone.device.clockOffsetMs = HOUR_MS;
+      });
+    await phone.syncNow();
+    expect((phone.getMember().getServerNow().getTime() - Date.now()) / HOUR_MS).toBeCloseTo(1);
   });
 
   test('a phone whose clock is a day ahead corrects it and retries by itself', async () => {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { type Database, runInTransaction } from '../db/pool';
 import type { Services } from '../services';
+import { applyDeletion } from './applyDeletion';
 import { findUnknownReferences } from './references';
 import type { UncheckedWrite, WriteResult } from './schemas';
 import { upsertRecords } from './upsertRecords';
@@ -61,8 +62,7 @@ async function applyValidWrites(
   });
 }
 
-/** Applies a batch by last write wins, and returns one result for each write, in order. */
-export async function applyWrites(
+async function applyBatch(
   services: Services,
   userId: string,
   writes: readonly UncheckedWrite[],
@@ -77,4 +77,20 @@ export async function applyWrites(
     const id = identifiedRecordSchema.safeParse(writes[index]?.record).data?.id ?? null;
     return { id, status: 'rejected', error: validation };
   });
+}
+
+/** Applies a batch by last write wins, and returns one result for each write, in order. */
+export async function applyWrites(
+  services: Services,
+  userId: string,
+  writes: readonly UncheckedWrite[],
+): Promise<WriteResult[]> {
+  const results = await applyBatch(services, userId, writes);
+  for (const [index, write] of writes.entries()) {
+    const errorCode = results[index]?.error?.code;
+    if (errorCode !== 'invalid_record' && errorCode !== 'unknown_reference') continue;
+    const deletionResult = await applyDeletion(services, userId, write);
+    if (deletionResult) results[index] = deletionResult;
+  }
+  return results;
 }

@@ -142,3 +142,25 @@ test('a page holds 1,000 records and reports more', async () => {
     hasMore: true,
   });
 });
+
+test('deleting an invalid edit deletes the stored version', async () => {
+  const member = await server.signIn();
+  await member.pushRecords('metrics', earlierWeight);
+  await member.pushRecords('metrics', { ...laterWeight, value: 9000, deletedAt: laterWeight.updatedAt });
+  expect((await member.request.get('/metrics')).body.records).toMatchObject([
+    { value: 80, deletedAt: '2026-01-01T09:00:00.000Z' },
+  ]);
+});
+
+test('deleting an invalid edit loses to a later edit', async () => {
+  const member = await server.signIn();
+  await member.pushRecords('metrics', laterWeight);
+  await member.pushRecords('metrics', { ...earlierWeight, value: 9000, deletedAt: earlierWeight.updatedAt });
+  expect(await member.pullRecords('metrics')).toEqual([laterWeight]);
+});
+
+test('deleting a record whose parent was never stored is stale', async () => {
+  const member = await server.signIn();
+  const doseLog = createRecord('dose-logs', { intakeId: randomUUID(), deletedAt: '2026-01-01T09:00:00.000Z' });
+  expect(getStatuses(await member.pushRecords('dose-logs', doseLog))).toEqual(['stale']);
+});

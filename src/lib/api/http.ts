@@ -23,18 +23,24 @@ export interface HttpResult {
 /** Sends one request. It rejects only when no complete response arrives. */
 export type HttpTransport = (request: HttpRequest) => Promise<HttpResult>;
 
-export async function sendWithFetch({ url, ...options }: HttpRequest): Promise<HttpResult> {
+async function fetchResult({ url, ...options }: HttpRequest, signal: AbortSignal): Promise<HttpResult> {
+  const response = await fetch(url, { ...options, signal });
+  return { status: response.status, body: await response.text() };
+}
+
+export function sendWithFetch(request: HttpRequest): Promise<HttpResult> {
+  const timeoutMs = MODEL_ROUTE_PATTERN.test(request.url) ? MODEL_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
   const controller = new AbortController();
-  const timer = setTimeout(
-    () => controller.abort(),
-    MODEL_ROUTE_PATTERN.test(url) ? MODEL_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
-  );
-  try {
-    const response = await fetch(url, { ...options, signal: controller.signal });
-    return { status: response.status, body: await response.text() };
-  } finally {
-    clearTimeout(timer);
-  }
+  return new Promise((resolve, reject) => {
+    // The timer itself rejects: on Android, expo/fetch never settles `text()` for a body that breaks off or is aborted.
+    const timer = setTimeout(() => {
+      reject(new Error(`No complete response within ${timeoutMs} ms`));
+      controller.abort();
+    }, timeoutMs);
+    void fetchResult(request, controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 /** A proxy or a captive portal answers with a body that is not a problem document. */

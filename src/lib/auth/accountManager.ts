@@ -49,7 +49,11 @@ export function createAccountManager(dependencies: AccountDependencies): Account
   }
 
   async function signIn(credentials: Credentials): Promise<void> {
-    state.getState().member?.session.close();
+    const { member } = state.getState();
+    // The open member is kept: a second record store on the same storage would miss the first one's writes.
+    if (member?.user.id === credentials.user.id) return member.session.renewCredentials(credentials);
+    // The address has a new id when its account was deleted and created again.
+    if (member) await removeMember(member);
     await tokenStore.saveCredentials(credentials);
     await activateMember(credentials);
   }

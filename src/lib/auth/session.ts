@@ -20,6 +20,8 @@ export interface Session {
   sendAuthorized: (sendRequest: (headers: HttpHeaders) => Promise<HttpResult>) => Promise<HttpResult>;
   /** For a download, whose failure has no status to react to. Make an authorized request just before. */
   getAuthorizationHeaders: () => HttpHeaders;
+  /** Continues with the tokens of a new sign-in by the same member. */
+  renewCredentials: (credentials: Credentials) => Promise<void>;
   /** Stops a refresh in flight from writing to the token store. */
   close: () => void;
 }
@@ -87,6 +89,13 @@ export function createSession(dependencies: SessionDependencies, initialCredenti
     api: createApiClient(apiUrl, (request) =>
       sendAuthorized((headers) => transport({ ...request, headers: { ...request.headers, ...headers } })),
     ),
+    async renewCredentials(renewedCredentials) {
+      // A refresh of the old token that failed later would mark the session as expired again.
+      await Promise.allSettled([pendingRefresh]);
+      credentials = renewedCredentials;
+      await tokenStore.saveCredentials(credentials);
+      state.setState({ status: 'active' });
+    },
     close() {
       isClosed = true;
     },

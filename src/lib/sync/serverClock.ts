@@ -6,17 +6,20 @@ const TOLERANCE_MS = 2000;
 
 export interface ServerClock {
   getNow: () => Date;
-  correctClock: (serverTime: string) => Promise<void>;
+  /** `sentAt` is this clock's time at the start of the request whose response reported `serverTime`. */
+  correctClock: (serverTime: string, sentAt: Date) => Promise<void>;
 }
 
 export async function openServerClock(storage: JsonStorage, getDeviceNow: () => Date): Promise<ServerClock> {
   let offsetMs = (await storage.readValue<number>(OFFSET_KEY)) ?? 0;
+  const getNow = (): Date => new Date(getDeviceNow().getTime() + offsetMs);
   return {
-    getNow: () => new Date(getDeviceNow().getTime() + offsetMs),
-    async correctClock(serverTime) {
-      const measuredOffsetMs = Date.parse(serverTime) - getDeviceNow().getTime();
-      if (Math.abs(measuredOffsetMs - offsetMs) < TOLERANCE_MS) return;
-      offsetMs = measuredOffsetMs;
+    getNow,
+    async correctClock(serverTime, sentAt) {
+      const serverTimeMs = Date.parse(serverTime);
+      // A suspended app reads its response hours late, so any time during the request agrees with this clock.
+      if (serverTimeMs > sentAt.getTime() - TOLERANCE_MS && serverTimeMs < getNow().getTime() + TOLERANCE_MS) return;
+      offsetMs = serverTimeMs - getDeviceNow().getTime();
       await storage.writeValues([[OFFSET_KEY, offsetMs]]);
     },
   };

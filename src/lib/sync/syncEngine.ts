@@ -69,8 +69,9 @@ export async function createSyncEngine({ api, recordStore, storage, clock }: Syn
   async function pushWrites(): Promise<SyncResponse['cursors']> {
     const batch = selectBatch(listPendingWrites());
     const writes = batch.map(({ entity, record }) => ({ entity, record }));
+    const sentAt = clock.getNow();
     const { results, cursors, serverTime } = await readData(api.POST('/sync', { body: { writes } }));
-    await clock.correctClock(serverTime);
+    await clock.correctClock(serverTime, sentAt);
     if (batch.length > 0)
       await recordStore.applyWriteOutcomes(
         batch.map((write, index) => ({ write, error: results[index]?.error ?? null })),
