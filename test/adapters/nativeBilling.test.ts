@@ -3,7 +3,12 @@ import * as store from 'expo-iap';
 import { createNativeBilling } from '@/lib/adapters/native/nativeBilling';
 
 jest.mock('expo-iap', () => ({
-  ErrorCode: { UserCancelled: 'user-cancelled', DeferredPayment: 'deferred-payment', PurchaseError: 'purchase-error' },
+  ErrorCode: {
+    AlreadyOwned: 'already-owned',
+    UserCancelled: 'user-cancelled',
+    DeferredPayment: 'deferred-payment',
+    PurchaseError: 'purchase-error',
+  },
   initConnection: jest.fn(),
   fetchProducts: jest.fn(),
   getAvailablePurchases: jest.fn(),
@@ -90,6 +95,12 @@ test.each([
 ])('the store error %s is the outcome %s', async (code, expected) => {
   answerPurchaseRequest('purchaseErrorListener', { code });
   expect(await createNativeBilling().purchase(SKU)).toBe(expected);
+});
+
+test('buying a subscription that is already owned activates it', async () => {
+  mockedStore.getAvailablePurchases.mockResolvedValue([createPurchase()]);
+  answerPurchaseRequest('purchaseErrorListener', { code: 'already-owned' });
+  expect(await createNativeBilling().purchase(SKU)).toBe('active');
 });
 
 test('a network error rejects the purchase', async () => {

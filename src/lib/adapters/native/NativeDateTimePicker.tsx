@@ -1,5 +1,5 @@
-import SystemPicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
@@ -9,27 +9,32 @@ import { useTheme } from '@/theme/themeContext';
 
 import type { DateTimePickerProps } from '../dateTimePicker';
 
-/** Android shows its own dialog; on iOS the picker is a view, so it goes in a sheet. */
-export function NativeDateTimePicker({
-  title,
+/** Opens the dialog once. The library's component would reset the member's selection on each render of the parent. */
+function AndroidPickerDialog({
+  mode,
   value,
+  minimumDate,
+  maximumDate,
   onConfirm,
   onCancel,
-  ...pickerProps
-}: DateTimePickerProps): ReactElement {
+}: DateTimePickerProps): null {
+  const confirmValue = useEffectEvent(onConfirm);
+  const cancelSelection = useEffectEvent(onCancel);
+  const [options] = useState({ mode, value, minimumDate, maximumDate });
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange: (_event, date) => confirmValue(date),
+      onDismiss: () => cancelSelection(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(options.mode);
+  }, [options]);
+  return null;
+}
+
+function IosPickerSheet({ title, value, onConfirm, onCancel, ...pickerProps }: DateTimePickerProps): ReactElement {
   const { scheme } = useTheme();
   const [selectedValue, setSelectedValue] = useState(value);
-
-  if (Platform.OS === 'android') {
-    return (
-      <SystemPicker
-        {...pickerProps}
-        value={value}
-        onValueChange={(_event, date) => onConfirm(date)}
-        onDismiss={onCancel}
-      />
-    );
-  }
   return (
     <Sheet
       visible
@@ -48,4 +53,9 @@ export function NativeDateTimePicker({
       </Column>
     </Sheet>
   );
+}
+
+/** Android shows its own dialog; on iOS the picker is a view, so it goes in a sheet. */
+export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <AndroidPickerDialog {...props} /> : <IosPickerSheet {...props} />;
 }

@@ -72,6 +72,12 @@ async function getStatus(): Promise<SubscriptionStatus> {
   return statuses.includes('active') ? 'active' : (statuses[0] ?? 'none');
 }
 
+/** Google Play also answers `already-owned` for a purchase that is pending or suspended. */
+async function getOwnedOutcome(): Promise<PurchaseOutcome> {
+  const status = await getStatus();
+  return status === 'active' || status === 'pending' ? status : 'refused';
+}
+
 /** The store reports the result through its listeners, not through the promise of `requestPurchase`. */
 async function purchaseOffer(sku: string): Promise<PurchaseOutcome> {
   const offerToken = findBasePlan(
@@ -86,10 +92,12 @@ async function purchaseOffer(sku: string): Promise<PurchaseOutcome> {
     function handleError(error: { code?: unknown }): void {
       const outcome = OUTCOMES_BY_ERROR_CODE.get(error.code);
       if (outcome) resolve(outcome);
+      else if (error.code === ErrorCode.AlreadyOwned) resolve(getOwnedOutcome());
       else reject(error);
     }
     listeners.push(
-      purchaseUpdatedListener((purchase) => resolve(getPurchaseStatus(purchase))),
+      // For a subscription that is already owned, iOS repeats its transaction, which listeners skip by default.
+      purchaseUpdatedListener((purchase) => resolve(getPurchaseStatus(purchase)), { dedupeTransactionIOS: false }),
       purchaseErrorListener(handleError),
     );
     requestPurchase({ type: 'subs', request }).catch(handleError);

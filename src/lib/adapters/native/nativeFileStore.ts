@@ -5,6 +5,9 @@ import { Share } from 'react-native';
 
 import type { FileStore } from '../fileStore';
 
+/** The cache directories in which Expo's modules leave the member's photos, clips and imported files. */
+const MODULE_CACHE_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Audio', 'ExpoAudio'];
+
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
@@ -12,6 +15,14 @@ function deleteIfPresent(entry: File | Directory): void {
 export function createNativeFileStore(): FileStore {
   const savedDirectory = new Directory(Paths.document, 'captures');
   const downloadDirectory = new Directory(Paths.cache, 'downloads');
+  const moduleCacheDirectories = MODULE_CACHE_NAMES.map((name) => new Directory(Paths.cache, name));
+
+  /** An iOS app update moves the document directory, which invalidates the `uri` that a draft has stored. */
+  function locateFile(uri: string): File {
+    const savedFile = new File(savedDirectory, Paths.basename(uri));
+    return savedFile.exists ? savedFile : new File(uri);
+  }
+
   return {
     async saveFile({ uri, mediaType }) {
       savedDirectory.create({ idempotent: true });
@@ -20,10 +31,10 @@ export function createNativeFileStore(): FileStore {
       await source.copy(destination);
       return { uri: destination.uri, mediaType };
     },
-    deleteFile: async ({ uri }) => deleteIfPresent(new File(uri)),
-    deleteAllFiles: async () => [savedDirectory, downloadDirectory].forEach(deleteIfPresent),
+    deleteFile: async ({ uri }) => deleteIfPresent(locateFile(uri)),
+    deleteAllFiles: async () => [savedDirectory, downloadDirectory, ...moduleCacheDirectories].forEach(deleteIfPresent),
     uploadFile: ({ uri, mediaType }, { url, headers, fields, onProgress }) =>
-      new File(uri).upload(url, {
+      locateFile(uri).upload(url, {
         uploadType: UploadType.MULTIPART,
         // A background session waits for a connection indefinitely instead of failing.
         sessionType: 'foreground',
