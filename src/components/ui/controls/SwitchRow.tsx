@@ -21,7 +21,8 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
       subtitle={subtitle}
       control={
         <Switch
-          aria-label={title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.textTertiary, true: colors.nutrition }}

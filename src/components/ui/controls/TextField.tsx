@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { createThemedStyles, useTheme } from '@/theme/themeContext';
 import { RADII, TEXT_STYLES } from '@/theme/tokens';
 
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Icon } from '../Icon';
 import { Column } from '../layout/Flex';
 import { MAX_FONT_SCALE, Text } from '../Text';
@@ -27,6 +28,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message?: string | null }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text variant="caption" color="danger" role="alert">

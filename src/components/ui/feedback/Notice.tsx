@@ -10,6 +10,7 @@ import { Button } from '../controls/Button';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Flex';
 import { Text } from '../Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -30,6 +31,7 @@ export function Notice({
   role,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(role === 'alert' ? message : null);
   return (
     <Column gap={10} role={role} style={[styles.notice, { backgroundColor: applyOpacity(colors[color], 0.11) }]}>
       <Row gap={10}>

@@ -22,9 +22,12 @@ export function ProgressBar({ fraction, color = 'text', label }: ProgressBarProp
   }));
   return (
     <View
+      accessible={Boolean(label)}
       role="progressbar"
       aria-hidden={!label}
       aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: applyOpacity(colors[color], 0.18) }]}
     >

@@ -12,7 +12,12 @@ export function Skeleton({ height, width }: { height: number; width?: DimensionV
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: DURATIONS_MS.slow * 2 }), -1, true)), [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[styles.block, { height, width }, pulseStyle]} />
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.block, { height, width }, pulseStyle]}
+    />
   );
 }
 

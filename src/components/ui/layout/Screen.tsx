@@ -52,7 +52,7 @@ export function Screen({
           <ScreenInsetsContext value={{ footerHeight, contentInset: footer ? 0 : bottomInset }}>
             {children}
           </ScreenInsetsContext>
-          {isFocused && <ToastOutlet bottomInset={footer ? 0 : bottomInset} />}
+          {isFocused && <ToastOutlet bottomInset={footer ? 0 : bottomInset} avoidsKeyboard={!resizesForKeyboard} />}
         </View>
         {footer ? (
           <KeyboardStickyView enabled={!resizesForKeyboard && !isTab} offset={{ opened: bottomInset }}>

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { GUTTER, RADII } from '@/theme/tokens';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Flex';
 import { Text } from '../Text';
+import { Overlay } from './Overlay';
 import { ToastOutlet } from './ToastOutlet';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -33,7 +34,10 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         <ToastOutlet bottomInset={0} />
       </View>
-      <Animated.View style={[styles.panel, { paddingBottom: insets.bottom + GUTTER }, panelStyle]}>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: insets.bottom + GUTTER }, panelStyle]}
+      >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
@@ -62,17 +66,9 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
 export function Sheet({ visible, ...panelProps }: SheetPanelProps & { visible: boolean }): ReactElement | null {
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panelProps.title}
-      onRequestClose={panelProps.onClose}
-    >
-      <GestureHandlerRootView>
-        <SheetPanel {...panelProps} />
-      </GestureHandlerRootView>
-    </Modal>
+    <Overlay label={panelProps.title} onClose={panelProps.onClose}>
+      <SheetPanel {...panelProps} />
+    </Overlay>
   );
 }
 

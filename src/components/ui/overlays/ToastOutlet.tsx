@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useId } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
 
@@ -21,7 +22,13 @@ function useIsTopOutlet(): boolean {
   return useStore(outletStore, ({ outletIds }) => outletIds.at(-1) === outletId);
 }
 
-export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactElement | null {
+interface ToastOutletProps {
+  bottomInset: number;
+  /** Lifts the toast above the keyboard, in a parent that the keyboard does not shrink. */
+  avoidsKeyboard?: boolean;
+}
+
+export function ToastOutlet({ bottomInset, avoidsKeyboard = false }: ToastOutletProps): ReactElement | null {
   const styles = useStyles();
   const isTopOutlet = useIsTopOutlet();
   const toast = useStore(toastStore, (state) => state.toast);
@@ -34,31 +41,35 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactElem
   }
 
   return (
-    <Animated.View
-      key={message}
-      role="status"
-      entering={FadeInDown.duration(DURATIONS_MS.medium)}
-      style={[styles.toast, { bottom: bottomInset + 8 }]}
+    <KeyboardStickyView
+      enabled={avoidsKeyboard}
+      offset={{ opened: bottomInset }}
+      style={[styles.outlet, { bottom: bottomInset + 8 }]}
     >
-      <Text variant="label" color="textInverse" fill style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={runAction} style={styles.action}>
-          <Text variant="button" color="textInverse">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Animated.View>
+      <Animated.View
+        key={message}
+        role="status"
+        entering={FadeInDown.duration(DURATIONS_MS.medium)}
+        style={styles.toast}
+      >
+        <Text variant="label" color="textInverse" fill style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text variant="button" color="textInverse">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  outlet: { position: 'absolute', left: GUTTER, right: GUTTER },
   toast: {
-    position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADII.control,
