@@ -44,6 +44,20 @@ test('a different goal type drops the earlier goal weight', async () => {
   });
 });
 
+test.each([
+  ['should I double my dose to lose 5 kg?', 'health professional'],
+  ['I have chest pain, but I want to run a marathon', 'emergency number'],
+])('%j gets the fixed reply and no draft', async (text, expected) => {
+  expect(await requestDraft(text)).toMatchObject({ code: 'safety_topic', detail: expect.stringContaining(expected) });
+});
+
+test.each(['lose 5 kg while on Ozempic', 'increase protein to 180 g', 'cut it to two days', 'skip the cardio'])(
+  '%j is not a safety topic',
+  async (text) => {
+    expect((await requestDraft(text)).code).not.toBe('safety_topic');
+  },
+);
+
 test('text without a goal is 422', async () => {
   expect(await requestDraft('hello there')).toMatchObject({ status: 422, code: 'goal_not_found' });
 });

@@ -1,7 +1,9 @@
+import { SAFETY_REPLIES } from '@core/coach/safety/safetyReplies';
 import { createGoalIntent } from '@core/plan/goalIntent';
 import type { MemberFacts } from '@core/plan/memberFacts';
 import { router } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -12,6 +14,7 @@ import { Chip } from '@/components/ui/controls/Chip';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { TextField } from '@/components/ui/controls/TextField';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { Row } from '@/components/ui/layout/Flex';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Text } from '@/components/ui/Text';
@@ -24,6 +27,8 @@ import { GoalDraftCard } from './GoalDraftCard';
 import { GoalTypePicker } from './GoalTypePicker';
 
 const ERROR_MESSAGES = {
+  // The server can know the name of an intake that this phone has not pulled yet.
+  safety_topic: SAFETY_REPLIES.dose,
   goal_not_found: 'I couldn’t find a goal or a change in that. Try other words, or choose it yourself.',
   model_not_configured:
     'The coach can’t read sentences on this server. Choose your goal here and you get the same plan.',
@@ -78,14 +83,14 @@ function GoalChatFooter({ chat }: { chat: GoalChat }): ReactElement {
 export function GoalConversation({ member, header }: { member: MemberFacts; header: ReactElement }): ReactElement {
   const chat = useGoalChat(member);
   const scrollRef = useRef<ScrollView>(null);
-  const { intent, draft, send } = chat;
+  const { intent, draft, safetyReply, send } = chat;
   const examples = [
     `Lose ${member.units === 'metric' ? '5 kg' : '10 lb'}, lift 3× a week`,
     'Run a half marathon in 16 weeks',
   ];
 
   function revealStatus(): void {
-    if (draft && (send.isPending || send.error)) scrollRef.current?.scrollToEnd();
+    if (draft && (send.isPending || send.error || safetyReply)) scrollRef.current?.scrollToEnd();
   }
 
   return (
@@ -114,6 +119,7 @@ export function GoalConversation({ member, header }: { member: MemberFacts; head
         )}
         {send.isPending && <TypingIndicator />}
         <ErrorNotice error={send.error} messages={ERROR_MESSAGES} />
+        {safetyReply && <Notice role="alert" icon={Stethoscope} color="body" message={safetyReply} />}
         {!draft && <GoalTypePicker onSelect={(type) => chat.setIntent(createGoalIntent(type))} />}
       </ScrollView>
     </Screen>

@@ -1,8 +1,10 @@
+import { detectSafetyTopic } from '@core/coach/safety/detectSafetyTopic';
+import { SAFETY_REPLIES } from '@core/coach/safety/safetyReplies';
 import { draftGoal, type GoalDraft } from '@core/plan/draftGoal';
 import type { GoalIntent } from '@core/plan/goalIntent';
 import { GOAL_TYPE_LABELS } from '@core/plan/goalOptions';
 import type { MemberFacts } from '@core/plan/memberFacts';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { readData } from '@/lib/api/apiClient';
 
@@ -10,6 +12,7 @@ import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
 import { useDraft } from '../useDraft';
 import { useApi } from '../useMember';
 import { useToday } from '../useNow';
+import { useRecords } from '../useRecords';
 import { useApproveGoal } from './useApproveGoal';
 
 interface GoalConversation {
@@ -25,6 +28,8 @@ export interface GoalChat {
   sentMessages: string[];
   intent: GoalIntent | null;
   draft: GoalDraft | null;
+  /** The fixed reply to the last sentence, if it was an emergency or a dose question. It needs no connection. */
+  safetyReply: string | null;
   send: AsyncAction<[text: string]>;
   /** Applies an edit or a picked goal type on the phone, without the model. */
   setIntent: (intent: GoalIntent) => void;
@@ -35,6 +40,8 @@ export function useGoalChat(member: MemberFacts): GoalChat {
   const api = useApi();
   const today = useToday();
   const approveGoal = useApproveGoal();
+  const intakeNames = useRecords('intakes').map(({ name }) => name);
+  const [safetyReply, setSafetyReply] = useState<string | null>(null);
   const [inputText, setInputText] = useDraft<string>('goal-input');
   const [conversation, setConversation] = useDraft<GoalConversation>('goal-conversation');
   const sentMessages = conversation?.sentMessages ?? [];
@@ -53,6 +60,9 @@ export function useGoalChat(member: MemberFacts): GoalChat {
 
   const send = useAsyncAction(async (text: string) => {
     setInputText(text);
+    const safetyTopic = detectSafetyTopic(text, intakeNames);
+    setSafetyReply(safetyTopic && SAFETY_REPLIES[safetyTopic]);
+    if (safetyTopic) return;
     const result = await readData(
       api.POST('/coach/draft-goal', { body: { text, localDate: today, member, currentIntent: intent } }),
     );
@@ -75,10 +85,12 @@ export function useGoalChat(member: MemberFacts): GoalChat {
     sentMessages,
     intent,
     draft,
+    safetyReply,
     send,
     approveDraft,
     setIntent(nextIntent) {
       send.clearError();
+      setSafetyReply(null);
       updateConversation(nextIntent);
     },
   };

@@ -1,9 +1,12 @@
+import { detectSafetyTopic } from '@core/coach/safety/detectSafetyTopic';
+import { SAFETY_REPLIES } from '@core/coach/safety/safetyReplies';
 import { draftGoal } from '@core/plan/draftGoal';
 import { localDateSchema, noteSchema } from '@core/records/schemas/fields';
 import { z } from 'zod';
 
 import { Problem } from '../../http/problem';
 import { defineRoute, type Route } from '../../http/route';
+import { listRecords } from '../../sync/readRecords';
 import { callCoachModel } from '../model/callModel';
 import { mergeGoalIntent } from './mergeGoalIntent';
 import { goalDraftSchema, goalIntentSchema, memberFactsSchema } from './schemas';
@@ -21,6 +24,10 @@ export const goalRoutes: Route[] = [
     }),
     response: z.object({ intent: goalIntentSchema, draft: goalDraftSchema }),
     async handle({ body: { text, localDate, member, currentIntent = null }, userId, services }) {
+      const intakeNames = (await listRecords(services.pool, userId, 'intakes')).map(({ name }) => name);
+      const safetyTopic = detectSafetyTopic(text, intakeNames);
+      if (safetyTopic) throw new Problem(422, 'safety_topic', SAFETY_REPLIES[safetyTopic]);
+
       const currentDraft = currentIntent && draftGoal(member, currentIntent, localDate).goal;
       const extractedGoal = await callCoachModel(services, userId, (model) =>
         model.extractGoal({ text, today: localDate, currentDraft }),
