@@ -1,6 +1,16 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
-export default function NotFoundRoute(): ReactElement {
-  return <Redirect href="/" />;
+import { useAccountManager } from '@/hooks/useAccountManager';
+
+/** An unknown link leaves an open app where it was, and otherwise starts it normally. */
+export default function NotFoundRoute(): null {
+  const { state } = useAccountManager();
+  useFocusEffect(
+    useCallback(() => {
+      if (router.canGoBack()) router.back();
+      else router.replace(state.getState().member ? '/' : '/welcome');
+    }, [state]),
+  );
+  return null;
 }

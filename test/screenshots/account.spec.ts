@@ -38,6 +38,19 @@ test('first sync without a connection', async ({ app, page }) => {
   await captureScreen(page, 'onboarding-first-sync-offline');
 });
 
+test('first sync with an expired session', async ({ app, page }) => {
+  const credentials = {
+    accessToken: 'expired',
+    refreshToken: 'expired',
+    user: { id: 'member', email: 'a@example.com' },
+  };
+  await app.openSignedOut({ devSettings: { credentials: JSON.stringify(credentials) } });
+  await expect(app.getHeading('Sign in again')).toBeVisible();
+  await captureScreen(page, 'onboarding-first-sync-expired');
+  await app.tapButton('Go to sign-in');
+  await expect(app.getButton('Sign in')).toBeVisible();
+});
+
 test('settings', async ({ app, page }) => {
   await app.openAsMember(
     { goals: [createRecord('goals')], metrics: [createRecord('metrics')] },

@@ -1,3 +1,5 @@
+import { getLocalDate } from '@core/dates/localDate';
+
 import { createRecord, expect, test } from '../e2e/support/fixtures';
 import { captureScreen } from './captureScreen';
 
@@ -17,4 +19,19 @@ test('setting a goal', async ({ app, page }) => {
   await app.tapButton('Approve plan');
   await expect(app.getText('So far today')).toBeVisible();
   await captureScreen(page, 'home-first-day');
+});
+
+test('choosing an event date in a stacked sheet', async ({ app, page }) => {
+  await app.openAsMember({ metrics: [createRecord('metrics')] }, { path: '/goal' });
+  await app.tapButton(/^Build endurance/);
+  await app.tapButton('Edit the draft');
+  await page.getByRole('switch', { name: 'Train for an event' }).click();
+  await app.tapButton(/^Event date/);
+  await captureScreen(page, 'goal-event-date');
+});
+
+test('Home with food and no goal', async ({ app, page }) => {
+  await app.openAsMember({ 'food-entries': [createRecord('food-entries', { localDate: getLocalDate(new Date()) })] });
+  await expect(app.getText('kcal eaten')).toBeVisible();
+  await captureScreen(page, 'home-no-goal');
 });

@@ -4,12 +4,15 @@ import Pill from 'lucide-react-native/icons/pill';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 
+import { DayMacrosCard } from '@/components/food/DayMacrosCard';
 import { ListCard } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { Section } from '@/components/ui/layout/Section';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useToday } from '@/hooks/useNow';
+import { useRecordsBetween } from '@/hooks/useRecords';
 
-export function StartingPoints(): ReactElement {
+function SetupLinks(): ReactElement {
   const { healthStore } = useAdapters();
   return (
     <Section title="Or start anywhere">
@@ -37,5 +40,17 @@ export function StartingPoints(): ReactElement {
         />
       </ListCard>
     </Section>
+  );
+}
+
+/** What Home shows below the goal card until the member has a goal. */
+export function StartingPoints(): ReactElement {
+  const today = useToday();
+  const hasLoggedFood = useRecordsBetween('food-entries', today, today).length > 0;
+  return (
+    <>
+      {hasLoggedFood && <DayMacrosCard date={today} opensFoodLog />}
+      <SetupLinks />
+    </>
   );
 }

@@ -10,6 +10,7 @@ import { AccountManagerContext } from '@/hooks/useAccountManager';
 import { useAdapters } from '@/hooks/useAdapters';
 import type { Adapters } from '@/lib/adapters/adapters';
 import { type AccountManager, createAccountManager } from '@/lib/auth/accountManager';
+import { dismissToast } from '@/lib/toasts';
 import { createDeviceStorage } from '@/storage/jsonStorage';
 import { AppearanceProvider } from '@/theme/AppearanceProvider';
 import { FONT_SOURCES } from '@/theme/fonts';
@@ -20,6 +21,7 @@ function createAppAccountManager(adapters: Adapters): AccountManager {
     ...adapters,
     getDeviceNow: () => new Date(),
     async clearDeviceData() {
+      dismissToast();
       await Promise.all([
         adapters.push.cancelAll(),
         adapters.fileStore.deleteAllFiles(),

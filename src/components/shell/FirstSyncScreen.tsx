@@ -27,8 +27,18 @@ const PROGRESS_TEXT = {
 
 export function FirstSyncScreen(): ReactElement {
   const accountManager = useAccountManager();
-  const { syncEngine } = useMember();
+  const { syncEngine, session } = useMember();
   const { failure, isSyncing, pullProgress } = useStore(syncEngine.state);
+  const isSessionExpired = useStore(session.state, (state) => state.status === 'expired');
+
+  if (isSessionExpired) {
+    // No write can be queued before the first sync, so signing out loses nothing.
+    return (
+      <StatusPage title="Sign in again" message="Your sign-in has run out. Your logs are safe in your account.">
+        <Button label="Go to sign-in" onPress={accountManager.signOut} />
+      </StatusPage>
+    );
+  }
   return (
     <StatusPage {...(failure ? FAILURE_TEXTS[failure] : PROGRESS_TEXT)}>
       <ProgressBar fraction={pullProgress} color="nutrition" label="Setup progress" />

@@ -18,22 +18,26 @@ export function useDataExport(): AsyncAction<[format: ExportFormat]> {
   const { session, syncEngine } = useMember();
   const today = useToday();
 
+  function createSyncError(): ApiError {
+    if (session.state.getState().status === 'expired')
+      return new ApiError('unauthorized', 401, 'The session has expired');
+    const { failure } = syncEngine.state.getState();
+    const code = failure === 'network' ? NETWORK_ERROR_CODE : 'sync_failed';
+    return new ApiError(code, null, `Sync before the export had a ${failure} failure`);
+  }
+
   return useAsyncAction(async (format) => {
-    if (!(await syncEngine.syncNow())) {
-      const { failure } = syncEngine.state.getState();
-      throw new ApiError(
-        failure === 'network' ? NETWORK_ERROR_CODE : 'sync_failed',
-        null,
-        `Sync before the export had a ${failure} failure`,
-      );
-    }
+    if (!(await syncEngine.syncNow())) throw createSyncError();
     const { extension, mediaType } = FILE_TYPES[format];
-    const file = await fileStore.downloadFile({
+    const download = fileStore.downloadFile({
       url: `${apiUrl}/export?format=${format}`,
       // The sync above has just refreshed an expired token.
       headers: session.getAuthorizationHeaders(),
       fileName: `quotient-${today}.${extension}`,
       mediaType,
+    });
+    const file = await download.catch((error: unknown) => {
+      throw new ApiError('download_failed', null, `The export download failed: ${String(error)}`);
     });
     await fileStore.shareFile(file);
   });

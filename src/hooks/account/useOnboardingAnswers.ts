@@ -7,7 +7,13 @@ import { WEIGHT_UNITS } from '@core/units/conversions';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { type HeightAnswers, type IdentityAnswers, readBirthYear, readHeightCm } from '@/lib/account/profileAnswers';
+import {
+  DEFAULT_MORNING_TIME,
+  type HeightAnswers,
+  type IdentityAnswers,
+  readBirthYear,
+  readHeightCm,
+} from '@/lib/account/profileAnswers';
 import { readNumberInput } from '@/lib/numberInput';
 
 import { useDraft } from '../useDraft';
@@ -34,7 +40,7 @@ interface OnboardingAnswers {
 
 const DEFAULT_PREFERENCES = {
   sharesCycleDataWithCoach: false,
-  morningMessageTime: null,
+  morningMessageTime: DEFAULT_MORNING_TIME,
   hasDoseReminders: true,
   showsIntakeNamesInReminders: false,
   visibleMetricCards: null,

@@ -1,18 +1,19 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import type { SubscriptionStatus } from '@/lib/adapters/billing';
 
 import { useAdapters } from '../useAdapters';
 import { useDraft } from '../useDraft';
 import { useForegroundEffect } from '../useForegroundEffect';
+import { useMember } from '../useMember';
+import { useRecords } from '../useRecords';
 
-/** Returns the last known status, which an unreachable store leaves unchanged, or null until the first check ends. */
+const STATUS_DRAFT_NAME = 'subscription-status';
+
+/** Returns the last known status, or null until this phone's first check ends. */
 export function useSubscriptionStatus(): [SubscriptionStatus | null, (status: SubscriptionStatus) => void] {
-  const { billing } = useAdapters();
-  const [knownStatus, setKnownStatus] = useDraft<SubscriptionStatus>('subscription-status');
+  const [knownStatus, setKnownStatus] = useDraft<SubscriptionStatus>(STATUS_DRAFT_NAME);
   const [wasActive, setWasActive] = useDraft<boolean>('subscription-was-active');
-  const [hasCheckFailed, setHasCheckFailed] = useState(false);
-
   const setStatus = useCallback(
     (status: SubscriptionStatus) => {
       setKnownStatus(status);
@@ -20,14 +21,28 @@ export function useSubscriptionStatus(): [SubscriptionStatus | null, (status: Su
     },
     [setKnownStatus, setWasActive],
   );
+  // The stores stop listing a subscription when it ends.
+  return [knownStatus === 'none' && wasActive ? 'expired' : knownStatus, setStatus];
+}
+
+/** Asks the store at start, on foreground and after a purchase. An unreachable store leaves a known status unchanged. */
+export function useSubscriptionCheck(): void {
+  const { billing } = useAdapters();
+  const { draftStore } = useMember();
+  const [, setStatus] = useSubscriptionStatus();
   const checkStatus = useCallback(
-    () => billing.getStatus().then(setStatus, () => setHasCheckFailed(true)),
-    [billing, setStatus],
+    () =>
+      billing.getStatus().then(setStatus, () => {
+        if (!draftStore.state.getState()[STATUS_DRAFT_NAME]) setStatus('none');
+      }),
+    [billing, draftStore, setStatus],
   );
   useForegroundEffect(checkStatus);
   useEffect(() => billing.subscribeToActivation(checkStatus), [billing, checkStatus]);
+}
 
-  // The stores stop listing a subscription when it ends.
-  if (knownStatus === 'none' && wasActive) return ['expired', setStatus];
-  return [knownStatus ?? (hasCheckFailed ? 'none' : null), setStatus];
+/** True when the member has a profile and an active subscription, which the routes under `(subscribed)` require. */
+export function useIsOnboarded(): boolean {
+  const [status] = useSubscriptionStatus();
+  return useRecords('profiles').length > 0 && status === 'active';
 }

@@ -7,6 +7,7 @@ import { isInRange } from '@core/units/ranges';
 import { parseTypedNumber } from '../locale';
 import { createPlainUnit, type NumberInputResult, readNumberInput } from '../numberInput';
 
+export const DEFAULT_MORNING_TIME = '07:30';
 const INCHES_PER_FOOT = 12;
 
 export interface IdentityAnswers extends Pick<Profile, 'isPregnantOrBreastfeeding'> {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { StatusPage } from '@/components/shell/StatusPage';
 import { useSubscriptionStatus } from '@/hooks/account/useSubscriptionStatus';
@@ -15,18 +15,13 @@ export function OnboardingGate({ children }: PropsWithChildren): ReactNode {
   const [profile] = useRecords('profiles');
   const [subscriptionStatus, setSubscriptionStatus] = useSubscriptionStatus();
   const [draftAcceptedAt, setDraftAcceptedAt] = useDraft<string>('disclaimer-accepted-at');
-  const [hasJustFinished, setHasJustFinished] = useState(false);
   const disclaimerAcceptedAt = profile?.disclaimerAcceptedAt ?? draftAcceptedAt;
-
-  useEffect(() => {
-    if (hasJustFinished) router.push('/goal');
-  }, [hasJustFinished]);
 
   if (!disclaimerAcceptedAt) return <DisclaimerScreen onAccept={() => setDraftAcceptedAt(new Date().toISOString())} />;
   if (!subscriptionStatus) return <StatusPage title="One moment" message="Checking your subscription." />;
   if (subscriptionStatus !== 'active')
     return <PaywallScreen status={subscriptionStatus} onStatusChange={setSubscriptionStatus} />;
   if (!profile)
-    return <ProfileQuestions disclaimerAcceptedAt={disclaimerAcceptedAt} onFinish={() => setHasJustFinished(true)} />;
+    return <ProfileQuestions disclaimerAcceptedAt={disclaimerAcceptedAt} onFinish={() => router.push('/goal')} />;
   return children;
 }

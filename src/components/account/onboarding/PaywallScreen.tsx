@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useState } from 'react';
@@ -107,6 +108,7 @@ export function PaywallScreen({ status, onStatusChange }: PaywallScreenProps): R
           It renews automatically until you cancel in your store account. With or without it, you can export or delete
           your data in Settings.
         </Text>
+        <Button label="Privacy" variant="plain" isCompact onPress={() => router.push('/about/privacy')} />
       </ScreenScroll>
     </Screen>
   );

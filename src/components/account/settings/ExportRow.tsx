@@ -16,6 +16,8 @@ const FORMAT_OPTIONS: Option<ExportFormat>[] = [
   { value: 'json', label: 'JSON', description: 'One file, for other apps and scripts' },
 ];
 
+const ERROR_MESSAGES = { download_failed: 'The download didn’t finish. Check your connection and try again.' };
+
 export function ExportRow(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [format, setFormat] = useState<ExportFormat>('csv');
@@ -41,7 +43,7 @@ export function ExportRow(): ReactElement {
             Changes that didn’t sync are left out. Fix them under Sync first.
           </Text>
         )}
-        <ErrorNotice error={dataExport.error} />
+        <ErrorNotice error={dataExport.error} messages={ERROR_MESSAGES} />
       </Sheet>
     </>
   );

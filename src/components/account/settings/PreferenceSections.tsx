@@ -1,22 +1,20 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Target from 'lucide-react-native/icons/target';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 
+import { HealthSourcesRow } from '@/components/body/health/HealthSourcesRow';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { ListCard } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { Section } from '@/components/ui/layout/Section';
-import { useAdapters } from '@/hooks/useAdapters';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
 
 export function PreferenceSections(): ReactElement {
-  const { healthStore } = useAdapters();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   return (
@@ -53,13 +51,7 @@ export function PreferenceSections(): ReactElement {
             title="Reminders"
             onPress={() => router.push('/settings/reminders')}
           />
-          <ListRow
-            icon={HeartPulse}
-            iconColor="body"
-            title="Connected sources"
-            subtitle={`${healthStore.displayName}, and wearables through it`}
-            onPress={() => router.push('/health-sources')}
-          />
+          <HealthSourcesRow />
           <SwitchRow
             title="Share cycle data with the coach"
             subtitle="While this is off, the AI model never sees it."

@@ -11,11 +11,10 @@ import { ListRow } from '@/components/ui/layout/ListRow';
 import { Section } from '@/components/ui/layout/Section';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
 import { usePushPermission } from '@/hooks/usePushPermission';
+import { DEFAULT_MORNING_TIME } from '@/lib/account/profileAnswers';
 import { openSystemSettings } from '@/lib/systemSettings';
 
 import { SettingsPage } from './SettingsPage';
-
-const DEFAULT_MORNING_TIME = '07:30';
 
 export function ReminderSettings(): ReactElement {
   const { morningMessageTime, hasDoseReminders, showsIntakeNamesInReminders } = useProfile();

@@ -9,9 +9,8 @@ import { ListCard } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { Section } from '@/components/ui/layout/Section';
 import { useManageSubscription } from '@/hooks/account/useManageSubscription';
-import { useSubscriptionStatus } from '@/hooks/account/useSubscriptionStatus';
+import { useIsOnboarded, useSubscriptionStatus } from '@/hooks/account/useSubscriptionStatus';
 import { useMember } from '@/hooks/useMember';
-import { useRecords } from '@/hooks/useRecords';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import type { SubscriptionStatus } from '@/lib/adapters/billing';
 
@@ -36,7 +35,7 @@ export function SettingsScreen(): ReactElement {
   const [subscriptionStatus] = useSubscriptionStatus();
   const manageSubscription = useManageSubscription();
   const syncSummary = describeSyncStatus(useSyncStatus());
-  const isOnboarded = useRecords('profiles').length > 0 && subscriptionStatus === 'active';
+  const isOnboarded = useIsOnboarded();
 
   return (
     <SettingsPage title="Settings">

@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { ScreenScroll } from '@/components/ui/layout/ScreenScroll';
 import { useAccountManager } from '@/hooks/useAccountManager';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useBackButton } from '@/hooks/useBackButton';
 import { describeError } from '@/lib/api/describeError';
 import type { SignInIntent } from '@/lib/auth/accountManager';
 
@@ -34,6 +35,8 @@ export function SignInScreen({ intent, fixedEmail, onSignedIn }: SignInScreenPro
     await accountManager.requestCode(email, intent);
     setIsCodeSent(true);
   });
+  const returnToEmail = (): void => setIsCodeSent(false);
+  useBackButton(isCodeSent ? returnToEmail : null);
 
   function changeEmail(text: string): void {
     request.clearError();
@@ -45,7 +48,7 @@ export function SignInScreen({ intent, fixedEmail, onSignedIn }: SignInScreenPro
       <CodeScreen
         email={email.trim()}
         intent={intent}
-        header={<ScreenHeader title={title} onClose={() => setIsCodeSent(false)} />}
+        header={<ScreenHeader title={title} onClose={returnToEmail} />}
         onSignedIn={onSignedIn}
       />
     );

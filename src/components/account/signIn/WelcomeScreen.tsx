@@ -33,7 +33,7 @@ export function WelcomeScreen(): ReactElement {
         <HeroCard>
           <Column gap={12} align="center" style={styles.hero}>
             <BrandMark size={120} />
-            <Text variant="numberHero" role="heading">
+            <Text variant="numberHero" role="heading" maxFontSizeMultiplier={1.2}>
               Quotient
             </Text>
             <Text color="textSecondary" align="center">

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
@@ -7,6 +6,7 @@ import { Column, Row } from '@/components/ui/layout/Flex';
 import { ConfirmSheet } from '@/components/ui/overlays/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
 import { useMember } from '@/hooks/useMember';
+import { openRoute } from '@/lib/navigation';
 import type { QueuedWrite } from '@/storage/writeQueue';
 
 import { describeFailedWrite } from './describeFailedWrite';
@@ -24,9 +24,11 @@ export function FailedWriteCard({ write }: { write: QueuedWrite }): ReactElement
   return (
     <Card>
       <Column gap={2}>
-        <Text variant="overline" color="textTertiary">
-          {overline}
-        </Text>
+        {overline ? (
+          <Text variant="overline" color="textTertiary">
+            {overline}
+          </Text>
+        ) : null}
         <Text variant="titleSmall" numberOfLines={2}>
           {title}
         </Text>
@@ -34,10 +36,10 @@ export function FailedWriteCard({ write }: { write: QueuedWrite }): ReactElement
           {reason}
         </Text>
       </Column>
-      <Row>
+      <Row wrap>
         <Button isCompact label="Discard" variant="secondary" onPress={() => setIsDiscarding(true)} />
         <Button isCompact label="Retry" variant="secondary" onPress={() => recordStore.retryWrite(write)} />
-        {!write.record.deletedAt && <Button isCompact fill label="Fix" onPress={() => router.navigate(editRoute)} />}
+        {!write.record.deletedAt && <Button isCompact label="Fix" onPress={() => openRoute(editRoute)} />}
       </Row>
       <ConfirmSheet
         visible={isDiscarding}

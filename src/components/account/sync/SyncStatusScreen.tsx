@@ -40,6 +40,13 @@ export function SyncStatusScreen(): ReactElement {
           </Text>
         )}
       </EmptyState>
+      {failedWrites.length > 1 && (
+        <Button
+          label="Retry all"
+          variant="secondary"
+          onPress={() => Promise.all(failedWrites.map(recordStore.retryWrite))}
+        />
+      )}
       {failedWrites.slice(0, MAX_LISTED_WRITES).map((write) => (
         <FailedWriteCard key={getRecordKey(write.entity, write.record.id)} write={write} />
       ))}

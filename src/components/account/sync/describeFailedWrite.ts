@@ -9,17 +9,17 @@ const ENTITY_DISPLAY: Record<EntityName, { label: string; route: string }> = {
   profiles: { label: 'Profile', route: '/settings/profile' },
   goals: { label: 'Goal', route: '/settings/targets' },
   chapters: { label: 'Plan chapter', route: '/settings/targets' },
-  'food-items': { label: 'Custom food', route: '/food/add' },
+  'food-items': { label: 'Custom food', route: '/food/items/:id' },
   recipes: { label: 'Recipe', route: '/recipes/:id' },
-  'saved-meals': { label: 'Saved meal', route: '/food/add' },
+  'saved-meals': { label: 'Saved meal', route: '/food/saved-meals/:id' },
   'meal-plan-entries': { label: 'Planned meal', route: '/food?segment=meals' },
-  'grocery-items': { label: 'Grocery item', route: '/food?segment=meals' },
+  'grocery-items': { label: 'Grocery item', route: '/groceries' },
   'food-entries': { label: 'Food', route: '/food/entries/:id' },
   intakes: { label: 'Supplement or medicine', route: '/intakes/:id' },
   'dose-logs': { label: 'Dose', route: '/body?segment=meds' },
-  metrics: { label: 'Body reading', route: '/body?segment=trends' },
+  metrics: { label: 'Body reading', route: '/metrics/edit?id=:id' },
   exercises: { label: 'Custom exercise', route: '/exercises/:id' },
-  'workout-plan-days': { label: 'Planned workout', route: '/training?segment=plan' },
+  'workout-plan-days': { label: 'Planned workout', route: '/workouts/days/:id' },
   'workout-sessions': { label: 'Workout', route: '/workouts/:id' },
   'set-logs': { label: 'Set', route: '/training?segment=history' },
   'chat-messages': { label: 'Message', route: '/coach' },
@@ -45,9 +45,10 @@ interface FailedWriteText {
 export function describeFailedWrite({ entity, record, error }: QueuedWrite): FailedWriteText {
   const { label, route } = ENTITY_DISPLAY[entity];
   const date = getRecordDate(record);
+  const name = 'name' in record ? record.name.trim() : '';
   return {
-    overline: [label, date && formatDate(date), record.deletedAt && 'deleted'].filter(Boolean).join(' · '),
-    title: 'name' in record ? record.name : label,
+    overline: [name && label, date && formatDate(date), record.deletedAt && 'deleted'].filter(Boolean).join(' · '),
+    title: name || label,
     reason: REASONS[error?.code ?? 'invalid_record'],
     editRoute: route.replace(':id', record.id),
   };
