@@ -19,7 +19,8 @@ function pairPressureRecords(simultaneousRecords: readonly Metric[]): MetricEntr
 }
 
 export function filterByKind(metrics: readonly Metric[], kind: MetricKind): Metric[] {
-  return metrics.filter((metric) => METRIC_KIND_TYPES[kind].includes(metric.type));
+  const types = METRIC_KIND_TYPES[kind];
+  return metrics.filter((metric) => types.includes(metric.type));
 }
 
 /** Returns the entries of `kind`, newest first. */

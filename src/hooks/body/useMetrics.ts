@@ -8,18 +8,23 @@ import { type MetricSummary, summarizeMetric } from '@core/recovery/metricSummar
 import { convertToStored, VOLUME_UNITS } from '@core/units/conversions';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { WATER_SERVING_SIZES } from '@/lib/body/waterServings';
 
+import { useMember } from '../useMember';
 import { useToday } from '../useNow';
 import { useProfile } from '../useProfile';
-import { useRecord, useRecords, useRecordsBetween } from '../useRecords';
+import { useRecord, useRecordsBetween } from '../useRecords';
 import { useSaveChanges } from '../useSaveChanges';
 
-/** Returns the whole history of `kind`. */
+/** Returns the whole history of `kind`. Filtering each month avoids copying every other metric first. */
 export function useKindMetrics(kind: MetricKind): Metric[] {
-  const metrics = useRecords('metrics');
-  return useMemo(() => filterByKind(metrics, kind), [metrics, kind]);
+  const metricsByMonth = useStore(useMember().recordStore.state, (state) => state.tables.metrics);
+  return useMemo(
+    () => Object.values(metricsByMonth ?? {}).flatMap((metrics) => filterByKind(metrics, kind)),
+    [metricsByMonth, kind],
+  );
 }
 
 export function useMetricSummary(kind: MetricKind, metrics: readonly Metric[]): MetricSummary {

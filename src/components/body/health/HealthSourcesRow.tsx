@@ -12,12 +12,13 @@ import { describeConnection } from './describeConnection';
 export function HealthSourcesRow(): ReactElement {
   const { healthStore } = useAdapters();
   const { connection } = useHealthConnection();
+  const today = useToday();
   return (
     <ListRow
       icon={HeartPulse}
       iconColor="body"
       title={healthStore.displayName}
-      subtitle={describeConnection(connection, useToday())}
+      subtitle={connection ? describeConnection(connection, today) : 'Connect for sleep, heart rate and workouts'}
       onPress={() => router.push('/health-sources')}
     />
   );
