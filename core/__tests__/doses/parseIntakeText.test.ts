@@ -74,6 +74,13 @@ test.each([
   expect(parseText(text)).toMatchObject({ doseText, stockCount });
 });
 
+test.each([
+  ['Ozempic 0.5 mg in the evening', null],
+  ['Lantus 20 units every night', 1],
+])('an injection is daily only when that is stated: "%s"', (text, everyNDays) => {
+  expect(parseText(text).everyNDays).toBe(everyNDays);
+});
+
 test('prose gives no name', () => {
   expect(parseText('my doctor put me on lisinopril 10 mg').name).toBeNull();
 });

@@ -36,7 +36,7 @@ export function createQuotedDraft(quotes: IntakeQuotes, sourceText: string, toda
     name: name || null,
     kind: quotes.kind,
     doseText,
-    ...readSchedule(createPhraseScanner(verifyQuote(quotes.frequency)), today),
+    ...readSchedule(createPhraseScanner(verifyQuote(quotes.frequency)), quotes.kind, today),
     stockCount: convertToDoseCount(packageSize, doseText),
   };
 }

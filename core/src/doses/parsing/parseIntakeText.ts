@@ -33,11 +33,12 @@ function readName(remainingText: string): string | null {
 function parseProduct(text: string, today: LocalDate): IntakeDraft {
   const scanner = createPhraseScanner(text.trim());
   const statedStock = readStatedStock(scanner);
-  const schedule = readSchedule(scanner, today);
+  const kind = inferIntakeKind(text);
+  const schedule = readSchedule(scanner, kind, today);
   const doseText = readDoseText(scanner);
   return {
     name: readName(scanner.getRemainingText()),
-    kind: inferIntakeKind(text),
+    kind,
     doseText,
     ...schedule,
     stockCount: convertToDoseCount(statedStock, doseText),

@@ -88,14 +88,15 @@ function readClockTimes(scanner: PhraseScanner): TimeOfDay[] {
 }
 
 /** A part of the day, such as "with breakfast", gives its usual time unless a clock time is stated. */
-function readTimes(scanner: PhraseScanner): { times: TimeOfDay[]; impliesDaily: boolean } {
+function readTimes(scanner: PhraseScanner): { times: TimeOfDay[]; statesDaily: boolean; impliesDaily: boolean } {
   const hasEveryDayPart = /\bevery (?:morning|afternoon|evening|night)\b/i.test(scanner.getRemainingText());
   const clockTimes = readClockTimes(scanner);
   const dayParts = scanner.takeMatches(DAY_PART_SOURCE);
   const dayPartTimes = dayParts.flatMap(([, , dayPart = '']) => DAY_PART_TIMES.get(dayPart.toLowerCase()) ?? []);
   return {
     times: [...new Set(clockTimes.length > 0 ? clockTimes : dayPartTimes)].sort().slice(0, MAX_TIMES_PER_DAY),
-    impliesDaily: hasEveryDayPart || dayParts.length > 0 || clockTimes.length > 1,
+    statesDaily: hasEveryDayPart || dayParts.some(([, everyWord, , repeatSuffix]) => everyWord || repeatSuffix),
+    impliesDaily: dayParts.length > 0 || clockTimes.length > 1,
   };
 }
 
@@ -106,7 +107,7 @@ function listHourlyTimes(hourInterval: number, firstTime: TimeOfDay = '08:00'): 
 }
 
 /** Reads the schedule phrases of a sentence. One that a schedule cannot express exactly is left unstated. */
-export function readSchedule(scanner: PhraseScanner, today: LocalDate): ScheduleDraft {
+export function readSchedule(scanner: PhraseScanner, kind: IntakeDraft['kind'], today: LocalDate): ScheduleDraft {
   const isAsNeeded = scanner.takeMatches(AS_NEEDED_SOURCE).length > 0;
   const hasUnsupportedPhrase = scanner.takeMatches(UNSUPPORTED_SOURCE).length > 0;
   const startDate = readStartDate(scanner, today);
@@ -114,11 +115,13 @@ export function readSchedule(scanner: PhraseScanner, today: LocalDate): Schedule
   const dosesPerDay = readDosesPerDay(scanner);
   const hourInterval = parseCount(scanner.takeMatches(HOURLY_SOURCE)[0]?.[1] ?? '0');
   const dayInterval = readDayInterval(scanner);
-  const { times, impliesDaily } = readTimes(scanner);
+  const { times, statesDaily, impliesDaily } = readTimes(scanner);
+  // Many injections are weekly, so "in the evening" alone does not make one daily.
+  const isDaily = statesDaily || (impliesDaily && kind !== 'injection');
 
   const [, everyOtherText, weekday] = weekdays[0] ?? [];
   const weekdayInterval = weekday ? (everyOtherText ? 14 : 7) : null;
-  const everyNDays = dayInterval ?? weekdayInterval ?? (dosesPerDay || hourInterval || impliesDaily ? 1 : null);
+  const everyNDays = dayInterval ?? weekdayInterval ?? (dosesPerDay || hourInterval || isDaily ? 1 : null);
   const isExpressible =
     !hasUnsupportedPhrase &&
     weekdays.length <= 1 &&
