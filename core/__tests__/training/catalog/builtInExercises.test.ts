@@ -4,7 +4,7 @@ import { EQUIPMENT_TYPES, EXERCISE_MEASURES, MOVEMENT_PATTERNS, MUSCLES } from '
 
 const exercises = getBuiltInExercises();
 
-function findDuplicates(values) {
+function findDuplicates(values: string[]) {
   return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
@@ -45,8 +45,8 @@ describe('the catalog', () => {
     ['measure', EXERCISE_MEASURES],
     ['pattern', MOVEMENT_PATTERNS],
     ['popularity', [1, 2, 3, 4, 5, 6]],
-  ])('uses exactly the declared values of %s', (field, declaredValues) => {
-    expect(new Set(exercises.flatMap((exercise) => exercise[field]))).toEqual(new Set(declaredValues));
+  ] as const)('uses exactly the declared values of %s', (field, declaredValues) => {
+    expect(new Set(exercises.map((exercise) => exercise[field]).flat())).toEqual(new Set<unknown>(declaredValues));
   });
 });
 

@@ -1,8 +1,18 @@
-import { parseCustomExercise } from '@core/training/catalog/customExerciseInput';
+import { type CustomExerciseInput, parseCustomExercise } from '@core/training/catalog/customExerciseInput';
+import type { Exercise } from '@core/training/exerciseOptions';
 
-function parseInput(changes, otherExercises = []) {
-  const input = { name: 'Tire flip', primaryMuscle: 'glutes', equipment: 'other', measure: null, videoLink: '' };
-  return parseCustomExercise({ ...input, ...changes }, otherExercises);
+import { createRecord } from '../../support/createRecord';
+
+const TIRE_FLIP: CustomExerciseInput = {
+  name: 'Tire flip',
+  primaryMuscle: 'glutes',
+  equipment: 'other',
+  measure: null,
+  videoLink: '',
+};
+
+function parseInput(changes: Partial<CustomExerciseInput>, otherExercises: Exercise[] = []) {
+  return parseCustomExercise({ ...TIRE_FLIP, ...changes }, otherExercises);
 }
 
 describe('parseCustomExercise', () => {
@@ -17,7 +27,7 @@ describe('parseCustomExercise', () => {
   });
 
   it('removes extra spaces from the name', () => {
-    expect(parseInput({ name: ' Tire   flip ' }).fields.name).toBe('Tire flip');
+    expect(parseInput({ name: ' Tire   flip ' }).fields?.name).toBe('Tire flip');
   });
 
   it('reports each missing field', () => {
@@ -26,22 +36,22 @@ describe('parseCustomExercise', () => {
   });
 
   it('rejects the name of another custom exercise in any case', () => {
-    expect(parseInput({}, [{ name: 'TIRE-FLIP' }])).toEqual({
+    expect(parseInput({}, [createRecord('exercises', { name: 'TIRE-FLIP' })])).toEqual({
       fields: null,
       errors: { name: 'You already have an exercise with this name.' },
     });
   });
 
   it('measures a bodyweight exercise in reps by default', () => {
-    expect(parseInput({ equipment: 'bodyweight' }).fields.measure).toBe('reps');
+    expect(parseInput({ equipment: 'bodyweight' }).fields?.measure).toBe('reps');
   });
 
   it('keeps a chosen measure', () => {
-    expect(parseInput({ equipment: 'bodyweight', measure: 'duration' }).fields.measure).toBe('duration');
+    expect(parseInput({ equipment: 'bodyweight', measure: 'duration' }).fields?.measure).toBe('duration');
   });
 
   it('adds https to a link without a scheme', () => {
-    expect(parseInput({ videoLink: ' videos.example/flip.mp4 ' }).fields.demoUrl).toBe(
+    expect(parseInput({ videoLink: ' videos.example/flip.mp4 ' }).fields?.demoUrl).toBe(
       'https://videos.example/flip.mp4',
     );
   });

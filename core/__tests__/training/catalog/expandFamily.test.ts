@@ -27,19 +27,19 @@ const [benchPress, closeGripPress, pausedPress, singleArmPress] = expandFamily({
 
 describe('expandFamily', () => {
   it('puts the setup before the steps of the family', () => {
-    expect(benchPress.steps).toEqual(['Unrack.', 'Lower.', 'Press.']);
+    expect(benchPress?.steps).toEqual(['Unrack.', 'Lower.', 'Press.']);
   });
 
   it('puts the setup note of a variation after the setup of its variant', () => {
-    expect(closeGripPress.steps).toEqual(['Unrack.', 'Hands in.', 'Lower.', 'Press.']);
+    expect(closeGripPress?.steps).toEqual(['Unrack.', 'Hands in.', 'Lower.', 'Press.']);
   });
 
   it('puts the execution note of a variation after the steps of the family', () => {
-    expect(pausedPress.steps).toEqual(['Unrack.', 'Lower.', 'Press.', 'Pause.']);
+    expect(pausedPress?.steps).toEqual(['Unrack.', 'Lower.', 'Press.', 'Pause.']);
   });
 
   it('ends a single-arm exercise with the other side', () => {
-    expect(singleArmPress.steps.at(-1)).toBe('Finish the set, then repeat on the other side.');
+    expect(singleArmPress?.steps.at(-1)).toBe('Finish the set, then repeat on the other side.');
   });
 
   it('makes the primary muscle of the family secondary when an entry overrides it', () => {
@@ -51,7 +51,7 @@ describe('expandFamily', () => {
   });
 
   it('combines the demo fields of the family, variant and variation', () => {
-    expect(closeGripPress.demo).toEqual({ id: 'bench-press', implement: 'barbell', grip: 'close' });
+    expect(closeGripPress?.demo).toEqual({ id: 'bench-press', implement: 'barbell', grip: 'close' });
   });
 
   it('derives equipment and measure from the implement', () => {

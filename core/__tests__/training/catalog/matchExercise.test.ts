@@ -1,7 +1,7 @@
 import { getBuiltInExercises } from '@core/training/catalog/builtInExercises';
 import { matchExercise } from '@core/training/matchExercise';
 
-function expectMatch(name, expectedId) {
+function expectMatch(name: string, expectedId: string) {
   expect(matchExercise(name)?.id).toBe(expectedId);
 }
 

@@ -1,8 +1,10 @@
-import { findBuiltInExercise } from '@core/training/catalog/builtInExercises';
 import { findAlternatives } from '@core/training/catalog/findAlternatives';
-import { searchExercises } from '@core/training/catalog/searchExercises';
+import { type ExerciseSearch, searchExercises } from '@core/training/catalog/searchExercises';
+import type { Exercise } from '@core/training/exerciseOptions';
 
-const tireFlip = {
+import { getExercise } from '../../support/trainingRecords';
+
+const tireFlip: Exercise = {
   id: 'custom-1',
   name: 'Tractor tire flip',
   primaryMuscle: 'glutes',
@@ -13,7 +15,7 @@ const tireFlip = {
   custom: true,
 };
 
-function searchIds(search, customExercises = []) {
+function searchIds(search: ExerciseSearch, customExercises: Exercise[] = []) {
   return searchExercises(search, customExercises).map(({ id }) => id);
 }
 
@@ -58,12 +60,12 @@ describe('searchExercises', () => {
 
 describe('findAlternatives', () => {
   it('offers common exercises with the same movement and other equipment', () => {
-    const alternatives = findAlternatives(findBuiltInExercise('back-squat'), 2);
+    const alternatives = findAlternatives(getExercise('back-squat'), 2);
     expect(alternatives.map(({ id }) => id)).toEqual(['goblet-squat', 'leg-press']);
   });
 
   it('leaves out the exercise itself', () => {
-    const benchPress = findBuiltInExercise('bench-press');
+    const benchPress = getExercise('bench-press');
     expect(findAlternatives(benchPress, 500)).not.toContain(benchPress);
   });
 
