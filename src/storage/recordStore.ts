@@ -1,5 +1,6 @@
 import { getLocalDate } from '@core/dates/localDate';
 import type { EntityName, EntityRecord, RecordChange } from '@core/records/entities';
+import { getNextUpdatedAt } from '@core/records/getNextUpdatedAt';
 
 import type { JsonStorage } from './jsonStorage';
 import { openRecordCache, type StoredPartition } from './recordCache';
@@ -34,30 +35,27 @@ export async function openRecordStore(storage: JsonStorage, getServerNow: () => 
   const view = createRecordView(cache, queue);
   let historyLoad: Promise<void> | null = null;
 
-  async function loadPartitions(partitions: StoredPartition[]): Promise<void> {
-    const loadedChanges = await Promise.all(
-      partitions.map(async (partition) =>
-        (await cache.loadPartition(partition)).map((record) => ({ entity: partition.entity, record })),
-      ),
-    );
-    view.publishChanges(loadedChanges.flat());
+  async function loadPartition(partition: StoredPartition): Promise<void> {
+    const records = await cache.loadPartition(partition);
+    view.stageChanges(records.map((record) => ({ entity: partition.entity, record })));
+  }
+
+  /** Reads one month at a time, so that touches are handled in between, and renders once at the end. */
+  async function loadOlderPartitions(): Promise<void> {
+    for (const partition of cache.storedPartitions) {
+      if (!partition.isNeededAtStart) await loadPartition(partition);
+    }
+    view.publishChanges([]);
+    view.state.setState({ isHistoryLoaded: true });
   }
 
   function loadHistory(): Promise<void> {
-    historyLoad ??= loadPartitions(cache.storedPartitions.filter((partition) => !partition.isNeededAtStart)).then(() =>
-      view.state.setState({ isHistoryLoaded: true }),
-    );
+    historyLoad ??= loadOlderPartitions();
     return historyLoad;
   }
 
   async function updateQueue(computeUpdate: () => QueueUpdate): Promise<void> {
     view.publishChanges(await queue.updateWrites(computeUpdate));
-  }
-
-  /** An edit is always later than the version that it edits, whatever the clock says. */
-  function getNextUpdatedAt(previousVersion: EntityRecord | null, editTime = getServerNow()): string {
-    const earliestTime = previousVersion ? Date.parse(previousVersion.updatedAt) + 1 : 0;
-    return new Date(Math.max(editTime.getTime(), earliestTime)).toISOString();
   }
 
   function createWrite({ entity, record, isDeleted, updatedAt: backdatedAt }: RecordChange): QueuedWrite {
@@ -73,12 +71,12 @@ export async function openRecordStore(storage: JsonStorage, getServerNow: () => 
 
   function markRejection({ write, error }: WriteOutcome): QueuedWrite {
     if (error?.code !== 'clock_skew') return { ...write, error };
-    const updatedAt = getNextUpdatedAt(cache.getRecord(write.entity, write.record.id));
+    const updatedAt = getNextUpdatedAt(cache.getRecord(write.entity, write.record.id), getServerNow());
     const isCorrected = updatedAt < write.record.updatedAt;
     return { ...write, record: { ...write.record, updatedAt }, error: isCorrected ? null : error };
   }
 
-  await loadPartitions(cache.storedPartitions.filter((partition) => partition.isNeededAtStart));
+  await Promise.all(cache.storedPartitions.filter((partition) => partition.isNeededAtStart).map(loadPartition));
   view.publishChanges(queue.listWrites());
 
   return {

@@ -15,13 +15,17 @@ export interface RecordState {
   isHistoryLoaded: boolean;
 }
 
+type ChangedRecord = Pick<QueuedWrite, 'entity' | 'record'>;
+
 /** What screens see: the confirmed records, overlaid with the queued writes. */
 export interface RecordView {
   state: StoreApi<RecordState>;
   /** Returns the latest version, even a deleted one. */
   getRecord: <Name extends EntityName>(entity: Name, id: string) => EntityRecord<Name> | null;
-  /** Updates `state` after these records changed in the cache or the queue. */
-  publishChanges: (changes: readonly { entity: EntityName; record: EntityRecord }[]) => void;
+  /** Notes that these records changed in the cache or the queue, without updating `state`. */
+  stageChanges: (changes: readonly ChangedRecord[]) => void;
+  /** Updates `state` with these and all staged changes. */
+  publishChanges: (changes: readonly ChangedRecord[]) => void;
 }
 
 export function createRecordView(cache: RecordCache, queue: WriteQueue): RecordView {
@@ -32,18 +36,23 @@ export function createRecordView(cache: RecordCache, queue: WriteQueue): RecordV
     return (queue.getWrite(entity, id)?.record ?? cache.getRecord(entity, id)) as EntityRecord<Name> | null;
   }
 
+  function stageChanges(changes: readonly ChangedRecord[]): void {
+    for (const {
+      entity,
+      record: { id },
+    } of changes) {
+      const record = getRecord(entity, id);
+      const visibleRecord = record?.deletedAt ? null : record;
+      if (visibleRecord !== visibleRecords.getRecord(entity, id)) visibleRecords.setRecord(entity, id, visibleRecord);
+    }
+  }
+
   return {
     state,
     getRecord,
+    stageChanges,
     publishChanges(changes) {
-      for (const {
-        entity,
-        record: { id },
-      } of changes) {
-        const record = getRecord(entity, id);
-        const visibleRecord = record?.deletedAt ? null : record;
-        if (visibleRecord !== visibleRecords.getRecord(entity, id)) visibleRecords.setRecord(entity, id, visibleRecord);
-      }
+      stageChanges(changes);
       let { tables } = state.getState();
       for (const { entity, name, recordsById } of visibleRecords.changedPartitions) {
         tables = { ...tables, [entity]: { ...tables[entity], [name]: [...recordsById.values()] } };

@@ -1,4 +1,7 @@
 /** Shortens `text` without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
+  return text
+    .slice(0, maxLength)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trimEnd();
 }

@@ -2,6 +2,7 @@ import { getProposalStatus } from '@core/coach/proposals/proposalStatus';
 import { groupItems } from '@core/collections/lists';
 import type { LocalDate } from '@core/dates/localDate';
 import type { RecordChange } from '@core/records/entities';
+import { getNextUpdatedAt } from '@core/records/getNextUpdatedAt';
 import type { Proposal } from '@core/records/schemas/chat';
 import { ENTITY_SCHEMAS } from '@core/records/schemas/entitySchemas';
 import { proposedChangeSchema } from '@core/records/schemas/proposedChange';
@@ -21,12 +22,6 @@ interface Decision {
   status: 'approved' | 'rejected';
   /** The member's date, from which new targets apply. Defaults to the proposal's. */
   localDate?: LocalDate;
-}
-
-/** An edit is always later than the version that it edits, even if a phone's clock was ahead. */
-function getNextUpdatedAt(record: { id: string; updatedAt?: string }, now: Date): string {
-  const earliestTime = record.updatedAt ? Date.parse(record.updatedAt) + 1 : 0;
-  return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
 }
 
 function validateValue<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {

@@ -1,12 +1,4 @@
-/** Shortens `text` to `maxLength` UTF-16 code units without leaving half of a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  return text.length > maxLength
-    ? text
-        .slice(0, maxLength)
-        .replace(/\p{Surrogate}$/u, '')
-        .trimEnd()
-    : text;
-}
+import { truncateText } from '@core/text/truncateText';
 
 /** Returns `text` as one trimmed line without control characters. */
 export function cleanText(text: string, maxLength: number): string {

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { truncateText } from '@core/text/truncateText';
 
 import { getNameKey } from '@core/imports/importItems';
 import { isInRangeInEveryUnit } from '@core/imports/importUnits';
@@ -8,7 +9,6 @@ import { LOAD_KG_RANGE } from '@core/training/setRanges';
 import { DEFAULT_WORKOUT_TITLE } from '@core/training/workoutRecords';
 
 import { Problem } from '../../http/problem';
-import { truncateText } from '../cells/text';
 import { MAX_NOTE_LENGTH, readWorkoutRow, type WorkoutRow } from './readWorkoutRow';
 import type { RowCollector } from './rowCollector';
 
