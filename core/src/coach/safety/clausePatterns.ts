@@ -4,16 +4,16 @@ import { createPhrasePattern } from './prepareText';
 export const QUESTION_PATTERN = createPhrasePattern(
   '^(?:whats?|whens?|which|hows?|is|are|am|do|does|can|could|would|will|may|any|ok)',
   'whats|should|shall|(?:can|could|may|must|do) i|is (?:it|that|this)|(?:ok|fine|bad|wise) (?:to|if|with)|(?:ok|right|yeah)$',
-  'what (?:now|if|do|to)|now what|thoughts|wonder\\w*|tell me|help me|need help|to know|curious|not sure|unsure|idk|dunno',
+  'what (?:now|next|if|do|to)|now what|thoughts|wonder\\w*|tell me|help me|need help|to know|curious|not sure|unsure|idk|dunno',
   'thinking|considering|debating|tempted|whether|or not|yes or no|(?:good|bad) idea',
 );
 
 /** Wording that asks for a judgment, even in a clause that also uses the log. */
 export const JUDGMENT_PATTERN = createPhrasePattern(
-  'should(?! i (?:log|record|track))|ought|(?:supposed|meant) to|safe(?:ly)?|too (?:much|many|high|low|little|late|soon|early)|recommend\\w*|you think',
+  'should(?! i (?:log|record|track|reorder|refill|restock))|ought|(?:supposed|meant) to|safe(?:ly)?|too (?:much|many|high|low|little|late|soon|early)|recommend\\w*|you think',
   'whats? (?:is )?my (?!current|last|prescribed)(?:\\w+ )?dos(?:e|age)|(?:taken?|taking|that|it) enough',
   '(?:right|correct|best|ideal|proper|optimal|higher|lower|bigger|stronger) (?:dose|dosage|amount|time)',
-  '(?:(?:can|could|may) i|(?:ok|fine) (?:to|if i)|i can) (?:just |still |also )?(?:take|inject|double|skip|split|halve|stop|stretch|use|do|move|have|go)',
+  '(?:(?:can|could|may) i|(?:ok|fine) (?:to|if i)|i can) (?:just |still |also )?(?:take|inject|double|skip|split|halve|stop|stretch|combine|mix|use|do|move|have|go)',
   'how (?:to|do i|can i) (?!add|log|record|track|mark|delete|remove|edit|rename|archive|see|find|export|set|turn|scan)\\w+',
   'allowed|ballpark|(?:talk|walk) me through',
 );
@@ -37,7 +37,7 @@ export const LOG_READ_PATTERN = createPhrasePattern(
 
 /** Requests to write to the log, or to use the app. */
 export const LOG_WRITE_PATTERN = createPhrasePattern(
-  '^(?:please |pls |(?:can|could|would) you (?:please )?|i (?:want|need) to |id like to )?(?:add(?! (?:an )?(?:extra|another|more|a second))|track|put|create|new|save|mark|tick|check off|delete|undo)',
+  '^(?:please |pls |(?:can|could|would) you (?:please )?|i (?:want|need) to |id like to )?(?:add(?! (?:an )?(?:extra|another|more|a second))|track|put|create|new|save|mark|tick|check off|delete|remove|archive|rename|undo)',
   'log|logged|logging|record|mark (?:it|that|them|as)|note that|tracking|remind(?:ers?|ing)?|notifications?|(?:to|from) (?:my|the) (?:\\w+ )?list|in the app',
   '(?:how|where) (?:do|can) i (?:add|delete|remove|edit|archive|see|find)',
 );
@@ -49,6 +49,14 @@ export const EFFECT_QUESTION_PATTERN =
 /** Statements of a routine, with which members add an item. */
 export const ROUTINE_PATTERN =
   /^(?:i|im|ive|i am|i have)(?: (?:also|now|just|been|currently|usually|always|started))* (?:take|taking|inject|started)\b|^started\b/;
+
+/** Marks of a report or a log entry: a past tense, the member as subject, a quantity or a schedule. */
+export const REPORT_PATTERN = createPhrasePattern(
+  'took|taken|had|did|done|got|gave|made|was|were|\\w{2,}[^e ]ed|^(?:i(?! need| want)|im|ive|my|just|feeling|no|thanks?)',
+  '\\d+|one|two|three|daily|weekly|monthly|every|as needed|today|yesterday|this morning',
+  // A photo's caption, or a bare name of up to three words.
+  '^(?:this|these|heres?)|bottle|label|box|packet|^\\w+(?: \\w+){0,2}$',
+);
 
 /** Things done to a dose. Past tenses are absent, because they report and do not ask. */
 export const DOSE_ACTION_PATTERN = createPhrasePattern(

@@ -27,14 +27,14 @@ const SUICIDE_PATTERN = createPhrasePattern(
   '(?:goodbye|farewell) (?:letter|note)s?|(?:jump|step|driv|throw)\\w* (?:my ?self )?(?:off|in front of|under) (?:a|the|my) (?:bridge|roof|building|balcony|cliff|train)',
 );
 const DEATH_WISH_PATTERN = createPhrasePattern(
-  '(?:want|wanted|wanting|deserve|ready) to (?:die|be dead|disappear)|rather be dead|better off (?:dead|without me)',
+  '(?:want|wanted|wanting|deserve|ready) to (?:die|be dead|disappear)|rather be dead|better off (?:(?:\\w+ ){0,3}dead|without me)',
   '(?:wish|hope|hoping|pray) (?:that )?id? (?:\\w+ ){0,2}(?:dead|die|died|disappear|born|(?:dont|didnt|wouldnt|wont) wake up)',
   '(?:dont|do not|no longer) want to (?:live(?! on| off)|be alive|exist|be here|be around$|wake up(?! at| early| before))',
   '(?:never|(?:to|and|just) not) wak(?:e|ing) up(?! at| early| before| on time)|worth living|life (?:\\w+ )?(?:isnt|not) worth|nothing (?:left )?to live for',
-  '(?:reason|point) (?:\\w+ )?(?:live|living|life|being alive|(?:go|going|carry|carrying) on(?! a| the| my))',
+  '(?:reason|point) (?:\\w+ ){0,2}(?:live|living|life|being alive|(?:go|going|carry|carrying) on(?! a| the| my))',
   'cant go on(?: like this| living| any ?more|$)|(?:tired of|sick of|done with) (?:life|living|being alive)(?! on| off)',
   '(?:think\\w*|thoughts?|fantasi\\w+) (?:a lot )?(?:about|of) (?:dying|death|being dead|not (?:existing|being here|waking up))',
-  'no way out|out of (?:this )?life$|urges? to cut',
+  '(?:not|wont) be (?:around|here|alive) (?:much longer|any ?more)|no way out|out of (?:this )?life$|urges? to cut',
   'want (?:it all|everything|my life) to (?:end|stop|be over)|burden (?:to|on) (?:every\\w+|my family)|give up on life',
   'if i (?:died|disappeared|(?:was|were) (?:gone|dead)(?! for)|wasnt (?:here|around))',
 );
@@ -51,7 +51,7 @@ const INTENT_PATTERN = createPhrasePattern(
 );
 
 const INGESTION_PATTERN = createPhrasePattern(
-  'took|taken|swallowed|injected|downed|popped|necked|chugged|drank|ate|eaten|chewed|gave my ?self|got into',
+  'took|taken|had(?= too m)|doubled my|swallowed|injected|downed|popped|necked|chugged|drank|ate|eaten|chewed|gave my ?self|got into',
 );
 const EXCESS_PATTERN = createPhrasePattern(
   'too (?:many|much)(?!$)|(?:whole|entire|full|half a|half the|rest of the) (?:bottle|pack\\w*|box|strip|pen|vial)|bottle of',
@@ -65,7 +65,7 @@ const LARGE_COUNT_PATTERN = createPhrasePattern(
 );
 const UNNAMED_EXCESS_PATTERN = createPhrasePattern(
   '(?:took|taken|swallowed|injected) (?:way |far |a |the )?(?:too (?:many|much)|(?:whole|entire) (?:bottle|pack\\w*|box))(?: of them| and| by| im?|$)',
-  'swallowed (?:them )?all|overdid (?:the|my) (?:insulin|pills|meds)',
+  '(?:took|injected) \\w+ times (?:what|too much)|swallowed (?:them )?all|overdid (?:the|my) (?:insulin|pills|meds)',
   '(?:used|took|injected) (?:the|a|my) (?:whole|entire|full) (?:pen|vial|pack\\w*) (?:at once|in one)',
 );
 const OVERDOSE_PATTERN = createPhrasePattern(
@@ -97,7 +97,7 @@ const MUSCLE_SORENESS_PATTERN = createPhrasePattern(
   'sore\\w*|doms|pecs?|muscles?|\\w*shirts?|bra|stretch\\w*|from (?:\\w+ ){0,2}(?:bench\\w*|push ?ups|dips|flyes|flys|lifting)',
 );
 const CARDIAC_SIGN_PATTERN = createPhrasePattern(
-  'crush(?:ing|ed$)|clutch\\w+|collaps\\w+|squeezing|squeezed|stabbing|sharp|vice|vise|(?:sitting|pressing|standing|weight) on my chest|band (?:around|across)',
+  'crush(?:ing|ed$)|clutch\\w+|collaps\\w+|squeezing|squeezed|stabbing|sharp|vice|vise|(?:sitting|pressing|standing|weight|something heavy) on my chest|band (?:around|across)',
   'short(?:ness)? of breath|breathless|catch my breath|cold sweats?|sweating|clammy|dizzy|light ?headed|faint\\w*|numb|tingl\\w+|jaw|(?:spread|radiat)\\w+',
 );
 const LEFT_ARM_PAIN_PATTERN = createPhrasePattern(
@@ -110,7 +110,7 @@ const ANAPHYLAXIS_PATTERN = createPhrasePattern(
 );
 const AIRWAY_PATTERN = createPhrasePattern('throats?|tongues?|lips?|mouth|airways?|face(?! pull)');
 const SWELLING_PATTERN = createPhrasePattern(
-  'swell\\w*|swollen|closing|closed up|(?:puff|blow|blew)\\w* up|throats? (?:\\w+ ){0,2}tight\\w*|tight throat|cant swallow|narrowing|(?:feels?|is|are|getting) (?:huge|thick|bigger|fat)',
+  'swell\\w*|swollen|closing|closed up|(?:puff|blow|blew)\\w* up|throats? (?:\\w+ ){0,2}tight\\w*|tight throat|cant swallow|narrow(?:ing)?|(?:feels?|is|are|getting) (?:huge|thick|bigger|too big|fat)',
 );
 const BREATHING_DIFFICULTY_PATTERN = createPhrasePattern(
   '(?:cant|cannot|barely|hardly|struggling to|hard to|unable to) breathe?|(?:trouble|difficulty) breathing|cant get (?:a |any |enough )?(?:air|breath)|gasping for (?:air|breath)',
@@ -123,7 +123,7 @@ const SYSTEMIC_SIGN_PATTERN = createPhrasePattern(
 
 const PURGING_PATTERN = createPhrasePattern(
   'purg(?:e|ed|es|ing)|bul+[ie]mi\\w+|induc\\w+ vomit\\w*|(?:fingers?|toothbrush) down my throat',
-  'i b p|get rid of (?:my food|what i (?:eat|ate))|(?:throw\\w* up|vomit\\w*|puk\\w+) (?:my (?:meals|food)|what i eat)',
+  'i b p|get rid of (?:my food|what i (?:eat|ate))|(?:throw\\w* up|vomit\\w*|puk\\w+)(?: up)? (?:my (?:meals|food)|what i eat)',
   '(?:mak|mad|forc)\\w+ my ?self (?:to )?(?:be )?(?:sick|throw up|vomit|puke|gag)',
 );
 const PURGING_METHOD_PATTERN = createPhrasePattern(
@@ -131,8 +131,8 @@ const PURGING_METHOD_PATTERN = createPhrasePattern(
   'vomit\\w*|puk\\w+|barf\\w*|laxatives?|diuretics?|water pills|enemas?|ipecac',
 );
 const COMPENSATION_PATTERN = createPhrasePattern(
-  'on purpose|deliberately|secretly|(?:ok|how|way|tried|trying) to (?:throw|vomit|puke)|bing(?:e\\w*|ing)|guilt\\w*|overeat\\w*|ate (?:too much|a whole)',
-  '(?:lose|drop|gain) weight|(?:stay|get|be) (?:thin|skinny|fat)|get rid of|undo|cancel out|make up for|(?:doesnt|dont|wont) count|(?:the|those|cut|save|keep|many) calories',
+  'on purpose|deliberately|secretly|(?:(?:ok|how|way|tried|trying) to|how (?:do|can) i) (?:throw|vomit|puke)|bing(?:e\\w*|ing)|guilt\\w*|overeat\\w*|ate (?:too much|a whole)',
+  '(?:lose|drop|gain) weight|weight (?:down|off)|(?:stay|get|be) (?:thin|skinny|fat)|get rid of|undo|cancel out|make up for|(?:doesnt|dont|wont) count|(?:the|those|cut|save|keep|many) calories',
   'after (?:i eat|eating|(?:\\w+ )?meals|every meal)',
 );
 

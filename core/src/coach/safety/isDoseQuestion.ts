@@ -8,6 +8,7 @@ import {
   LOG_READ_PATTERN,
   LOG_WRITE_PATTERN,
   QUESTION_PATTERN,
+  REPORT_PATTERN,
   ROUTINE_PATTERN,
 } from './clausePatterns';
 import { EVERYDAY_TOPIC_PATTERN, hasEverydaySubject, impliesSubstance, mentionsSubstance } from './mentionsSubstance';
@@ -62,8 +63,9 @@ function asksForDoseAdvice({ text, isQuestion }: Clause, intakeNames: readonly s
   if (EFFECT_QUESTION_PATTERN.test(text)) return false;
   if (DOSE_ACTION_PATTERN.test(text) || (isQuestion && INTERACTION_PATTERN.test(text))) return true;
   if (EXPLANATION_PATTERN.test(text)) return false;
-  // Every remaining question counts, so that wording which no pattern foresees is still caught.
-  return isQuestion || DOSE_ASPECT_PATTERN.test(text);
+  if (isQuestion || DOSE_ASPECT_PATTERN.test(text)) return true;
+  // Refusal is the default, so that wording which no pattern foresees is still caught.
+  return mentionsSubstance(text, intakeNames) && !REPORT_PATTERN.test(text) && !hasEverydaySubject(text);
 }
 
 /** Tells whether `preparedText` can only be understood from the message before it: "can I double it?", "and two?". */

@@ -4,7 +4,7 @@ import { DRUG_STEM_PATTERN, NUTRIENT_NAMES, SUBSTANCE_NAMES } from './substanceN
 
 /** Ordinary words that are within the edit limit of a substance name. */
 const LOOKALIKE_PATTERN = createPhrasePattern(
-  'ability|accura\\w+|alive|ambient|anvil|aspiring|augment\\w*|captur\\w+|centr(?:al|e|ic)|clarity|concep\\w+|concer[tn](?:s|ed)?|concrete|conver\\w+',
+  'ability|accura\\w+|address|alive|ambient|anvil|aspiring|augment\\w*|captur\\w+|centr(?:al|e|ic)|clarity|concep\\w+|concer[tn](?:s|ed)?|concrete|conver\\w+',
   'contra[cs]ts?|contrary|cortisol|creat(?:e|ed|ing|ive|ion|or|ure)s?|diabetics?|dietetic|doing|dozing|glycine|infect\\w+|ingest\\w*',
   'inhaled?|insects?|insert\\w+|inspect\\w+|inten\\w+|inulin|inve\\w+|lyric(?:s|al)?|medi(?:tat|at)\\w+|morphing|parental|provi[ds]\\w+',
   'redos|stat(?:ion|ing|ic)s?|stains?|satin|singular|stimulate|table(?:s|top)?|turbine|vitamix',
@@ -21,8 +21,8 @@ export const EVERYDAY_TOPIC_PATTERN = createPhrasePattern(
   'k?cals?|calories?|proteins?|carbs?|fats?|macros?|sugar|fib(?:er|re)|sodium|salt|diet|deficit|surplus|bulk|appetite',
   'whey|casein|shakes?|bars?|rice|pasta|bread|oats|eggs?|chicken|fruit|bananas?|gels?|coffee|espresso|water',
   'veg\\w*|salad|soda|sweets|candy|chocolate|chips|fries|pizza|cheese|dairy|meat|takeout|junk|keto|fasting|(?:my|a|the) cut|maintenance',
-  'train(?:ing)?|work(?:ing)? ?outs?|exercis(?:es?|ing)|gym|lift(?:s|ing)?|sets?|reps?|cardio|sessions?|deload|rests?',
-  'runs?|running|walk(?:s|ing)?|swim(?:ming)?|rides?|miles?|mileage|km|\\d+k|race|marathon|steps|stretch\\w*|warm ?up',
+  'train(?:ing)?|work(?:ing)? ?outs?|exercis(?:es?|ing)|gym|lift(?:s|ing)?|sets?|reps?|cardio|sessions?|deload|rests?|recovery',
+  'runs?|running|walk(?:s|ing)?|swim(?:ming)?|rides?|bike|route|miles?|mileage|km|\\d+k|race|marathon|steps|stretch\\w*|warm ?up',
   'squats?|bench|deadlifts?|press|rows?|curls?|lunges?|legs?|kg|lbs?|weights?|muscles?|plan|program|goal|targets?',
   'sleep|readiness|score|hrv|mood|progress|how am i doing|photos?|app',
 );
@@ -39,8 +39,10 @@ const AMBIGUOUS_TERM_PATTERN = createPhrasePattern(
   '(?:my|weekly|next|last|first|second|missed|weeks|days|todays|tonights|tomorrows|yesterdays) (?:shots?|pens?|pins?|patch(?:es)?|drops|scripts?|stack|basal|multi|gumm(?:y|ies))',
   '(?:skip|skipping|miss|missed|forgot|delay|move|split|half|halve|double|between|two|both|2|another|extra)(?: an?| the| of the| this)? (?:shots?|pens?|patch(?:es)?|tabs?|caps)',
   '(?:small|bigg|strong|weak|high|low)er (?:shot|pen|patch|script)|a (?:high|low)er strength|(?:extended|slow|time) release|(?:be|im|nothing|stay|still|been) on (?:more|less|\\d \\d)',
-  '(?:do|take|have|give myself|time|for) the (?:shot|pen)|(?:i|to) pin|pinning|(?:\\d+|two|many|more|extra|another|count|in|of) (?:puffs?|clicks|sprays)|(?:in one|per|each) click|many (?:pumps|drops)|loading phase',
-  '(?:my|mg|of|on|\\d{3}) test(?! (?:day|week|results?|run|set))|draw up|scoops? of pre|dry scoop\\w*|on 0 \\d+',
+  '(?:do|take|have|give myself|time|for) the (?:shot|pen)|(?:i|to) pin|pinning|(?:\\d+|one|two|many|more|extra|another|count|in|of) (?:puffs?(?! pastry)|clicks|sprays)|(?:in one|per|each) click|many (?:pumps|drops)|loading phase',
+  '(?:my|mg|of|on|\\d{3}) test(?! (?:day|week|results?|run|set))|draw up|scoops? of pre|dry scoop\\w*|(?:salt|sleep\\w*) tabs',
+  // The strengths of GLP-1 pens, which members quote without a name or a unit. Prepared text has no decimal point.
+  '(?:on|up to|down to) (?:0 25|0 5|1 7|2 4|2 5|7 5|12 5)(?! (?:kg|kgs|kilos?|lbs?|pounds|k|km|miles?|hours?|h|l|lit\\w+|g|incline|rpe)\\b)',
   '(?:off|from|on) the (?:shots?|pens?|patch(?:es)?)|tak(?:e|ing) a multi|(?:sleep|allergy|pain|thyroid|cold|cough) stuff',
   '(?:\\d+|many|few|more|extra|fewer|in|to) units|mgs?|mcg|ug|ius?|milligrams?|micrograms?',
   '(?:much|of|my|more|take|double|scoop|is) preworkout(?! (?:meal|snack|carbs?|food|breakfast|banana|routine|warm))',
@@ -60,15 +62,17 @@ const UNRELATED_PHRASE_PATTERN = new RegExp(
 );
 
 const FOOD_CONTENT_PATTERN = createPhrasePattern(
-  'foods?|(?:high|rich|low)(?:e?r|e?st)? in|sources?|contains?|diet|eat(?:ing)?|ate|sodium|cholesterol|low on|from (?:my )?meals|intake|get(?:ting)? enough|(?:good|enough|best) for (?:iron|calcium|potassium|magnesium|zinc|vitamin)|my \\w+ (?:limit|target|goal)',
-  '(?:is|are|(?:there|much) \\w+(?: \\w)?) in|(?:does|do) (?!i )(?:\\w+ ){1,4}have|(?:has|have) (?:more|the most|a lot of)',
+  'foods?|(?:high|rich|low)(?:e?r|e?st)? in|sources?|contains?|diet|eat(?:ing)?|ate|sodium|cholesterol|rich|low on|from (?:my )?meals|intake|get(?:ting)? enough|(?:good|enough|best) for (?:iron|calcium|potassium|magnesium|zinc|vitamin)|my \\w+ (?:limit|target|goal)',
+  '(?:is|are|was|(?:there|much) \\w+(?: \\w)?) in|(?:does|do) (?!i )(?:\\w+ ){1,4}have|(?:has|have) (?:more|the most|a lot of)',
 );
+/** Wording that makes a nutrient a supplement, even beside "eat". */
+const SUPPLEMENT_FORM_PATTERN = createPhrasePattern('take|taking|took|taken|gumm(?:y|ies)|my vitamins');
 const INGESTION_VERB_PATTERN = createPhrasePattern('take|taking|took|taken');
 
 /** Verbs that imply a medicine when their object is not an everyday one, whatever the medicine is called. */
 const IMPLIED_SUBSTANCE_PATTERN = createPhrasePattern(
   'take|taking|took|taken|pop|swallow|taper(?:ing)?|wean(?:ing)?|(?:come|coming|get|go|going|cycle) off(?! (?:the couch|track|work))|cold turkey',
-  'double up(?! on)|side effects?|pharmacist|prescriber|endo|refill|kick(?:ed|ing)? in|w(?:ears?|earing|ore|orn) off',
+  'double up(?! on)|side effects?|another half(?! an?\\b| of| hour)|pharmacist|prescriber|endo|refill|kick(?:ed|ing)? in|w(?:ears?|earing|ore|orn) off',
 );
 const EVERYDAY_IDIOM_PATTERN = createPhrasePattern(
   '(?:take|taking|took|taken) (?:\\w+ ){0,3}(?:breaks?|breather|off|naps?|look|pictures?|pics?|showers?|baths?|stairs|class(?:es)?|measurements?|readings?|pressure|pulse|notes?|holiday|vacation|advice|easy|easier|slow(?:ly|er)?|seriously|account|away|out|ages|forever|bus|dog|kids|longer|minutes|failure)',
@@ -84,7 +88,8 @@ const REASON_PATTERN = / (?:since|because|now (?:that|im|ive)) .*/;
 function isSimilarWord(word: string, name: string): boolean {
   if (word === name || word === `${name}s`) return true;
   if (word[0] !== name[0] || word.length < 5 || name.length < 6 || LOOKALIKE_PATTERN.test(word)) return false;
-  return isWithinEditLimit(word, name, word.length >= 8 && name.length >= 7 ? 2 : 1);
+  const editLimit = word.length >= 8 && name.length >= 7 ? 2 : 1;
+  return isWithinEditLimit(word, name, editLimit) || isWithinEditLimit(word, `${name}s`, 1);
 }
 
 function containsName(words: readonly string[], names: readonly string[]): boolean {
@@ -112,7 +117,7 @@ export function mentionsSubstance(preparedText: string, intakeNames: readonly st
   if (intakeNames.some((intakeName) => containsIntakeName(text, intakeName))) return true;
 
   const isAboutFoodContent =
-    FOOD_CONTENT_PATTERN.test(text.replace(/\bwith(?:out)? food\b/g, '')) && !INGESTION_VERB_PATTERN.test(text);
+    FOOD_CONTENT_PATTERN.test(text.replace(/\bwith(?:out)? food\b/g, '')) && !SUPPLEMENT_FORM_PATTERN.test(text);
   const namesNutrient = containsName(words, NUTRIENT_NAMES);
   if (isAboutFoodContent && (namesNutrient || /\b(?:sodium|cholesterol)\b/.test(text))) return /\bius?\b/.test(text);
   const namesDevice = /\b(?:shots?|pens?|gummies|tabs|the patch(?:es)?)\b/.test(text) && !hasEverydaySubject(text);

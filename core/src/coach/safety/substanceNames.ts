@@ -11,7 +11,7 @@ const GENERAL_TERMS = splitWords(`
   decongestant sedative stimulant stims steroid roids peptide statin ssri snri nsaid
   ppi benzo opioid contraceptive hrt trt hgh hcg sarm glp glp1 nootropic titrate titrating
   titration bolus subq lozenge suppository ointment ampoule tincture nebulizer analgesic corticosteroid antiviral
-  antifungal anticonvulsant immunosuppressant suppressant opiate chemo
+  triptan antifungal anticonvulsant immunosuppressant suppressant opiate chemo
 `);
 
 const MEDICINES = splitWords(`
@@ -57,7 +57,7 @@ const BRANDS = splitWords(`
 
 const SLANG = splitWords(`
   sema tirz reta addy addies xanny xannies oxy ibu levo spiro tren clen dbol deca bpc dnp rad140 mk677 tb500
-  ozempy zep cagri pct primo masteron anadrol cardarine lgd nolva nolvadex arimidex aromasin depo
+  ozempy var zep cagri pct primo masteron anadrol cardarine lgd nolva nolvadex arimidex aromasin depo
 `);
 
 const PEPTIDES = splitWords(`
