@@ -39,7 +39,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.ts', 'AppRoot.tsx', '{app,src,dev,scripts,core/src,core/data}/**/*.{ts,tsx}'],
+    files: ['index.ts', 'AppRoot.tsx', '{app,src,dev,scripts,bench,core/src,core/data}/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {

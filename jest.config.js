@@ -12,7 +12,6 @@ const untranspiledPackages = [
   '@expo',
   'standard-navigation',
   'lucide-react-native',
-  '@shopify/flash-list',
   'd3-',
   'internmap',
   'uuid',

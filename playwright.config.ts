@@ -34,7 +34,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream', '--disable-gpu'] },
   },
-  projects: [{ name: 'e2e', testDir: 'test/e2e' }, ...screenshotProjects],
+  projects: [{ name: 'e2e', testDir: 'test/e2e' }, { name: 'bench', testDir: 'bench/app' }, ...screenshotProjects],
   webServer: runningAppUrl
     ? undefined
     : {

@@ -15,7 +15,7 @@ function getSampleFields(now: string, today: string): Record<EntityName, object>
       sex: 'female',
       heightCm: 165,
       units: 'metric',
-      tz: 'UTC',
+      tz: Intl.DateTimeFormat().resolvedOptions().timeZone,
       disclaimerAcceptedAt: now,
       activityLevel: 'light',
       experience: 'intermediate',

@@ -9,7 +9,7 @@ interface OpenOptions {
   devSettings?: Record<string, string>;
 }
 
-function createAppDriver(page: Page, server: ApiServer) {
+export function createAppDriver(page: Page, server: ApiServer) {
   async function openSignedOut({ path = '/', devSettings }: OpenOptions = {}) {
     await page.addInitScript(
       (settings) => {
@@ -46,6 +46,7 @@ function createAppDriver(page: Page, server: ApiServer) {
     openAsDemoMember: (options: OpenOptions = {}) => openSignedIn(true, {}, options),
     getButton: (name: string | RegExp) => getControl('button', name),
     getField: (name: string | RegExp) => getControl('textbox', name),
+    getTab: (name: string) => getControl('tab', name),
     getHeading: (name: string | RegExp) => getControl('heading', name),
     /** Finds text on the focused screen or an open sheet. */
     getText: (text: string | RegExp) =>
