@@ -54,8 +54,8 @@ export const ROUTINE_PATTERN =
 export const REPORT_PATTERN = createPhrasePattern(
   'took|taken|had|did|done|got|gave|made|was|were|\\w{2,}[^e ]ed|^(?:i(?! need| want)|im|ive|my|just|feeling|no|thanks?)',
   '\\d+|one|two|three|daily|weekly|monthly|every|as needed|today|yesterday|this morning',
-  // A photo's caption, or a bare name of up to three words.
-  '^(?:this|these|heres?)|bottle|label|box|packet|^\\w+(?: \\w+){0,2}$',
+  // A photo's caption, or one bare name of up to three words. Two joined names ask about a combination.
+  '^(?:this|these|heres?)|bottle|label|box|packet|^\\w+(?: (?!and |with )\\w+){0,2}$',
 );
 
 /** Things done to a dose. Past tenses are absent, because they report and do not ask. */
