@@ -115,3 +115,10 @@ test('a recipe with an unmatched ingredient is an estimate when logged as a food
   const food = convertRecipeToFood(createRecipe('Green eggs', ['2 eggs', '1 tsp zhoug']));
   expect(createServing(food!).isEstimate).toBe(true);
 });
+
+test('a declared allergen of a product with an unknown diet reads "Contains"', () => {
+  const product = { name: 'Crackers', allergens: ['shellfish' as const], diet: null, isEstimate: false };
+  expect(listIngredientConflicts(index, [product], { ...UNRESTRICTED, allergies: ['shellfish'] })).toEqual([
+    'Contains shellfish',
+  ]);
+});

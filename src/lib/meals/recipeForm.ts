@@ -17,6 +17,7 @@ import { formatInputNumber } from '@core/units/formatNumber';
 import type { ApiSchemas } from '../api/apiTypes';
 import { createReviewItem, type ReviewItem } from '../food/foodReview';
 import { createPlainUnit, readNumberInput } from '../numberInput';
+import { readWholeNumber } from '../readWholeNumber';
 
 /** An imported or pasted line, with the weight that it was read as. */
 type SourceLine = Pick<Ingredient, 'text' | 'grams'>;
@@ -85,7 +86,7 @@ function findIngredientsError(items: ReviewItem[]): string | null {
 
 /** Returns the recipe that `form` describes, which is storable only when every error is null. Invalid servings count as 1. */
 export function readRecipeForm(form: RecipeForm): { fields: RecordFields<Recipe>; errors: RecipeFormErrors } {
-  const servings = readNumberInput(form.servingsText, RECIPE_SERVINGS_RANGE, createPlainUnit(''));
+  const servings = readWholeNumber(form.servingsText, RECIPE_SERVINGS_RANGE);
   const hasCookedWeight = form.cookedWeightText.trim() !== '';
   const cookedWeight = hasCookedWeight
     ? readNumberInput(form.cookedWeightText, COOKED_WEIGHT_RANGE, createPlainUnit('g'))
@@ -102,7 +103,7 @@ export function readRecipeForm(form: RecipeForm): { fields: RecordFields<Recipe>
   };
   const errors = {
     name: fields.name === '' ? 'Give this recipe a name.' : null,
-    servings: servings.error ?? (Number.isInteger(fields.servings) ? null : 'Enter a whole number.'),
+    servings: servings.error,
     cookedWeight: cookedWeight?.error ?? null,
     ingredients: findIngredientsError(form.items),
     steps: fields.steps.length > MAX_STEP_COUNT ? `A recipe holds up to ${MAX_STEP_COUNT} steps.` : null,

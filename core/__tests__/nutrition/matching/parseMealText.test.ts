@@ -71,6 +71,10 @@ describe('parseMealText', () => {
   });
 
   it.each([
+    ['2 slices of a 500 g pound cake', 'Pound cake: 122'],
+    ['toast at 8', 'Toast: 26'],
+    ['20% of a banana', 'Banana: 24'],
+    ['1’000 ml beer', 'Beer: 1000'],
     ['10 fries', 'French fries: 40'],
     ['half the fries', 'French fries: 59'],
     ['2 beers 0,5 l', 'Beer: 1000'],

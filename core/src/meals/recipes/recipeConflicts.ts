@@ -23,7 +23,7 @@ export function listIngredientConflicts(
   profile: DietProfile,
 ): string[] {
   if (!hasRestrictions(profile)) return [];
-  const knownLabels = combineLabels(ingredients.filter(hasTableLabels));
+  const knownLabels = combineLabels(ingredients.filter(({ isEstimate }) => !isEstimate));
   const possibleLabels = combineLabels(
     ingredients
       .filter((ingredient) => !hasTableLabels(ingredient))

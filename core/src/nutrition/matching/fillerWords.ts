@@ -1,7 +1,8 @@
 const LEADING_WORDS = `i i['’]ve i['’]m we just also then and with plus please um+ uh+ oh so ok okay
   had have having ate eaten eating drank was got grabbed ordered bought made log add track`.split(/\s+/);
+const COURSE_LABEL_SOURCE = '(?:starter|main|side|dessert|drink)s?:';
 const LEADING_FILLER_PATTERN = new RegExp(
-  `^(?:[\\s,;:]|(?:can you|quick add|${LEADING_WORDS.join('|')})(?=[\\s,;:]|$))+`,
+  `^(?:[\\s,;:]|${COURSE_LABEL_SOURCE}|(?:can you|quick add|${LEADING_WORDS.join('|')})(?=[\\s,;:]|$))+`,
   'i',
 );
 const TRAILING_FILLER_PATTERN = /(?:^| )(?:please|thanks|too|as well|on the side|on top)$/i;
@@ -9,7 +10,8 @@ const TRAILING_FILLER_PATTERN = /(?:^| )(?:please|thanks|too|as well|on the side
 const CIRCUMSTANCE_SOURCES = [
   String.raw`(?:at|around) \d{1,2}(?:[:.]\d\d)? ?(?:[ap]\.?m|o['’]clock)`,
   String.raw`(?:at|around) \d{1,2}:\d\d`,
-  String.raw`at \d{1,2}(?= (?:was|i|we)\b)`,
+  String.raw`at \d{1,2}(?= (?:was|i|we|and|then)\b|, | ?$)`,
+  String.raw`for \d(?: people|(?=, | ?$))`,
   String.raw`(?:half )?(?:an?|\d{1,3}) (?:hour|minute|min)s? ago`,
   'in the (?:morning|afternoon|evening)',
   'on the (?:train|bus|plane|go|way(?: home| to work)?)',

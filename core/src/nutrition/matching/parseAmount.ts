@@ -149,6 +149,11 @@ function applyEmbeddedAmount(leading: ParsedAmount, locale: string): ParsedAmoun
 
   const measure = findMeasure(match[3] ?? '', locale);
   const remainder = cleanDescription(description.replace(match[0], ' '));
+  // In "2 squares of a 100 g bar", the inner amount is the size of the package.
+  const packagePrefix = /^(?:of|from) an? (?=\d)/i.exec(description)?.[0];
+  if (amount.measure && packagePrefix?.length === match.index) {
+    return { ...leading, description: description.slice(match.index + match[0].length) };
+  }
   const followsQuantity = match.index <= 1;
   if (isStandardMeasure(amount.measure)) {
     const isWeightOfVolume = followsQuantity && amount.measure?.kind === 'volume' && measure?.kind === 'weight';

@@ -29,6 +29,8 @@ function normalizeLine(line: string): string {
   const text = expandFractionCharacters(line.replace(/[®™]/g, ''))
     .replace(/[‐-―−]/g, '-')
     .replace(/×/g, 'x')
+    .replace(/(\d)['’](?=\d{3})/g, '$1')
+    .replace(/^(\d{1,2}) ?% of (?:the|my|an?) /i, (_, percentage: string) => `${Number(percentage) / 100} `)
     .replace(/\s+/g, ' ')
     .replace(/(\d) ?T\.? (?!bone)/, '$1 tbsp ')
     .replace(/(\d) ?t\.? (?!bone)/, '$1 tsp ')

@@ -14,7 +14,7 @@ const CONNECTOR_TOKENS = new Set(['and', 'with', 'on', 'in', 'over']);
 const MAX_CONNECTORS_IN_NAME = 2;
 /** Captures the name of the omitted food. */
 const OMISSION_PATTERN =
-  /(?:^| )(?:(?:with|but|and) )?(?:no|without|hold|instead of) (?:the |any )?([a-z]+(?: [a-z]+)??)(?: or [a-z]+)?(?= (?:and|no|with) |$)/gi;
+  /(?:^| )(?:(?:with|but|and) )?(?:no|without|w\/o|hold|instead of) (?:the |any )?([a-z]+(?: [a-z]+)??)(?: or [a-z]+)?(?= (?:and|no|with) |$)/gi;
 /** Without one of these, a dish no longer has the table's nutrients. */
 const DISH_BASE_PATTERN = /^(?:bun|tortilla|crust)s?$/i;
 /** Captures the first of two one-word fillings: "bacon" in "bacon and egg roll". */
@@ -86,11 +86,15 @@ export function splitMealText(index: FoodIndex, text: string, locale: string): s
     .replace(/([a-z]{3}) ?\/(?= ?[a-z]{3})/gi, '$1;');
   const clauses: string[] = [];
   for (const part of separatedText.split(CLAUSE_SEPARATOR_PATTERN)) {
-    const clause = removeOmissions(index, removeFillers(part), locale);
+    const clause = removeFillers(part);
     if (tokenizeFoodText(clause).length === 0) continue;
     const previous = clauses[clauses.length - 1];
-    if (previous && continuesClause(index, previous, clause, locale)) clauses[clauses.length - 1] += `, ${clause}`;
-    else clauses.push(clause);
+    if (previous && continuesClause(index, previous, clause, locale)) {
+      clauses[clauses.length - 1] += `, ${clause}`;
+    } else {
+      const remainder = removeOmissions(index, clause, locale);
+      if (remainder !== '') clauses.push(remainder);
+    }
   }
   return clauses
     .flatMap((clause) => splitClause(index, clause, locale))

@@ -40,6 +40,7 @@ export function TransferSheet({ operation, entries, meal: initialMeal, onClose }
   const [meal, setMeal] = useState(initialMeal);
   const { imperative, participle } = VERBS[operation];
   const destinationText = meal ? describeMealSlot({ date, meal }, today) : formatRelativeDate(date, today);
+  const movesNothing = operation === 'move' && date === sourceDate && meal === initialMeal;
 
   async function transferEntries(): Promise<void> {
     const changes =
@@ -52,7 +53,9 @@ export function TransferSheet({ operation, entries, meal: initialMeal, onClose }
       visible
       title={`${imperative} ${describeFoods(entries)}`}
       onClose={onClose}
-      footer={<Button label={`${imperative} to ${destinationText}`} onPress={transferEntries} />}
+      footer={
+        <Button label={`${imperative} to ${destinationText}`} disabled={movesNothing} onPress={transferEntries} />
+      }
     >
       <Row>
         <Text color="textSecondary" fill>
