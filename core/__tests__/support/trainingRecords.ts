@@ -64,6 +64,7 @@ export function createTrainingContext(
   return {
     findExercise: findBuiltInExercise,
     loadSettings: createRecord('profiles', settings),
+    today: getDateFromToday(0),
     getHistory: createHistoryLookup(
       workouts.map(({ session }) => session),
       workouts.flatMap(({ setLogs }) => setLogs),

@@ -235,3 +235,18 @@ describe('a loaded carry', () => {
     expect(prescribeAfter([{ target }], item).text).toBe('3 × 30 s at 32.5 kg');
   });
 });
+
+describe('after a break', () => {
+  it.each([
+    [27, 105],
+    [28, 90],
+    [90, 80],
+    [600, 70],
+  ])('of %d days, a passed 100 kg is followed by %d kg', (daysAgo, expectedKg) => {
+    expect(prescribeAfter([{ daysAgo }]).weightKg).toBe(expectedKg);
+  });
+
+  it('the reason says to start lighter', () => {
+    expect(prescribeAfter([{ daysAgo: 600 }]).reason).toBe('It’s been a while: start lighter');
+  });
+});

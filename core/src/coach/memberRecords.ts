@@ -64,6 +64,7 @@ export function createTrainingContext(records: MemberRecords): TrainingContext {
     findExercise: (exerciseId) => findMemberExercise(records, exerciseId),
     getHistory: createHistoryLookup(records.sessions, records.setLogs),
     loadSettings: getPreferences(records),
+    today: records.today,
   };
 }
 

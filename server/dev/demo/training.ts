@@ -129,6 +129,7 @@ export function createTrainingHistory({ goal, profile, today }: DemoContext): Re
       findExercise: findBuiltInExercise,
       getHistory: createHistoryLookup(sessions, setLogs),
       loadSettings: profile,
+      today: day.date,
     };
     const session = createSession({
       ...prepareWorkout({ day, isLighter: false }, context, day.date).fields,

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { combineMonthLookups, listMonthLookups } from '@/lib/training/monthLookups';
 
 import { useMember } from '../useMember';
+import { useToday } from '../useNow';
 import { useProfile } from '../useProfile';
 import { useExerciseLookup } from './library/useExerciseLookup';
 
@@ -14,8 +15,9 @@ export function useTrainingContext(): TrainingContext {
   const monthLookups = useStore(useMember().recordStore.state, useShallow(listMonthLookups));
   const findExercise = useExerciseLookup();
   const loadSettings = useProfile();
+  const today = useToday();
   return useMemo(
-    () => ({ findExercise, loadSettings, getHistory: combineMonthLookups(monthLookups) }),
-    [findExercise, loadSettings, monthLookups],
+    () => ({ findExercise, loadSettings, today, getHistory: combineMonthLookups(monthLookups) }),
+    [findExercise, loadSettings, today, monthLookups],
   );
 }

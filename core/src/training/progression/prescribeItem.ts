@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../../dates/localDate';
+import { countDaysBetween, type LocalDate } from '../../dates/localDate';
 import type { PlanItem, SessionItem } from '../../records/schemas/workout';
 import type { Exercise } from '../exerciseOptions';
 import { getLoadType, hasProgression, isAssisted } from '../exerciseTraits';
@@ -25,6 +25,12 @@ const DURATION_INCREMENT_SECONDS = 5;
 /** A session without a target load counts as the same rep scheme within this many reps. */
 const REP_SCHEME_TOLERANCE = 2;
 const REP_SCHEME_LOOKBACK_DAYS = 28;
+/** The share of the last load to resume at, by the days since the exercise's last full session; longest first. */
+const DETRAINING_LEVELS = [
+  { minDayCount: 365, loadFactor: 0.7 },
+  { minDayCount: 90, loadFactor: 0.8 },
+  { minDayCount: 28, loadFactor: 0.9 },
+];
 
 type TargetChanges = Partial<SessionItem>;
 
@@ -131,11 +137,29 @@ function estimateLoad(
   };
 }
 
+/** Returns to the plan's reps or time, at `loadFactor` of the last load. Assistance stays as it was. */
+function resumeAfterBreak(
+  item: PlanItem,
+  performance: ExercisePerformance,
+  exercise: Exercise,
+  settings: LoadSettings,
+  loadFactor: number,
+): TargetChanges {
+  const liftedKg = getWorkingLoadKg(performance);
+  const estimatedKg = estimateLoad(item, performance, exercise, settings).weightKg ?? liftedKg;
+  const reducedKg = roundToLoadable(Math.min(liftedKg, estimatedKg) * loadFactor, exercise, settings);
+  return {
+    weightKg: (isAssisted(exercise) ? liftedKg : reducedKg) || null,
+    reason: 'It’s been a while: start lighter',
+  };
+}
+
 function computeTargetChanges(
   item: PlanItem,
   history: readonly ExercisePerformance[],
   exercise: Exercise,
   settings: LoadSettings,
+  today: LocalDate,
 ): TargetChanges {
   if (item.weightKg !== null) return { reason: item.weightKg > 0 ? 'Weight chosen for this workout' : null };
   const [newest] = history;
@@ -145,6 +169,9 @@ function computeTargetChanges(
   const [latest] = performances;
   const weightKg = getWorkingLoadKg(latest ?? newest) || null;
   if (!latest || !hasProgression(exercise)) return { weightKg };
+  const idleDayCount = countDaysBetween(latest.session.localDate, today);
+  const detraining = DETRAINING_LEVELS.find(({ minDayCount }) => idleDayCount >= minDayCount);
+  if (detraining) return resumeAfterBreak(item, latest, exercise, settings, detraining.loadFactor);
   if (item.durationSeconds) return { weightKg, ...progressDuration(item, latest, exercise, settings) };
   if (exercise.measure === 'reps' || weightKg === null || isAssisted(exercise)) {
     return { weightKg, ...progressReps(item, latest) };
@@ -164,7 +191,8 @@ export function prescribeItem(
   history: readonly ExercisePerformance[],
   exercise: Exercise | null,
   settings: LoadSettings,
+  today: LocalDate,
 ): SessionItem {
-  const changes = exercise ? computeTargetChanges(item, history, exercise, settings) : {};
+  const changes = exercise ? computeTargetChanges(item, history, exercise, settings, today) : {};
   return { ...item, plannedReps: item.reps, reason: null, ...changes };
 }

@@ -1,3 +1,4 @@
+import type { LocalDate } from '../../dates/localDate';
 import { roundToDecimals } from '../../math/rounding';
 import type { CardioTarget, PlanItem, SessionItem } from '../../records/schemas/workout';
 import type { Exercise } from '../exerciseOptions';
@@ -14,6 +15,7 @@ export interface TrainingContext {
   findExercise: (id: string) => Exercise | null;
   getHistory: HistoryLookup;
   loadSettings: LoadSettings;
+  today: LocalDate;
 }
 
 interface Prescription {
@@ -32,7 +34,13 @@ export function prescribeCardio({ day: { cardio }, isLighter }: ScheduledWorkout
 
 export function prescribeExercise(item: PlanItem, isLighter: boolean, context: TrainingContext): SessionItem {
   const exercise = context.findExercise(item.exerciseId);
-  const target = prescribeItem(item, context.getHistory(item.exerciseId), exercise, context.loadSettings);
+  const target = prescribeItem(
+    item,
+    context.getHistory(item.exerciseId),
+    exercise,
+    context.loadSettings,
+    context.today,
+  );
   if (!isLighter) return target;
   const factor = exercise && isAssisted(exercise) ? 1 : LIGHTER_FACTOR;
   return {

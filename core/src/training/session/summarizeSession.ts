@@ -32,12 +32,12 @@ export function computeVolumeKg(sets: readonly LoggedSet[]): number {
 export function predictNextSet(
   exerciseId: string,
   history: readonly ExercisePerformance[],
-  { findExercise, loadSettings }: TrainingContext,
+  { findExercise, loadSettings, today }: TrainingContext,
 ): SetValues | null {
   const exercise = findExercise(exerciseId);
   if (!exercise || !hasProgression(exercise)) return null;
   const item = createRepeatedItem(exercise, history.find(({ session }) => countsForProgression(session)) ?? history[0]);
-  const { reps, weightKg, durationSeconds } = prescribeItem(item, history, exercise, loadSettings);
+  const { reps, weightKg, durationSeconds } = prescribeItem(item, history, exercise, loadSettings, today);
   return { ...EMPTY_SET_VALUES, reps, weightKg: weightKg ?? 0, durationSeconds };
 }
 
