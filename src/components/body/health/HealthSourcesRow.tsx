@@ -18,7 +18,7 @@ export function HealthSourcesRow(): ReactElement {
       icon={HeartPulse}
       iconColor="body"
       title={healthStore.displayName}
-      subtitle={connection ? describeConnection(connection, today) : 'Connect for sleep, heart rate and workouts'}
+      subtitle={connection ? describeConnection(connection, today) : 'Connect to bring in your readings'}
       onPress={() => router.push('/health-sources')}
     />
   );
