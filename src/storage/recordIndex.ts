@@ -1,7 +1,7 @@
 import type { LocalDate } from '@core/dates/localDate';
 import type { EntityName, EntityRecord } from '@core/records/entities';
 
-export const UNDATED_PARTITION = 'undated';
+const UNDATED_PARTITION = 'undated';
 
 /** The records of one entity in one month (`YYYY-MM`), or all records of an entity without dates. */
 export interface Partition {

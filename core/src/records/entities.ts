@@ -34,9 +34,6 @@ export type RecordFields<StoredRecord extends BaseRecord> = Omit<StoredRecord, k
 /** A record before the store gives it sync timestamps. */
 export type UnsavedRecord<StoredRecord extends BaseRecord> = Omit<StoredRecord, 'updatedAt' | 'deletedAt'>;
 
-/** A complete record paired with its entity, as `/sync` carries it. */
-export type RecordWrite = { [Name in EntityName]: { entity: Name; record: EntityRecord<Name> } }[EntityName];
-
 /** A record to create, replace or, with `isDeleted`, delete. */
 export type RecordChange = {
   [Name in EntityName]: {
