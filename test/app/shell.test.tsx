@@ -6,9 +6,6 @@ import { openRoute } from '@/lib/navigation';
 import { createRecord } from '../../core/__tests__/support/createRecord';
 import { renderApp } from '../support/renderApp';
 
-jest.mock('expo-audio', () => ({ getRecordingPermissionsAsync: async () => ({ status: 'granted' }) }));
-jest.mock('expo-camera', () => ({ Camera: { getCameraPermissionsAsync: async () => ({ status: 'granted' }) } }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   useCalendars: () => [{ timeZone: 'Europe/Berlin' }],

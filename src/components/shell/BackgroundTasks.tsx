@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useIsOnboarded, useSubscriptionCheck } from '@/hooks/account/useSubscriptionStatus';
+import { useIsOnboarded } from '@/hooks/account/useSubscriptionStatus';
 import { useTimeZoneUpdate } from '@/hooks/account/useTimeZoneUpdate';
 import { useHealthImport } from '@/hooks/body/useHealthImport';
 import { useScheduledMessages } from '@/hooks/coach/useScheduledMessages';
@@ -22,6 +22,5 @@ function OnboardedTasks(): null {
 
 /** Runs the effects that belong to no screen. It renders nothing, so their updates rerender no screen. */
 export function BackgroundTasks(): ReactElement | null {
-  useSubscriptionCheck();
   return useIsOnboarded() ? <OnboardedTasks /> : null;
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { StatusPage } from '@/components/shell/StatusPage';
 import { useSubscriptionStatus } from '@/hooks/account/useSubscriptionStatus';
 import { useDraft } from '@/hooks/useDraft';
 import { useRecords } from '@/hooks/useRecords';
@@ -18,9 +17,8 @@ export function OnboardingGate({ children }: PropsWithChildren): ReactNode {
   const disclaimerAcceptedAt = profile?.disclaimerAcceptedAt ?? draftAcceptedAt;
 
   if (!disclaimerAcceptedAt) return <DisclaimerScreen onAccept={() => setDraftAcceptedAt(new Date().toISOString())} />;
-  if (!subscriptionStatus) return <StatusPage title="One moment" message="Checking your subscription." />;
   if (subscriptionStatus !== 'active')
-    return <PaywallScreen status={subscriptionStatus} onStatusChange={setSubscriptionStatus} />;
+    return <PaywallScreen status={subscriptionStatus ?? 'none'} onStatusChange={setSubscriptionStatus} />;
   if (!profile)
     return <ProfileQuestions disclaimerAcceptedAt={disclaimerAcceptedAt} onFinish={() => router.push('/goal')} />;
   return children;
