@@ -18,7 +18,8 @@ function selectTable<Name extends EntityName>(state: RecordState, entity: Name):
 /** Returns every undeleted record, unordered. Older logs are absent until `useIsHistoryLoaded` is true. */
 export function useRecords<Name extends EntityName>(entity: Name): readonly EntityRecord<Name>[] {
   const table = useStore(useMember().recordStore.state, (state) => selectTable(state, entity));
-  return useMemo(() => Object.values(table).flatMap((records) => records), [table]);
+  // `concat` copies whole partitions, where `flat` visits each record.
+  return useMemo(() => ([] as EntityRecord<Name>[]).concat(...Object.values(table)), [table]);
 }
 
 /** Returns the records dated `from` through `to`, unordered. Its cost depends on those months only. */
