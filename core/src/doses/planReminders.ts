@@ -1,4 +1,4 @@
-import { groupItems, sortItems } from '../collections/lists';
+import { sortItems } from '../collections/lists';
 import { formatTimeOfDay } from '../dates/formatDate';
 import { getLocalDate, getLocalInstant, getTimeOfDay } from '../dates/localDate';
 import type { Intake } from '../records/schemas/intake';
