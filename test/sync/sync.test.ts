@@ -137,6 +137,19 @@ describe('writes', () => {
     expect(await member.pullRecords('metrics')).toHaveLength(1);
   });
 
+  test('a record syncs by itself after the timestamp of its parent is corrected', async () => {
+    const { recordStore } = phone.getMember();
+    const intake = createRecord('intakes');
+    phone.device.clockOffsetMs = DAY_MS;
+    await recordStore.saveChanges([{ entity: 'intakes', record: intake }]);
+    phone.device.clockOffsetMs = 0;
+    await recordStore.saveChanges([
+      { entity: 'dose-logs', record: createRecord('dose-logs', { intakeId: intake.id }) },
+    ]);
+    await phone.syncNow();
+    expect(await member.pullRecords('dose-logs')).toHaveLength(1);
+  });
+
   test('1,200 writes are sent in three batches', async () => {
     await phone.saveMetrics(...createMetrics(1200));
     await phone.syncNow();

@@ -6,7 +6,7 @@ import { readData } from '@/lib/api/apiClient';
 import { ApiError, isNetworkError } from '@/lib/api/apiError';
 import type { ApiClient, SyncResponse } from '@/lib/api/apiTypes';
 import type { JsonStorage } from '@/storage/jsonStorage';
-import type { RecordStore } from '@/storage/recordStore';
+import type { RecordStore, WriteOutcome } from '@/storage/recordStore';
 import type { QueuedWrite } from '@/storage/writeQueue';
 
 import type { ServerClock } from './serverClock';
@@ -50,6 +50,13 @@ function selectBatch(pendingWrites: readonly QueuedWrite[]): QueuedWrite[] {
   return batch;
 }
 
+/** A write whose parent may have been rejected as `clock_skew` gets no outcome, so it is sent again with that parent. */
+function listOutcomes(batch: readonly QueuedWrite[], results: SyncResponse['results']): WriteOutcome[] {
+  const outcomes = batch.map((write, index) => ({ write, error: results[index]?.error ?? null }));
+  const hasClockSkew = outcomes.some(({ error }) => error?.code === 'clock_skew');
+  return hasClockSkew ? outcomes.filter(({ error }) => error?.code !== 'unknown_reference') : outcomes;
+}
+
 function classifyFailure(error: unknown): SyncState['failure'] {
   // A captive portal answers 200 with a page, which fails to parse as JSON.
   if (isNetworkError(error) || error instanceof SyntaxError) return 'network';
@@ -72,10 +79,7 @@ export async function createSyncEngine({ api, recordStore, storage, clock }: Syn
     const sentAt = clock.getNow();
     const { results, cursors, serverTime } = await readData(api.POST('/sync', { body: { writes } }));
     await clock.correctClock(serverTime, sentAt);
-    if (batch.length > 0)
-      await recordStore.applyWriteOutcomes(
-        batch.map((write, index) => ({ write, error: results[index]?.error ?? null })),
-      );
+    if (batch.length > 0) await recordStore.applyWriteOutcomes(listOutcomes(batch, results));
     return listPendingWrites().length > 0 ? pushWrites() : cursors;
   }
 
