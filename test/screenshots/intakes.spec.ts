@@ -1,5 +1,5 @@
 import { createDose, createScheduledIntake, MONDAY } from '../../core/__tests__/doses/doseFactories';
-import { tapShutter } from '../e2e/support/capture';
+import { recordClip, tapShutter } from '../e2e/support/capture';
 import { createRecord, expect, test } from '../e2e/support/fixtures';
 import { MEDS_PATH, setPhoneTime, tapFirstDoseReminder } from '../e2e/support/intakeFixtures';
 import { captureScreen } from './captureScreen';
@@ -132,6 +132,31 @@ test('adding by voice', async ({ app, page, server }) => {
   await app.tapButton('Continue');
   await expect(app.getField('Name')).toBeVisible();
   await captureScreen(page, 'voice-intake-form');
+});
+
+test('a recording while it is transcribed', async ({ app, page, server }) => {
+  await page.route(`${server.url}/coach/transcribe`, () => undefined);
+  await app.openAsMember({}, { path: '/intakes/voice' });
+  await recordClip(app);
+  await expect(app.getText('Writing down what you said…')).toBeVisible();
+  await captureScreen(page, 'voice-loading');
+});
+
+test('a long name and dose', async ({ app, page }) => {
+  const intake = createScheduledIntake(7, ['08:00'], {
+    name: 'Compounded semaglutide with cyanocobalamin and glycine, multi-dose vial',
+    kind: 'injection',
+    doseText: '0.25 mg (10 units on a U-100 syringe) as written on the pharmacy label',
+    stockCount: 10_000,
+  });
+  await setPhoneTime(page, '09:30');
+  await app.openAsMember({ intakes: [intake] }, { path: MEDS_PATH });
+  await expect(app.getHeading('All items')).toBeVisible();
+  await captureScreen(page, 'meds-long-names');
+  await app.tapButton(/^Compounded.*left/);
+  await captureScreen(page, 'meds-detail-long-names');
+  await app.tapButton(/^Took it: Compounded/);
+  await captureScreen(page, 'meds-site-picker-long-names');
 });
 
 test.describe('with the camera and microphone refused', () => {

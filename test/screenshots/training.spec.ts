@@ -91,6 +91,8 @@ test('gym mode', async ({ app, page }) => {
   await app.tapButton('Finish');
   await captureScreen(page, 'gym-finish-early');
   await app.tapButton('Keep training');
+  await app.tapButton('Stop timer');
+  await app.getField('Seconds').fill('30');
   await app.tapOption('RPE 7');
   await app.tapButton('Log set 1');
   await app.tapButton('Finish workout');

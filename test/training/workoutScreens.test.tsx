@@ -9,9 +9,6 @@ import {
 } from '../../core/__tests__/support/trainingRecords';
 import { renderApp } from '../support/renderApp';
 
-// The router's mock of Reanimated has no `useReducedMotion`.
-jest.mock('@/components/training/demo/ExerciseDemo', () => ({ ExerciseDemo: () => null }));
-
 const profiles = [createRecord('profiles')];
 
 test('a set logged while its stopwatch runs has the measured time', async () => {
