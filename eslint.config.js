@@ -51,6 +51,11 @@ module.exports = defineConfig([
     rules: restrictImports(serverImports, nonProductionImports, barrelImports, platformImports, schemaImports),
   },
   {
+    // Playwright requires a destructuring pattern as the first parameter of a fixture.
+    files: ['test/e2e/support/fixtures.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['core/src/records/schemas/*.ts'],
     rules: restrictImports(serverImports, nonProductionImports, platformImports),
   },

@@ -24,7 +24,7 @@ const DEFAULT_TRAINING_DAYS: Record<GoalType, TrainingDays> = {
   build_muscle: { strengthDaysPerWeek: 4, cardioDaysPerWeek: 0 },
   recomp: { strengthDaysPerWeek: 4, cardioDaysPerWeek: 1 },
   strength: { strengthDaysPerWeek: 3, cardioDaysPerWeek: 0 },
-  endurance: { strengthDaysPerWeek: 2, cardioDaysPerWeek: 3 },
+  endurance: { strengthDaysPerWeek: 1, cardioDaysPerWeek: 3 },
   fitness: { strengthDaysPerWeek: 2, cardioDaysPerWeek: 2 },
 };
 
