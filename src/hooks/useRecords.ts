@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { memoizeByIdentity } from '@/lib/memoizeByIdentity';
 import { getMonth, getRecordDate } from '@/storage/recordIndex';
 import type { EntityTable, RecordState } from '@/storage/recordView';
 
@@ -15,11 +16,15 @@ function selectTable<Name extends EntityName>(state: RecordState, entity: Name):
   return state.tables[entity] ?? EMPTY_TABLE;
 }
 
+// `concat` copies whole partitions, where `flat` visits each record.
+const listTableRecords = memoizeByIdentity(<Item>(table: Record<string, readonly Item[]>) =>
+  ([] as Item[]).concat(...Object.values(table)),
+);
+
 /** Returns every undeleted record, unordered. Older logs are absent until `useIsHistoryLoaded` is true. */
 export function useRecords<Name extends EntityName>(entity: Name): readonly EntityRecord<Name>[] {
   const table = useStore(useMember().recordStore.state, (state) => selectTable(state, entity));
-  // `concat` copies whole partitions, where `flat` visits each record.
-  return useMemo(() => ([] as EntityRecord<Name>[]).concat(...Object.values(table)), [table]);
+  return listTableRecords(table);
 }
 
 /** Returns the records dated `from` through `to`, unordered. Its cost depends on those months only. */

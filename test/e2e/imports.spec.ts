@@ -13,7 +13,7 @@ import {
 } from './support/importFiles';
 import { pickExercise } from './support/training';
 
-test('an imported lift sets the starting load of the plan', async ({ app, page }) => {
+test('a lift imported from over a year ago starts the plan at 70% of its load', async ({ app, page }) => {
   const goal = createRecord('goals');
   const planDay = createRecord('workout-plan-days', { goalId: goal.id, items: [SQUAT_ITEM] });
   await app.openAsMember({ goals: [goal], 'workout-plan-days': [planDay] }, IMPORT_SCREEN);
@@ -21,7 +21,7 @@ test('an imported lift sets the starting load of the plan', async ({ app, page }
   await app.tapButton('Import 1 workout');
   await app.tapButton('See your workouts');
   await app.tapTab('Today');
-  await expect(app.getText(/125 kg/)).toBeVisible();
+  await expect(app.getText(/85 kg/)).toBeVisible();
 });
 
 test('an imported lift becomes a personal record', async ({ app, page }) => {

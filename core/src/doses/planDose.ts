@@ -76,9 +76,12 @@ export function findRepeatedDose(
   const schedule = getScheduleOnDate(intake, target.date);
   const intervalMs = schedule && target.time ? getIntervalMinutes(schedule, target.time) * MINUTE_MS : null;
   const getDistanceMs = (log: DoseLog): number => Math.abs(takenAt.getTime() - Date.parse(log.takenAt));
-  const nearbyDoses = logs
-    .filter(isTaken)
-    .filter((log) => (intervalMs === null ? log.localDate === target.date : getDistanceMs(log) <= intervalMs / 2));
+  const earliestInstant = new Date(takenAt.getTime() - (intervalMs ?? 0) / 2).toISOString();
+  const nearbyDoses = logs.filter(isTaken).filter((log) => {
+    if (intervalMs === null) return log.localDate === target.date;
+    // The string comparison avoids parsing the instant of every earlier dose.
+    return log.takenAt >= earliestInstant && getDistanceMs(log) <= intervalMs / 2;
+  });
   const slotLog = listSlotsOnDate(intake, logs, target.date).find(({ time }) => time === target.time)?.log;
   return sortItems(nearbyDoses, getDistanceMs)[0] ?? slotLog ?? null;
 }

@@ -1,5 +1,5 @@
 import type { EntityName, EntityRecord } from '@core/records/entities';
-import { idSchema } from '@core/records/schemas/fields';
+import { z } from 'zod';
 
 /** A pointer to another of the member's own records. */
 export interface RecordReference {
@@ -21,5 +21,5 @@ export type EntityDefinitions<Names extends EntityName> = { [Name in Names]: Ent
 
 /** Returns a reference for each UUID in `ids`. Other ids name built-in foods and exercises, which have no owner. */
 export function createReferences(entity: EntityName, ids: readonly (string | null)[]): RecordReference[] {
-  return ids.flatMap((id) => (id && idSchema.safeParse(id).success ? [{ entity, id: id.toLowerCase() }] : []));
+  return ids.flatMap((id) => (id && z.regexes.guid.test(id) ? [{ entity, id: id.toLowerCase() }] : []));
 }

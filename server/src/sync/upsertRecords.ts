@@ -17,9 +17,12 @@ export async function upsertRecords<Name extends EntityName>(
   const table = getTableName(entity);
   const columnsByField = new Map(getFieldNames(entity).map((fieldName) => [fieldName, getColumnName(fieldName)]));
   const columns = [...columnsByField.values()];
-  const inputRows = records.map((record) =>
-    Object.fromEntries(Object.entries(record).map(([fieldName, value]) => [columnsByField.get(fieldName), value])),
-  );
+  const inputRows = records.map((record: Record<string, unknown>) => {
+    const row: Record<string, unknown> = {};
+    // An omitted column is null, and costs PostgreSQL no parsing.
+    for (const [fieldName, column] of columnsByField) row[column] = record[fieldName] ?? undefined;
+    return row;
+  });
 
   const { rows } = await database.query<{ id: string }>(
     `WITH counter AS (
@@ -27,7 +30,7 @@ export async function upsertRecords<Name extends EntityName>(
      ), upserted AS (
        INSERT INTO ${table} (user_id, version, ${columns.join(', ')})
        SELECT $1, base_version + ordinality, ${columns.join(', ')}
-       FROM counter, jsonb_populate_recordset(NULL::${table}, $2) WITH ORDINALITY
+       FROM counter, json_populate_recordset(NULL::${table}, $2) WITH ORDINALITY
        ON CONFLICT (user_id, id) DO UPDATE
          SET version = excluded.version, ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}
          WHERE ${table}.updated_at < excluded.updated_at

@@ -1,26 +1,30 @@
 import { groupLogsByIntake, type IntakeSummary, type IntakeWithLogs, summarizeIntake } from '@core/doses/intakeSummary';
-import { useMemo } from 'react';
+
+import { memoizeByIdentity } from '@/lib/memoizeByIdentity';
 
 import { useCurrentMinute } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
+
+const getIntakesWithLogs = memoizeByIdentity(groupLogsByIntake);
+const getSummaries = memoizeByIdentity((items: IntakeWithLogs[], nowMs: number) =>
+  items.map((item) => summarizeIntake(item, new Date(nowMs))),
+);
 
 /** Reads all dose logs, which start-up loads whole: a stock count or a last dose can be of any age. */
 export function useIntakesWithLogs(): IntakeWithLogs[] {
   const intakes = useRecords('intakes');
   const logs = useRecords('dose-logs');
-  return useMemo(() => groupLogsByIntake(intakes, logs), [intakes, logs]);
+  return getIntakesWithLogs(intakes, logs);
 }
 
 /** Returns every intake, archived ones included, in name order. */
 export function useIntakeSummaries(): IntakeSummary[] {
   const items = useIntakesWithLogs();
   const now = useCurrentMinute();
-  return useMemo(() => items.map((item) => summarizeIntake(item, now)), [items, now]);
+  return getSummaries(items, now.getTime());
 }
 
 /** Returns null for a missing or deleted intake. */
 export function useIntakeSummary(intakeId: string | undefined): IntakeSummary | null {
-  const item = useIntakesWithLogs().find(({ intake }) => intake.id === intakeId);
-  const now = useCurrentMinute();
-  return useMemo(() => (item ? summarizeIntake(item, now) : null), [item, now]);
+  return useIntakeSummaries().find(({ intake }) => intake.id === intakeId) ?? null;
 }
