@@ -1,5 +1,6 @@
 import { computeMean } from '@core/math/statistics';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Divider } from '@/components/ui/layout/Card';
 import { Column, Row } from '@/components/ui/layout/Flex';
@@ -20,7 +21,7 @@ export function StatRow({ values, formatValue }: StatRowProps): ReactElement | n
       <Divider />
       <Row justify="space-between" wrap>
         {Object.entries(statistics).map(([label, value]) => (
-          <Column key={label} accessible gap={2}>
+          <Column key={label} accessible gap={2} style={styles.statistic}>
             <Text variant="overline" color="textTertiary">
               {label}
             </Text>
@@ -31,3 +32,6 @@ export function StatRow({ values, formatValue }: StatRowProps): ReactElement | n
     </>
   );
 }
+
+// `minWidth` aligns the columns of stacked rows.
+const styles = StyleSheet.create({ statistic: { minWidth: 64 } });

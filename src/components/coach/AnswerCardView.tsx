@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
+import { attachUnits } from '@/lib/coach/attachUnits';
 import { openRoute } from '@/lib/navigation';
 import { CARD_PADDING } from '@/theme/tokens';
 
@@ -39,7 +40,7 @@ export function AnswerCardView({ card: { title, path, rows, chart } }: { card: A
       <Touchable accessibilityHint="Opens the full screen" onPress={() => openRoute(path)} style={styles.link}>
         <Row>
           <Text variant="overline" color={chart || rows.length > 0 ? 'textTertiary' : 'text'} fill>
-            {title}
+            {attachUnits(title)}
           </Text>
           <Icon icon={ArrowUpRight} color="textTertiary" size={18} />
         </Row>

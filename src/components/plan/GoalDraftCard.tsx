@@ -12,6 +12,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { Card, Divider } from '@/components/ui/layout/Card';
 import { Column, Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
+import { attachUnits } from '@/lib/coach/attachUnits';
 import { MACROS } from '@/theme/macros';
 
 import { ChapterNumber } from './ChapterNumber';
@@ -53,7 +54,7 @@ export function GoalDraftCard(props: GoalEditorProps): ReactElement {
           </Column>
         ))}
       </Row>
-      {notes.length > 0 && <Notice message={notes.join(' ')} />}
+      {notes.length > 0 && <Notice message={attachUnits(notes.join(' '))} />}
       <Divider />
       {chapters.map((chapter) => (
         <Row key={chapter.index} gap={10} testID="draft-chapter">

@@ -94,7 +94,7 @@ export function HistorySegment(): ReactElement {
       initialNumToRender={3}
       maxToRenderPerBatch={3}
       windowSize={5}
-      ListHeaderComponent={<WeeklyTimeCard sessionsByWeek={sessionsByWeek} />}
+      ListHeaderComponent={sessionsByWeek.size > 0 ? <WeeklyTimeCard sessionsByWeek={sessionsByWeek} /> : null}
       ListEmptyComponent={isHistoryLoaded ? emptyState : <Skeleton height={240} />}
       contentContainerStyle={styles.content}
     />

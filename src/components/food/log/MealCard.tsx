@@ -49,7 +49,7 @@ export function MealCard({ slot, entries }: { slot: MealSlot; entries: readonly 
     <View testID={`meal-${slot.meal}`}>
       <ListCard>
         <Row gap={0} style={styles.header}>
-          <Row fill wrap gap={0} justify="space-between">
+          <Row fill wrap gap={0} justify="space-between" style={styles.summary}>
             <Text variant="titleSmall" role="heading" style={styles.title}>
               {label}
             </Text>
@@ -88,4 +88,8 @@ export function MealCard({ slot, entries }: { slot: MealSlot; entries: readonly 
   );
 }
 
-const styles = StyleSheet.create({ header: { marginRight: -11, paddingVertical: 3 }, title: { marginRight: 8 } });
+const styles = StyleSheet.create({
+  header: { marginRight: -11, paddingVertical: 3 },
+  summary: { paddingVertical: 6 },
+  title: { marginRight: 8 },
+});

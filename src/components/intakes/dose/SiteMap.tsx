@@ -125,7 +125,7 @@ const useStyles = createThemedStyles(({ colors }) => {
   const circle = { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round } as const;
   return {
     map: { alignItems: 'center' },
-    sides: { position: 'absolute', top: 4, width: '100%' },
+    sides: { alignSelf: 'stretch' },
     sites: { width: FIGURE_WIDTH, height: MAP_HEIGHT, overflow: 'hidden' },
     figure: { position: 'absolute', pointerEvents: 'none' },
     target: { ...circle, position: 'absolute', width: TOUCH_TARGET, height: TOUCH_TARGET },

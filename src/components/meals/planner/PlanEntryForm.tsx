@@ -9,6 +9,7 @@ import { Stepper } from '@/components/ui/controls/Stepper';
 import { ListCard } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { Section } from '@/components/ui/layout/Section';
+import { attachUnits } from '@/lib/coach/attachUnits';
 import { describeServings } from '@/lib/meals/describeMeals';
 
 import { DayChooser } from './DayChooser';
@@ -40,7 +41,7 @@ export function PlanEntryForm({ serving, dayTitle, firstDate, value, onChange }:
   return (
     <>
       <ListCard>
-        <ListRow title="Servings" subtitle={describeServings(serving, value.servings)} control={stepper} />
+        <ListRow title="Servings" subtitle={attachUnits(describeServings(serving, value.servings))} control={stepper} />
       </ListCard>
       <Section title={dayTitle}>
         <DayChooser firstDate={firstDate} value={value.date} onChange={(date) => onChange({ ...value, date })} />

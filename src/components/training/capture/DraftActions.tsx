@@ -77,7 +77,6 @@ export function DraftActions({ draft, onSaved }: { draft: WorkoutDraft; onSaved:
             <Button
               label="Schedule"
               variant="secondary"
-              fill
               disabled={isIncomplete}
               onPress={() => setIsScheduling(true)}
             />

@@ -45,7 +45,9 @@ export function WorkoutDraftScreen(): ReactElement {
     showToast({ message: 'Draft discarded', action: { label: 'Undo', onPress: () => setDraft(draft) } });
   }
 
-  const discardButton = savedDraft && <IconButton icon={Trash} label="Discard draft" onPress={discardDraft} />;
+  const discardButton = savedDraft && (
+    <IconButton icon={Trash} color="danger" label="Discard draft" onPress={discardDraft} />
+  );
   return (
     <Screen
       header={<ScreenHeader title="Your workout" isModal trailing={discardButton} />}

@@ -12,6 +12,7 @@ import { HeroCard } from '@/components/ui/layout/Card';
 import { Column, Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useNow';
+import { attachUnits } from '@/lib/coach/attachUnits';
 
 import { getWorkoutIcon } from '../common/workoutIcons';
 import { WorkoutStatusBadge } from '../common/WorkoutStatusBadge';
@@ -26,7 +27,7 @@ const MAX_LARGE_TITLE_LENGTH = 24;
 function describeWorkout(workout: WorkoutProgress): string {
   const { day, doneAmount } = workout;
   if (day.cardio || doneAmount > 0) return describeProgress(workout);
-  const lengthText = `about ${formatMinutes(estimateWorkoutMinutes(workout))}`;
+  const lengthText = `about ${attachUnits(formatMinutes(estimateWorkoutMinutes(workout)))}`;
   return [formatCount(day.items.length, 'exercise'), describeProgress(workout), lengthText].join(' · ');
 }
 

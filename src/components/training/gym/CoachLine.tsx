@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout/Flex';
 import { Text } from '@/components/ui/Text';
 import type { GymMode } from '@/hooks/training/useGymMode';
+import { attachUnits } from '@/lib/coach/attachUnits';
 import { openCoach } from '@/lib/coach/openCoach';
 import { TOUCH_TARGET } from '@/theme/tokens';
 
@@ -24,7 +25,8 @@ export function CoachLine({ gym: { session, logs, context }, log }: { gym: GymMo
 
   function describeLog(exerciseLog: ExerciseLog): string {
     const doneSets = exerciseLog.sets.filter(isWorkingSet).map((set) => formatSet(set, units));
-    return `${getName(exerciseLog)}: ${formatTarget(exerciseLog.item, units)}, done ${doneSets.join(', ') || 'none'}`;
+    const progressText = doneSets.length > 0 ? `done ${doneSets.join(', ')}` : 'no sets yet';
+    return `${getName(exerciseLog)}: ${formatTarget(exerciseLog.item, units)}, ${progressText}`;
   }
 
   function askCoach(): void {
@@ -40,7 +42,7 @@ export function CoachLine({ gym: { session, logs, context }, log }: { gym: GymMo
     <Row gap={10} style={styles.line}>
       <Icon icon={MessageCircle} color="nutrition" />
       <Text variant="label" color="textSecondary" aria-live="polite" fill>
-        {getCoachLine(session, logs, log, context)}
+        {attachUnits(getCoachLine(session, logs, log, context))}
       </Text>
       <Touchable aria-label="Ask your coach" onPress={askCoach} style={styles.button}>
         <Text variant="button">Ask</Text>

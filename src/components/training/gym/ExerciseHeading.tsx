@@ -31,7 +31,7 @@ export function ExerciseHeading({ exercise, item, overline }: ExerciseHeadingPro
         <Touchable aria-label={`How to do ${exercise.name}`} onPress={() => openExercise(exercise)}>
           <ExerciseDemo exercise={exercise} size={DEMO_SIZE} />
         </Touchable>
-        <Column fill gap={2}>
+        <Column fill gap={2} style={styles.details}>
           <Text variant="overline" color="textTertiary">
             {overline}
           </Text>
@@ -52,4 +52,4 @@ export function ExerciseHeading({ exercise, item, overline }: ExerciseHeadingPro
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 6 } });
+const styles = StyleSheet.create({ card: { padding: 6 }, details: { paddingVertical: 4 } });

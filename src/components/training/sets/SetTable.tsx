@@ -155,7 +155,7 @@ const styles = StyleSheet.create({
   header: { paddingTop: 12, paddingBottom: 8, paddingRight: ICON_SIZE + 4 },
   row: { minHeight: TOUCH_TARGET },
   numberColumn: { flex: 28 },
-  previousColumn: { flex: 72 },
+  previousColumn: { flex: 70 },
   loadColumn: { flex: 46 },
-  amountColumn: { flex: 38 },
+  amountColumn: { flex: 43 },
 });

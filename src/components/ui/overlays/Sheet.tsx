@@ -42,7 +42,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
             <Row>
-              <Text variant="title" role="heading" fill>
+              <Text variant="title" role="heading" fill style={styles.title}>
                 {title}
               </Text>
               <IconButton icon={X} label="Close" onPress={onClose} />
@@ -92,6 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.textTertiary,
     opacity: 0.4,
   },
+  title: { paddingVertical: 5 },
   content: { gap: 12, paddingHorizontal: GUTTER },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: GUTTER },
 }));
