@@ -20,6 +20,7 @@ const lightColors = {
   success: '#2A7546',
   warning: '#8F5F00',
   danger: '#B3261E',
+  mapNeutral: '#D3DAD5',
   mapSuccess: '#6DB38A',
   mapWarning: '#E2AE4A',
   mapDanger: '#D0594B',
@@ -46,6 +47,7 @@ const darkColors: Record<ColorName, string> = {
   success: '#63C48A',
   warning: '#E9B44C',
   danger: '#FF8A80',
+  mapNeutral: '#465556',
 };
 
 export interface Theme {

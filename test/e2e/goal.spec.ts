@@ -55,3 +55,12 @@ test('offline, the sentence is kept across a restart', async ({ app, page }) => 
   await page.reload();
   await expect(app.getField('Your goal')).toHaveValue('lose 5 kg');
 });
+
+test('logging USDA foods raises the Q-Score', async ({ app, page }) => {
+  await app.openAsMember({ goals: [createRecord('goals')], metrics: [createRecord('metrics')] });
+  await expect(page.getByRole('img', { name: 'Q-Score 40' })).toBeVisible();
+  await app.tapButton('Log food');
+  await app.getField('Food, meal or calories').fill('400 g chicken breast');
+  await app.tapButton('Log');
+  await expect(page.getByRole('img', { name: 'Q-Score 50' })).toBeVisible();
+});

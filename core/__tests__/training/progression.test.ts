@@ -30,6 +30,11 @@ describe('barbell progression', () => {
     expect(prescribeAfter([{}])).toMatchObject({ weightKg: 105, reason: 'Up 5 kg: last time was all RPE 7' });
   });
 
+  it('keeps the last load in a deload week', () => {
+    const context = createTrainingContext([createLoggedWorkout({})]);
+    expect(prescribeExercise(SQUAT_ITEM, false, context, true).weightKg).toBe(100);
+  });
+
   it('adds 2.5 kg to an upper-body lift', () => {
     const target = { exerciseId: 'bench-press' };
     expect(prescribeAfter([{ target }], target).weightKg).toBe(102.5);

@@ -45,9 +45,9 @@ export function MuscleFigure({ fills, label, height = 290, onPressMuscle }: Musc
   const { sex } = useProfile();
   const [width, setWidth] = useState(height);
   const parts: ExtendedBodyPart[] = [
-    ...NEUTRAL_SLUGS.map((slug) => ({ slug, color: colors.border })),
+    ...NEUTRAL_SLUGS.map((slug) => ({ slug, color: colors.mapNeutral })),
     ...MUSCLES.flatMap((muscle) =>
-      MUSCLE_SLUGS[muscle].map((slug) => ({ slug, color: fills[muscle] ?? colors.border })),
+      MUSCLE_SLUGS[muscle].map((slug) => ({ slug, color: fills[muscle] ?? colors.mapNeutral })),
     ),
   ];
 

@@ -91,7 +91,7 @@ export function BarChart({ label, bars, color, formatValue, formatTick, height =
           height={barHeight}
           rx={Math.min(5, barWidth / 3, barHeight / 2)}
           fill={value === null ? colors.border : colors[color]}
-          fillOpacity={isMuted && value !== null ? 0.36 : 1}
+          fillOpacity={isMuted && value !== null ? 0.48 : 1}
         />
         {target ? (
           <Line

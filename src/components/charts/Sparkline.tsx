@@ -32,7 +32,7 @@ function SparkBars({ values, color, height }: SparklineShapeProps): ReactElement
   return (
     <Row aria-hidden gap={4} align="flex-end" style={{ height }}>
       {values.map((value, index) => {
-        const backgroundColor = applyOpacity(colors[color], index === latestIndex ? 1 : 0.26);
+        const backgroundColor = applyOpacity(colors[color], index === latestIndex ? 1 : 0.4);
         const barHeight = value === null ? MISSING_BAR_HEIGHT : heightScale(value);
         return <View key={index} style={[styles.bar, { height: barHeight, backgroundColor }]} />;
       })}

@@ -6,6 +6,7 @@ import { isAssisted } from '../exerciseTraits';
 import { formatTarget } from '../formatTraining';
 import type { HistoryLookup } from '../history/exerciseHistory';
 import type { ScheduledWorkout } from '../schedule/scheduledWorkouts';
+import { countsForProgression, getWorkingLoadKg } from './evaluatePerformance';
 import type { LoadSettings } from './plates';
 import { prescribeItem } from './prescribeItem';
 
@@ -32,15 +33,29 @@ export function prescribeCardio({ day: { cardio }, isLighter }: ScheduledWorkout
   return { ...cardio, durationSeconds: Math.round(cardio.durationSeconds * LIGHTER_FACTOR) };
 }
 
-export function prescribeExercise(item: PlanItem, isLighter: boolean, context: TrainingContext): SessionItem {
+/** An earned increase waits for the first full session after the deload. */
+function holdLastLoad(target: SessionItem, context: TrainingContext): SessionItem {
+  const latest = context.getHistory(target.exerciseId).find(({ session }) => countsForProgression(session));
+  const lastLoadKg = latest ? getWorkingLoadKg(latest) : 0;
+  if (lastLoadKg === 0 || (target.weightKg ?? 0) <= lastLoadKg) return target;
+  return { ...target, weightKg: lastLoadKg, reason: 'Same weight, fewer sets' };
+}
+
+export function prescribeExercise(
+  item: PlanItem,
+  isLighter: boolean,
+  context: TrainingContext,
+  isDeload = false,
+): SessionItem {
   const exercise = context.findExercise(item.exerciseId);
-  const target = prescribeItem(
+  const progressedTarget = prescribeItem(
     item,
     context.getHistory(item.exerciseId),
     exercise,
     context.loadSettings,
     context.today,
   );
+  const target = isDeload && item.weightKg === null ? holdLastLoad(progressedTarget, context) : progressedTarget;
   if (!isLighter) return target;
   const factor = exercise && isAssisted(exercise) ? 1 : LIGHTER_FACTOR;
   return {
@@ -54,7 +69,7 @@ export function prescribeExercise(item: PlanItem, isLighter: boolean, context: T
 /** Computes a plan day's targets. The lighter version always derives from the full one, so it never compounds. */
 export function prescribeWorkout(workout: ScheduledWorkout, context: TrainingContext): Prescription {
   return {
-    items: workout.day.items.map((item) => prescribeExercise(item, workout.isLighter, context)),
+    items: workout.day.items.map((item) => prescribeExercise(item, workout.isLighter, context, workout.day.isDeload)),
     cardio: prescribeCardio(workout),
   };
 }

@@ -48,7 +48,7 @@ const Figure = memo(function Figure(): ReactElement {
   const gender = useProfile().sex === 'female' ? 'female' : 'male';
   const parts = FRONT_SLUGS.flat().map((slug) => ({
     slug,
-    color: slug === 'hair' ? applyOpacity(colors.textTertiary, 0.45) : colors.border,
+    color: slug === 'hair' ? applyOpacity(colors.textTertiary, 0.45) : colors.mapNeutral,
   }));
   return (
     <View aria-hidden style={[styles.figure, { top: FIGURE_TOPS[gender] }]}>

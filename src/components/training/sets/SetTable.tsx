@@ -30,7 +30,7 @@ const ROW_APPEARANCE: Record<RowStatus, { icon: LucideIcon; iconColor: ColorName
   done: { icon: CircleCheck, iconColor: 'success', color: 'text' },
   skipped: { icon: CircleMinus, iconColor: 'textTertiary', color: 'textTertiary' },
   current: { icon: CircleDot, iconColor: 'training', color: 'training' },
-  upcoming: { icon: Circle, iconColor: 'border', color: 'textTertiary' },
+  upcoming: { icon: Circle, iconColor: 'textTertiary', color: 'textTertiary' },
 };
 
 interface SetRowProps {
