@@ -24,7 +24,8 @@ const PATTERNS_BY_ORDER: Record<DateOrder, RegExp[]> = {
 
 const SERIAL_DATE_PATTERN = /^[3-9]\d{4}([.,]\d+)?$/;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
-const MIN_YEAR = 1900;
+/** Records start in 1900 by UTC, which a local time early in that year can precede. */
+const MIN_YEAR = 1901;
 
 /** Hevy writes month names in the phone's language. */
 const MONTH_NAME_LOCALES = ['en-US', 'en-GB', 'de', 'es', 'fr', 'it', 'nl', 'pt'];
