@@ -38,11 +38,11 @@ export function EditableExercises({ workout: { day, isLighter } }: { workout: Sc
   function createRow(item: PlanItem): EditableExercise {
     const { exerciseId } = item;
     const exercise = context.findExercise(exerciseId);
-    const prescribedItem = prescribeExercise(item, isLighter, context);
+    const prescribedItem = prescribeExercise(item, isLighter, context, day.isDeload);
     return {
       exercise,
       name: getExerciseName(exercise),
-      target: prescribeExercise(item, false, context),
+      target: prescribeExercise(item, false, context, day.isDeload),
       summary: formatTarget(prescribedItem, context.loadSettings.units),
       note: prescribedItem.reason,
       onUpdate: (changes) => editDay({ type: 'update', exerciseId, changes }, 'Target changed'),
