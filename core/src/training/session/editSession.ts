@@ -8,7 +8,10 @@ import { type ExerciseLog, getNextSetIndex } from './exerciseLogs';
 
 export function addExercise(session: Session, exercise: Exercise, context: TrainingContext): Session {
   const item = createRepeatedItem(exercise, context.getHistory(exercise.id)[0]);
-  return { ...session, items: [...session.items, prescribeExercise(item, session.isLighter, context)] };
+  return {
+    ...session,
+    items: [...session.items, prescribeExercise(item, session.isLighter, context, session.isDeload)],
+  };
 }
 
 /** A skipped set keeps the target's values, which prefill the form if the member completes it later. */
@@ -36,7 +39,7 @@ export function createSwapChanges(
   const { item, remainingCount } = log;
   const planItem = createSwappedItem({ ...item, reps: item.plannedReps ?? item.reps }, replacement);
   const sets = Math.min(remainingCount || item.sets, SET_COUNT_RANGE.max);
-  const newItem = { ...prescribeExercise(planItem, session.isLighter, context), sets };
+  const newItem = { ...prescribeExercise(planItem, session.isLighter, context, session.isDeload), sets };
   const isStarted = log.sets.length > 0;
   const newItems = isStarted ? [item, newItem] : [newItem];
   const items = session.items.flatMap((other) => (other.exerciseId === item.exerciseId ? newItems : [other]));
