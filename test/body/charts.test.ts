@@ -60,3 +60,17 @@ test.each([
 ] as const)('the range %s with data from %s starts on %s', (range, firstDate, expectedDate) => {
   expect(getRangeStart(range, TO, firstDate)).toBe(expectedDate);
 });
+
+test.each([
+  [100, 'Fri, Jan 1, 2027'],
+  [200, 'Thu, Jan 14, 2027'],
+])('scrubbing at x = %d in a gap selects the closer day', (x, expectedTitle) => {
+  const points = ['2027-01-01', TO].map((date) => ({ date, value: 80 }));
+  const { plottedSeries } = computeLineLayout({
+    series: [{ label: 'Weight', points, color: 'body' }],
+    from: '2027-01-01',
+    to: TO,
+    size: { width: 300, height: 150 },
+  });
+  expect(findLineSelection(plottedSeries, x, String)?.title).toBe(expectedTitle);
+});

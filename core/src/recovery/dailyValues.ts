@@ -1,5 +1,5 @@
 import { groupItems, sortItems } from '../collections/lists';
-import { addDays, type LocalDate, MINUTE_MS } from '../dates/localDate';
+import { DAY_MS, type LocalDate, MINUTE_MS } from '../dates/localDate';
 import { computeMedian, sumValues } from '../math/statistics';
 import type { Metric } from '../records/schemas/metric';
 import type { MetricType } from './metricOptions';
@@ -29,6 +29,7 @@ export function filterByDate<Item extends { date: LocalDate }>(
 
 /** Keeps the records of the latest `dayCount` logged days, so that the work on them does not grow with history. */
 export function limitToLatestDays(metrics: readonly Metric[], dayCount: number): readonly Metric[] {
+  if (metrics.length <= dayCount) return metrics;
   const firstDate = [...new Set(metrics.map((metric) => metric.localDate))].sort().at(-dayCount);
   return firstDate ? metrics.filter((metric) => metric.localDate >= firstDate) : metrics;
 }
@@ -42,7 +43,7 @@ function getSleepInterval({ at, value }: Metric): TimeInterval {
 /** Reduces one day's records of `type` to the day's value, or null if it has none. */
 export function computeDayValue(dayMetrics: readonly Metric[], type: MetricType): number | null {
   const readings = dayMetrics.filter((metric) => metric.type === type);
-  if (readings.length === 0) return null;
+  if (readings.length <= 1) return readings[0]?.value ?? null;
   switch (type) {
     case 'weight':
       return sortItems(readings, (reading) => Date.parse(reading.at))[0]?.value ?? null;
@@ -71,9 +72,16 @@ export function listDailyValues(metrics: readonly Metric[], type: MetricType): D
 
 /** Replaces each value with the mean of those in the `dayCount` days through its date. `dailyValues` must be oldest first. */
 export function listMovingAverages(dailyValues: readonly DailyValue[], dayCount: number): DailyValue[] {
-  return dailyValues.map(({ date }, index) => {
-    const candidates = dailyValues.slice(Math.max(0, index + 1 - dayCount), index + 1);
-    const values = listValues(filterByDate(candidates, addDays(date, 1 - dayCount), date));
-    return { date, value: sumValues(values) / values.length };
+  const windowEntries: { timeMs: number; value: number }[] = [];
+  let windowSum = 0;
+  return dailyValues.map(({ date, value }) => {
+    const timeMs = Date.parse(date);
+    windowEntries.push({ timeMs, value });
+    windowSum += value;
+    while (windowEntries[0] && windowEntries[0].timeMs <= timeMs - dayCount * DAY_MS) {
+      windowSum -= windowEntries[0].value;
+      windowEntries.shift();
+    }
+    return { date, value: windowSum / windowEntries.length };
   });
 }

@@ -9,14 +9,19 @@ export const TRUE_WEIGHT_LOOKBACK_DAY_COUNT = 120;
 const MIN_RATE_WEIGHT_COUNT = 3;
 const MIN_RATE_SPAN_DAYS = 6;
 
-/** Returns the exponential moving average after each weighed day, oldest first. Days without a weight do not affect it. */
-export function listTrueWeights(metrics: readonly Metric[]): DailyValue[] {
+/** Returns the exponential moving average after each of `dailyWeights`. Days without a weight do not affect it. */
+export function smoothWeights(dailyWeights: readonly DailyValue[]): DailyValue[] {
   const trueWeights: DailyValue[] = [];
-  for (const { date, value } of listDailyValues(metrics, 'weight')) {
+  for (const { date, value } of dailyWeights) {
     const previousValue = trueWeights.at(-1)?.value ?? value;
     trueWeights.push({ date, value: previousValue + SMOOTHING_FACTOR * (value - previousValue) });
   }
   return trueWeights;
+}
+
+/** Returns the true weight of each weighed day, oldest first. */
+export function listTrueWeights(metrics: readonly Metric[]): DailyValue[] {
+  return smoothWeights(listDailyValues(metrics, 'weight'));
 }
 
 /**

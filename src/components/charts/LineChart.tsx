@@ -13,6 +13,7 @@ import { ChartLegend } from './ChartLegend';
 import {
   computeLineLayout,
   findLineSelection,
+  getCoordinates,
   type LineSeries,
   type PlottedSeries,
   summarizeSeries,
@@ -48,6 +49,7 @@ function SeriesShape({ series, hasArea }: { series: PlottedSeries; hasArea: bool
     const dotSize = series.points.length > MAX_LARGE_DOT_COUNT ? 3 : 5;
     return <Path d={series.path} stroke={color} strokeOpacity={0.42} strokeWidth={dotSize} strokeLinecap="round" />;
   }
+  const [lastX, lastY] = getCoordinates(lastPoint, series);
   return (
     <G>
       <Defs>
@@ -58,7 +60,7 @@ function SeriesShape({ series, hasArea }: { series: PlottedSeries; hasArea: bool
       </Defs>
       {hasArea && <Path d={series.areaPath} fill={`url(#${gradientId})`} />}
       <Path d={series.path} fill="none" stroke={color} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
-      <Circle cx={lastPoint.x} cy={lastPoint.y} r={5} fill={color} stroke={colors.surface} strokeWidth={2} />
+      <Circle cx={lastX} cy={lastY} r={5} fill={color} stroke={colors.surface} strokeWidth={2} />
     </G>
   );
 }

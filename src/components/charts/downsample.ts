@@ -1,13 +1,13 @@
-import { sortItems, splitIntoChunks } from '@core/collections/lists';
+import { splitIntoChunks } from '@core/collections/lists';
 
 /** Returns at most `maxCount` of `points`, in order: both ends, and the lowest and highest point of each bucket. */
 export function downsampleLine<Point extends { value: number }>(points: readonly Point[], maxCount: number): Point[] {
   if (points.length <= maxCount) return [...points];
   const bucketCount = Math.floor((maxCount - 2) / 2);
-  const extremes = splitIntoChunks(points, Math.ceil(points.length / bucketCount)).flatMap((bucket) => {
-    const sortedPoints = sortItems(bucket, (point) => point.value);
-    return [sortedPoints[0], sortedPoints.at(-1)];
-  });
+  const extremes = splitIntoChunks(points, Math.ceil(points.length / bucketCount)).flatMap((bucket) => [
+    bucket.reduce((lowest, point) => (point.value < lowest.value ? point : lowest)),
+    bucket.reduce((highest, point) => (point.value > highest.value ? point : highest)),
+  ]);
   const keptPoints = new Set([points[0], ...extremes, points.at(-1)]);
   return points.filter((point) => keptPoints.has(point));
 }

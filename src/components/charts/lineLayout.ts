@@ -1,9 +1,10 @@
+import { sortItems } from '@core/collections/lists';
 import { formatDate } from '@core/dates/formatDate';
 import type { LocalDate } from '@core/dates/localDate';
 import { type DailyValue, filterByDate, listValues } from '@core/recovery/dailyValues';
 import type { NumberRange } from '@core/units/ranges';
-import { scaleLinear } from 'd3-scale';
-import { area, curveMonotoneX, line } from 'd3-shape';
+import { type ScaleLinear, scaleLinear } from 'd3-scale';
+import { curveMonotoneX, line } from 'd3-shape';
 
 import type { ColorName } from '@/theme/tokens';
 
@@ -23,14 +24,14 @@ export interface LineSeries {
   variant?: 'line' | 'dots';
 }
 
-interface PlotPoint extends DailyValue {
-  x: number;
-  y: number;
+interface PlotScales {
+  /** From milliseconds since the epoch. */
+  xScale: ScaleLinear<number, number>;
+  yScale: ScaleLinear<number, number>;
 }
 
-export interface PlottedSeries extends LineSeries {
-  /** Every point in the date range; only the paths are downsampled. */
-  points: PlotPoint[];
+/** `points` holds every point in the date range; only the paths are downsampled. */
+export interface PlottedSeries extends LineSeries, PlotScales {
   /** For dots, one zero-length segment a point, which a round line cap draws as a circle. */
   path: string;
   areaPath: string;
@@ -51,18 +52,24 @@ function getValueRange(values: readonly number[]): NumberRange {
   return { min: min - padding, max: max + padding };
 }
 
-function plotSeries(series: LineSeries, points: PlotPoint[], height: number): PlottedSeries {
+export function getCoordinates({ date, value }: DailyValue, { xScale, yScale }: PlotScales): [x: number, y: number] {
+  return [xScale(Date.parse(date)), yScale(value)];
+}
+
+function createPaths(series: LineSeries, scales: PlotScales, size: PlotSize): Pick<PlottedSeries, 'path' | 'areaPath'> {
+  // The width is 0 until the plot has been measured.
+  if (size.width === 0) return { path: '', areaPath: '' };
   if (series.variant === 'dots') {
-    const segments = sampleEvenly(points, MAX_DOT_COUNT).map(({ x, y }) => `M${x.toFixed(1)},${y.toFixed(1)}h0.01`);
-    return { ...series, points, path: segments.join(''), areaPath: '' };
+    const segments = sampleEvenly(series.points, MAX_DOT_COUNT).map((point) => {
+      const [x, y] = getCoordinates(point, scales);
+      return `M${x.toFixed(1)},${y.toFixed(1)}h0.01`;
+    });
+    return { path: segments.join(''), areaPath: '' };
   }
-  const coordinates = downsampleLine(points, MAX_LINE_POINT_COUNT).map(({ x, y }): [number, number] => [x, y]);
-  return {
-    ...series,
-    points,
-    path: line().curve(curveMonotoneX)(coordinates) ?? '',
-    areaPath: area().y0(height).curve(curveMonotoneX)(coordinates) ?? '',
-  };
+  const coordinates = downsampleLine(series.points, MAX_LINE_POINT_COUNT).map((point) => getCoordinates(point, scales));
+  const path = line().curve(curveMonotoneX)(coordinates) ?? '';
+  const [firstCoordinates] = coordinates;
+  return { path, areaPath: firstCoordinates ? `${path}V${size.height}H${firstCoordinates[0]}Z` : '' };
 }
 
 export function computeLineLayout({ series, from, to, size, valueRange }: LineLayoutInput): {
@@ -76,17 +83,21 @@ export function computeLineLayout({ series, from, to, size, valueRange }: LineLa
   const { min, max } = valueRange ?? getValueRange(values);
   const xScale = scaleLinear([Date.parse(from), Date.parse(to)], [PLOT_INSET / 2, size.width - PLOT_INSET]);
   const yScale = scaleLinear([min, max], [size.height - PLOT_INSET, PLOT_INSET]).nice();
+  const scales = { xScale, yScale };
   return {
     ticks: yScale.ticks(getTickCount(size.height)).map((value) => ({ value, y: yScale(value) })),
-    plottedSeries: visibleSeries.map((entry) => {
-      const points = entry.points.map((point) => ({
-        ...point,
-        x: xScale(Date.parse(point.date)),
-        y: yScale(point.value),
-      }));
-      return plotSeries(entry, points, size.height);
-    }),
+    plottedSeries: visibleSeries.map((entry) => ({ ...entry, ...scales, ...createPaths(entry, scales, size) })),
   };
+}
+
+/** Returns the dates and x coordinates of the points on either side of `x`. */
+function listAdjacentPoints(series: PlottedSeries, x: number): { date: LocalDate; x: number }[] {
+  const { points, xScale } = series;
+  const targetDate = new Date(xScale.invert(x)).toISOString().slice(0, 10);
+  const earlierCount = points.filter(({ date }) => date <= targetDate).length;
+  return points
+    .slice(Math.max(0, earlierCount - 1), earlierCount + 1)
+    .map((point) => ({ date: point.date, x: getCoordinates(point, series)[0] }));
 }
 
 /** Selects the date closest to `x`, with the value of each series that has one on that date. */
@@ -95,16 +106,14 @@ export function findLineSelection(
   x: number,
   formatValue: (value: number) => string,
 ): ChartSelection | null {
-  let closestPoint: PlotPoint | null = null;
-  for (const point of plottedSeries.flatMap((series) => series.points)) {
-    if (!closestPoint || Math.abs(point.x - x) < Math.abs(closestPoint.x - x)) closestPoint = point;
-  }
+  const adjacentPoints = plottedSeries.flatMap((series) => listAdjacentPoints(series, x));
+  const [closestPoint] = sortItems(adjacentPoints, (point) => Math.abs(point.x - x));
   if (!closestPoint) return null;
 
   const { date } = closestPoint;
-  const matches = plottedSeries.flatMap(({ label, color, points }) => {
+  const matches = plottedSeries.flatMap(({ label, color, points, yScale }) => {
     const point = points.find((candidate) => candidate.date === date);
-    return point ? [{ ...point, label, color }] : [];
+    return point ? [{ label, color, value: point.value, y: yScale(point.value) }] : [];
   });
   return {
     x: closestPoint.x,

@@ -1,25 +1,16 @@
 import { formatDate } from '@core/dates/formatDate';
 import { countDaysBetween, listDates, type LocalDate } from '@core/dates/localDate';
-import type { Metric } from '@core/records/schemas/metric';
-import { listCycleDays } from '@core/recovery/cycle';
-import {
-  type DailyValue,
-  indexByDate,
-  limitToLatestDays,
-  listDailyValues,
-  listMovingAverages,
-} from '@core/recovery/dailyValues';
-import { formatMetricValue, getChartUnit, METRIC_LABELS } from '@core/recovery/metricDisplay';
+import { type DailyValue, indexByDate } from '@core/recovery/dailyValues';
+import { formatMetricValue, getChartUnit } from '@core/recovery/metricDisplay';
 import { METRIC_KIND_LABELS, METRIC_KIND_TYPES, type MetricKind } from '@core/recovery/metricKinds';
 import { METRIC_RANGES } from '@core/recovery/metricOptions';
-import { listTrueWeights, TRUE_WEIGHT_LOOKBACK_DAY_COUNT } from '@core/recovery/trueWeight';
 import { WATER_GOAL_ML } from '@core/score/computeQScore';
 import { convertToDisplay, convertToStored, type DisplayUnit } from '@core/units/conversions';
 import { formatNumber } from '@core/units/formatNumber';
 import { type ReactElement, useMemo } from 'react';
 
 import { BarChart, type ChartBar } from '@/components/charts/BarChart';
-import { type ChartRange, getRangeStart, RANGE_DAY_COUNTS } from '@/components/charts/chartRange';
+import { type ChartRange, getRangeStart } from '@/components/charts/chartRange';
 import { LineChart } from '@/components/charts/LineChart';
 import type { LineSeries } from '@/components/charts/lineLayout';
 import { useToday } from '@/hooks/useNow';
@@ -31,36 +22,11 @@ const MAX_BAR_COUNT = 31;
 
 interface MetricChartProps {
   kind: MetricKind;
-  metrics: readonly Metric[];
+  /** From `useMetricSeries`. */
+  series: readonly LineSeries[];
   range: ChartRange;
   /** Lower, and without a legend. */
   isCompact?: boolean;
-}
-
-/** Returns series in stored units. The first holds the unsmoothed daily values. */
-function listSeries({ kind, metrics: history, range }: MetricChartProps, today: LocalDate): LineSeries[] {
-  const windowDays = range === '1M' || range === '3M' ? 7 : 30;
-  const lookbackDayCount = kind === 'weight' ? TRUE_WEIGHT_LOOKBACK_DAY_COUNT : windowDays;
-  const metrics = limitToLatestDays(history, RANGE_DAY_COUNTS[range] + lookbackDayCount);
-  const [type] = METRIC_KIND_TYPES[kind];
-  const points = kind === 'cycle' ? listCycleDays(metrics, today) : listDailyValues(metrics, type);
-  const dailySeries: LineSeries = { label: METRIC_LABELS[type], points, color: 'body' };
-  if (kind === 'weight') {
-    return [
-      { ...dailySeries, label: 'Scale', variant: 'dots' },
-      { label: 'True weight', points: listTrueWeights(metrics), color: 'body' },
-    ];
-  }
-  if (kind === 'blood_pressure')
-    return [
-      dailySeries,
-      { label: METRIC_LABELS.bp_dia, points: listDailyValues(metrics, 'bp_dia'), color: 'nutrition' },
-    ];
-  if (kind === 'cycle' || range === '1W') return [dailySeries];
-  return [
-    { ...dailySeries, variant: 'dots' },
-    { label: `${windowDays}-day average`, points: listMovingAverages(points, windowDays), color: 'body' },
-  ];
 }
 
 function convertPoints(points: readonly DailyValue[], unit: DisplayUnit): DailyValue[] {
@@ -76,18 +42,14 @@ function createBars(points: readonly DailyValue[], dates: readonly LocalDate[], 
   });
 }
 
-export function MetricChart({ kind, metrics, range, isCompact }: MetricChartProps): ReactElement {
+export function MetricChart({ kind, series: storedSeries, range, isCompact }: MetricChartProps): ReactElement {
   const profile = useProfile();
   const today = useToday();
   const [type] = METRIC_KIND_TYPES[kind];
   const unit = getChartUnit(type, profile);
   const series = useMemo(
-    () =>
-      listSeries({ kind, metrics, range }, today).map((entry) => ({
-        ...entry,
-        points: convertPoints(entry.points, unit),
-      })),
-    [kind, metrics, range, today, unit],
+    () => storedSeries.map((entry) => ({ ...entry, points: convertPoints(entry.points, unit) })),
+    [storedSeries, unit],
   );
   const dailyPoints = series[0]?.points ?? [];
   const from = getRangeStart(range, today, dailyPoints[0]?.date);

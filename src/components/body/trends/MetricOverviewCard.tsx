@@ -1,5 +1,5 @@
 import type { Metric } from '@core/records/schemas/metric';
-import { filterByDate, limitToLatestDays, listDailyValues, listValues } from '@core/recovery/dailyValues';
+import { type DailyValue, filterByDate, listValues } from '@core/recovery/dailyValues';
 import { formatMetricValue } from '@core/recovery/metricDisplay';
 import { listComparableMetrics } from '@core/recovery/metricEntries';
 import { METRIC_KIND_TYPES, type MetricKind } from '@core/recovery/metricKinds';
@@ -7,7 +7,7 @@ import type { MetricType } from '@core/recovery/metricOptions';
 import { formatNumber } from '@core/units/formatNumber';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { type ChartRange, getRangeStart, RANGE_DAY_COUNTS } from '@/components/charts/chartRange';
+import { type ChartRange, getRangeStart } from '@/components/charts/chartRange';
 import { RangeSelector } from '@/components/charts/RangeSelector';
 import { Badge } from '@/components/ui/feedback/Badge';
 import { Card } from '@/components/ui/layout/Card';
@@ -20,26 +20,22 @@ import { useProfile } from '@/hooks/useProfile';
 import { StatRow } from '../StatRow';
 import { MetricChart } from './MetricChart';
 import { SummaryValue } from './SummaryValue';
+import { useMetricSeries } from './useMetricSeries';
 
 const VALUE_TITLES: Partial<Record<MetricKind, string>> = { weight: 'True weight', water: 'Today', cycle: 'Today' };
 const PRESSURE_SUFFIXES: Partial<Record<MetricType, string>> = { bp_sys: 'sys', bp_dia: 'dia' };
 
 function RangeStatistics({
   type,
-  metrics,
+  dailyValues,
   range,
 }: {
   type: MetricType;
-  metrics: readonly Metric[];
+  dailyValues: readonly DailyValue[];
   range: ChartRange;
 }): ReactElement {
   const profile = useProfile();
   const today = useToday();
-  // After travel westward, the latest logged day can be tomorrow.
-  const dailyValues = useMemo(
-    () => listDailyValues(limitToLatestDays(metrics, RANGE_DAY_COUNTS[range] + 1), type),
-    [metrics, range, type],
-  );
   const suffix = PRESSURE_SUFFIXES[type];
   return (
     <StatRow
@@ -53,6 +49,7 @@ export function MetricOverviewCard({ kind, metrics }: { kind: MetricKind; metric
   const [range, setRange] = useState<ChartRange>('1M');
   const comparableMetrics = useMemo(() => listComparableMetrics(metrics, kind), [metrics, kind]);
   const summary = useMetricSummary(kind, comparableMetrics);
+  const series = useMetricSeries(kind, comparableMetrics, range);
   return (
     <Card gap={12} testID="metric-overview">
       <Column>
@@ -69,11 +66,11 @@ export function MetricOverviewCard({ kind, metrics }: { kind: MetricKind; metric
           </Text>
         )}
       </Column>
-      <MetricChart kind={kind} metrics={comparableMetrics} range={range} />
+      <MetricChart kind={kind} series={series} range={range} />
       <RangeSelector value={range} onChange={setRange} />
       {kind !== 'cycle' &&
-        METRIC_KIND_TYPES[kind].map((type) => (
-          <RangeStatistics key={type} type={type} metrics={comparableMetrics} range={range} />
+        METRIC_KIND_TYPES[kind].map((type, index) => (
+          <RangeStatistics key={type} type={type} dailyValues={series[index]?.points ?? []} range={range} />
         ))}
       {comparableMetrics.length < metrics.length && (
         <Text variant="caption" color="textTertiary">

@@ -18,6 +18,7 @@ import { useIsHistoryLoaded } from '@/hooks/useRecords';
 import { LOG_ACTION_LABELS, METRIC_KIND_HINTS, METRIC_KIND_ICONS } from '../metricAppearance';
 import { MetricChart } from './MetricChart';
 import { SummaryValue } from './SummaryValue';
+import { useMetricSeries } from './useMetricSeries';
 
 export interface RangeProps {
   range: ChartRange;
@@ -28,6 +29,7 @@ export function WeightCard({ range, onRangeChange }: RangeProps): ReactElement {
   // The moving average depends on every earlier weight.
   const weights = useKindMetrics('weight');
   const summary = useMetricSummary('weight', weights);
+  const series = useMetricSeries('weight', weights, range);
   if (!useIsHistoryLoaded()) return <Skeleton height={300} />;
   if (weights.length === 0) {
     return (
@@ -52,7 +54,7 @@ export function WeightCard({ range, onRangeChange }: RangeProps): ReactElement {
         </Row>
         <SummaryValue summary={summary} variant="numberLarge" />
       </Touchable>
-      <MetricChart kind="weight" metrics={weights} range={range} isCompact />
+      <MetricChart kind="weight" series={series} range={range} isCompact />
       <RangeSelector value={range} onChange={onRangeChange} />
     </Card>
   );
