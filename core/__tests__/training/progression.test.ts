@@ -35,6 +35,18 @@ describe('barbell progression', () => {
     expect(prescribeExercise(SQUAT_ITEM, false, context, true).weightKg).toBe(100);
   });
 
+  it('keeps the last reps of bodyweight work in a deload week', () => {
+    const target = { exerciseId: 'push-up', reps: 10, weightKg: null };
+    const context = createTrainingContext([createLoggedWorkout({ target })]);
+    expect(prescribeExercise({ ...SQUAT_ITEM, ...target }, false, context, true).reps).toBe(10);
+  });
+
+  it('keeps the last time of a hold in a deload week', () => {
+    const target = { exerciseId: 'plank', reps: 0, durationSeconds: 30, weightKg: null };
+    const context = createTrainingContext([createLoggedWorkout({ target })]);
+    expect(prescribeExercise({ ...SQUAT_ITEM, ...target }, false, context, true).durationSeconds).toBe(30);
+  });
+
   it('adds 2.5 kg to an upper-body lift', () => {
     const target = { exerciseId: 'bench-press' };
     expect(prescribeAfter([{ target }], target).weightKg).toBe(102.5);

@@ -2,6 +2,7 @@ import { addDays, HOUR_MS } from '@core/dates/localDate';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createRecord } from '../../../core/__tests__/support/createRecord';
+import { createLoggedWorkout } from '../../../core/__tests__/support/trainingRecords';
 import { createChatMember, TODAY } from '../support/chatMember';
 import { startTestServer } from '../support/testServer';
 
@@ -135,6 +136,16 @@ describe('edit_workout', () => {
       context: { screen: 'workout', title: '', details: '', exerciseId: 'back-squat' },
     });
     expect(await member.pullRecords('workout-sessions')).toMatchObject([{ items: [{ exerciseId: 'leg-press' }] }]);
+  });
+
+  test('an exercise added to a deload session keeps its last load', async () => {
+    const { session, setLogs } = createLoggedWorkout({ target: { exerciseId: 'bench-press' } });
+    const member = await createChatMember(server, {
+      'workout-sessions': [session, createRecord('workout-sessions', { status: 'in_progress', isDeload: true })],
+      'set-logs': setLogs,
+    });
+    const { preview } = await member.requestProposal('add bench press 3x5');
+    expect(preview.rows).toMatchObject([{ after: '3 × 5 at 100 kg' }]);
   });
 
   test('approval is refused after the plan day has changed', async () => {

@@ -99,7 +99,7 @@ function applyEdit(workout: EditedWorkout, edit: PlanDayEdit, context: TrainingC
   const items = editPlanDay(getCurrentDay(workout), edit).items.map(
     (item) =>
       session.items.find((sessionItem) => sessionItem === item) ??
-      prescribeExercise(item, isLighter && edit.type === 'add', context),
+      prescribeExercise(item, isLighter && edit.type === 'add', context, session.isDeload),
   );
   const acceptsEdit = planDay !== null && findEditProblem(planDay, edit) === null;
   return { isLighter, session: { ...session, items }, planDay: acceptsEdit ? editPlanDay(planDay, edit) : planDay };

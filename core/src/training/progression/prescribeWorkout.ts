@@ -33,12 +33,19 @@ export function prescribeCardio({ day: { cardio }, isLighter }: ScheduledWorkout
   return { ...cardio, durationSeconds: Math.round(cardio.durationSeconds * LIGHTER_FACTOR) };
 }
 
-/** An earned increase waits for the first full session after the deload. */
-function holdLastLoad(target: SessionItem, context: TrainingContext): SessionItem {
-  const latest = context.getHistory(target.exerciseId).find(({ session }) => countsForProgression(session));
-  const lastLoadKg = latest ? getWorkingLoadKg(latest) : 0;
-  if (lastLoadKg === 0 || (target.weightKg ?? 0) <= lastLoadKg) return target;
-  return { ...target, weightKg: lastLoadKg, reason: 'Same weight, fewer sets' };
+/** An earned increase of load, reps or time waits for the first full session after the deload. */
+function postponeIncrease(item: PlanItem, target: SessionItem, context: TrainingContext): SessionItem {
+  const latest = context.getHistory(item.exerciseId).find(({ session }) => countsForProgression(session));
+  if (!latest) return target;
+  const lastLoadKg = getWorkingLoadKg(latest);
+  if (lastLoadKg > 0 && (target.weightKg ?? 0) > lastLoadKg)
+    return { ...target, weightKg: lastLoadKg, reason: 'Same weight, fewer sets' };
+  const lastReps = Math.max(item.reps, latest.target?.reps ?? 0);
+  if (target.reps > lastReps) return { ...target, reps: lastReps, reason: 'Same reps, fewer sets' };
+  const lastSeconds = Math.max(item.durationSeconds ?? 0, latest.target?.durationSeconds ?? 0);
+  if ((target.durationSeconds ?? 0) > lastSeconds)
+    return { ...target, durationSeconds: lastSeconds, reason: 'Same time, fewer sets' };
+  return target;
 }
 
 export function prescribeExercise(
@@ -55,7 +62,8 @@ export function prescribeExercise(
     context.loadSettings,
     context.today,
   );
-  const target = isDeload && item.weightKg === null ? holdLastLoad(progressedTarget, context) : progressedTarget;
+  const target =
+    isDeload && item.weightKg === null ? postponeIncrease(item, progressedTarget, context) : progressedTarget;
   if (!isLighter) return target;
   const factor = exercise && isAssisted(exercise) ? 1 : LIGHTER_FACTOR;
   return {
