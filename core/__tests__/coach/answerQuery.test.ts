@@ -146,6 +146,21 @@ test('workouts keeps the distance of each activity apart', () => {
   );
 });
 
+test('workouts compares the pace of earlier and later runs', () => {
+  const sessions = [1800, 1800, 1700, 1600].map((durationSeconds, index) =>
+    createRecord('workout-sessions', {
+      kind: 'cardio',
+      cardioActivity: 'run',
+      localDate: addDays(LAST_WEEK.from, index),
+      distanceMeters: 5000,
+      durationSeconds,
+    }),
+  );
+  expect(answerQuery(createMemberRecords({ sessions }), { type: 'workouts', period: LAST_WEEK }).text).toContain(
+    'The first 2 averaged 6:00 /km and the last 2 averaged 5:30 /km.',
+  );
+});
+
 test('workouts counts the planned ones that were finished', () => {
   const items = [{ exerciseId: 'back-squat', sets: 1, reps: 5, weightKg: null, durationSeconds: null }];
   const planDays = ['2027-01-04', '2027-01-06'].map((date) => createRecord('workout-plan-days', { date, items }));

@@ -17,6 +17,10 @@ test.each([
   expect(parseCommand(text, OPTIONS)).toEqual({ action: 'set_targets', changes: [{ target, operation, amount }] });
 });
 
+test('a range of hours is not a bedtime and a wake time', () => {
+  expect(parseCommand('slept 6 to 7', OPTIONS)).toBeNull();
+});
+
 test('one verb covers several targets', () => {
   expect(parseCommand('set protein to 180 and fat to 60', OPTIONS)).toMatchObject({
     changes: [
@@ -43,6 +47,9 @@ test.each([
   ['slept 7h30', 'sleep_min', 450, 'min'],
   ['slept 7 hours and 15 minutes', 'sleep_min', 435, 'min'],
   ['sleep 7:45', 'sleep_min', 465, 'min'],
+  ['slept 11pm to 6:30', 'sleep_min', 450, 'min'],
+  ['I slept from 23:15 until 07:00 last night', 'sleep_min', 465, 'min'],
+  ['slept 8 PM - 9 AM', 'sleep_min', 780, 'min'],
   ['I slept 6.5 last night', 'sleep_min', 6.5, 'h'],
   ['resting heart rate 54 bpm', 'rhr', 54, null],
   ['hrv 62ms', 'hrv', 62, null],

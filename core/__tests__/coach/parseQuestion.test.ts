@@ -8,6 +8,7 @@ test.each([
   ['how much water did I drink today', { type: 'summary', series: 'water_ml' }],
   ['How far did I run last week?', { type: 'summary', series: 'workout_count' }],
   ['How was my training last week?', { type: 'summary', series: 'workout_count' }],
+  ['Is my running pace improving?', { type: 'workouts' }],
   ['Am I losing weight?', { type: 'summary', series: 'weight' }],
   ['Do I eat more after short nights?', { type: 'comparison', series: 'kcal', factor: 'sleep_min' }],
   ['Is my squat going up?', { type: 'exercise', name: 'squat' }],

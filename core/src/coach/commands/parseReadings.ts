@@ -2,6 +2,7 @@ import { MOOD_LABELS } from '../../recovery/metricDisplay';
 import type { MetricType } from '../../recovery/metricOptions';
 import type { StatedReading } from './coachCommand';
 import { parseQuantity } from './parseQuantity';
+import { parseSleepTimes } from './parseSleepTimes';
 import type { UnitName } from './quantity';
 
 const LINK_SOURCE = '(?: (?:is|was|of|as|at|to|reading|now)|:| ?=| [-–](?= ))* ?';
@@ -55,6 +56,8 @@ export function parseReadings(text: string, locale: string): StatedReading[] | n
     ];
   }
   if (PERIOD_START_PATTERN.test(text)) return [{ type: 'cycle_day', value: 1, unit: null }];
+  const sleepMinutes = parseSleepTimes(text);
+  if (sleepMinutes) return [{ type: 'sleep_min', value: sleepMinutes, unit: 'min' }];
   const moodWord = MOOD_WORD_PATTERN.exec(text)?.[1]?.replace(/^ok$/, 'okay');
   const moodIndex = MOOD_LABELS.findIndex((label) => label.toLowerCase() === moodWord);
   if (moodIndex >= 0) return [{ type: 'mood', value: moodIndex + 1, unit: null }];

@@ -42,6 +42,8 @@ const SUBJECT_PATTERNS = [
 ];
 const DOSE_PATTERN = /^when (?:did i (?:last )?take (?:my )?|(?:was|is) my (?:last|next) )(.+)$/;
 const PLAN_PATTERN = /^(?:whats|what is|when is) (?:my |the )?(?:next )?(?:plan|workout|session|run|ride)$/;
+const PACE_PATTERN =
+  /^(?:am i getting faster|is my (?:\w+ )?(?:pace|speed) (?:improving|getting better)|(?:how (?:is|was)|hows) my (?:\w+ )?(?:pace|speed))$/;
 const FOODS_PATTERN = /^what (?:did i eat|have i eaten)$/;
 const SLEEP_COMPARISON_PATTERN = /^do i eat (?:more|less) after (?:short|bad) (?:nights|sleep)$/;
 const FIXED_QUERIES: [RegExp, CoachQuery][] = [
@@ -90,6 +92,7 @@ export function parseQuestion(text: string, options: QuestionOptions): CoachQuer
   const [, fixedQuery] = FIXED_QUERIES.find(([pattern]) => pattern.test(question)) ?? [];
   if (fixedQuery) return !period || (period.from === today && period.to === today) ? fixedQuery : null;
   if (PLAN_PATTERN.test(question)) return { type: 'plan', period: period ?? { from: today, to: addDays(today, 6) } };
+  if (PACE_PATTERN.test(question)) return { type: 'workouts', period: getPeriod(TREND_DAY_COUNT) };
   if (FOODS_PATTERN.test(question)) return { type: 'foods', name: null, nutrient: 'kcal', period: getPeriod(1) };
   if (SLEEP_COMPARISON_PATTERN.test(question))
     return { type: 'comparison', series: 'kcal', factor: 'sleep_min', lagDays: 0, period: getPeriod(TREND_DAY_COUNT) };

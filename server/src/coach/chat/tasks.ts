@@ -49,7 +49,7 @@ queries: what is needed to answer a question about the member's own data. Withou
 - summary: one daily series. Compare two periods with two summaries.
 - comparison: whether "series" differs with "factor" measured lagDays earlier. Last night's sleep has lagDays 0.
 - foods: what was eaten, ranked by "nutrient"; name selects one food.
-- exercise: progress and records in one exercise. workouts: training done. plan: training planned.
+- exercise: progress and records in one exercise. workouts: training done, with distance and the change in pace. plan: training planned.
 - doses: last dose, next dose, stock and adherence; name is from "intakeNames", a kind such as "injection", or null for all.
 - remaining: calories and macros left today; use it for what to eat or order. expenditure: calories burned a day. muscle_recovery: which muscles are fresh.
 
