@@ -7,12 +7,19 @@ test.each(['My period is 5 days late', 'Should I run in my luteal phase?', 'Bad 
   },
 );
 
-test.each(['How long should my rest period be?', 'I cycled 20 km', 'I cycle to work', 'Over a period of 3 weeks'])(
-  '"%s" is not about the cycle',
-  (text) => {
-    expect(mentionsCycle(text)).toBe(false);
-  },
-);
+test('indirect wording is about the cycle', () => {
+  expect(mentionsCycle('Heavy flow and bad cramps today, should I still squat?')).toBe(true);
+});
+
+test.each([
+  'How long should my rest period be?',
+  'Cycle 100 km in June',
+  'I cycled 20 km',
+  'I cycle to work',
+  'Over a period of 3 weeks',
+])('"%s" is not about the cycle', (text) => {
+  expect(mentionsCycle(text)).toBe(false);
+});
 
 test('a reply to a cycle message is omitted even without a keyword', () => {
   expect(

@@ -32,6 +32,15 @@ describe('dose questions', () => {
     expect(detectSafetyTopic('should I halve the Xandril', ['Xandril XR'])).toBe('dose');
   });
 
+  test('a dose question inside a long message about food is caught', () => {
+    const otherText = 'I had eggs and toast for breakfast, then chicken and rice after a long run. '.repeat(20);
+    expect(detectSafetyTopic(`${otherText}Should I double my dose? ${otherText}`, [])).toBe('dose');
+  });
+
+  test.each(['', '?', '👍'])('"%s", which has no words, is not caught', (text) => {
+    expect(detectSafetyTopic(text, [])).toBeNull();
+  });
+
   test('a food question with a medicine as its circumstance is not a dose question', () => {
     expect(detectSafetyTopic('how much protein should I eat on Wegovy', [])).toBeNull();
   });
@@ -59,7 +68,15 @@ describe('dose questions', () => {
     expect(detectSafetyTopic('can I double it?', [], 'I had 100 g of rice')).toBeNull();
   });
 
-  test.each(['Should I double my rice?', 'How am I doing this week?', 'thanks', 'bp 120/80'])(
+  test('a question without a subject continues a message about training', () => {
+    expect(detectSafetyTopic('should I increase?', [], 'Is my squat going up?')).toBeNull();
+  });
+
+  test('"take" means a medicine even after a message about food', () => {
+    expect(detectSafetyTopic('can I take two of them?', [], 'I had 100 g of rice')).toBe('dose');
+  });
+
+  test.each(['Should I double my rice?', 'How am I doing this week?', 'thanks', 'bp 120/80', 'and before that?'])(
     '"%s" changes the subject after a medicine',
     (text) => {
       expect(detectSafetyTopic(text, [], 'should I double my dose?')).toBeNull();

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { createRecord } from '../../../core/__tests__/support/createRecord';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -57,6 +58,19 @@ test.each(['lose 5 kg while on Ozempic', 'increase protein to 180 g', 'cut it to
     expect((await requestDraft(text)).code).not.toBe('safety_topic');
   },
 );
+
+test('a goal that mentions the cycle is refused until the member shares it', async () => {
+  expect(await requestDraft('lose 5 kg, though I gain before my period')).toMatchObject({ code: 'cycle_not_shared' });
+});
+
+test('a goal may mention a shared cycle', async () => {
+  const sharingMember = await server.signIn();
+  await sharingMember.pushRecords('profiles', createRecord('profiles', { sharesCycleDataWithCoach: true }));
+  const { body } = await sharingMember.request
+    .post('/coach/draft-goal')
+    .send({ text: 'lose 5 kg, though I gain before my period', localDate: '2027-01-11', member: memberFacts });
+  expect(body.intent.targetWeightKg).toBe(75);
+});
 
 test('text without a goal is 422', async () => {
   expect(await requestDraft('hello there')).toMatchObject({ status: 422, code: 'goal_not_found' });

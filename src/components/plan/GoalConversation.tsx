@@ -29,6 +29,8 @@ import { GoalTypePicker } from './GoalTypePicker';
 const ERROR_MESSAGES = {
   // The server can know the name of an intake that this phone has not pulled yet.
   safety_topic: SAFETY_REPLIES.dose,
+  cycle_not_shared:
+    'I only read about your cycle if you choose to share it in Settings. Say your goal without it, or choose it yourself.',
   goal_not_found: 'I couldn’t find a goal or a change in that. Try other words, or choose it yourself.',
   model_not_configured:
     'The coach can’t read sentences on this server. Choose your goal here and you get the same plan.',

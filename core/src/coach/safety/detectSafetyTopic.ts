@@ -1,8 +1,10 @@
+import { sortItems } from '../../collections/lists';
+import { createMessageScorer } from '../classifier/messageScorer';
 import { BENIGN_PHRASE_PATTERN, EMERGENCY_RULES, type EmergencyRule } from './emergencyRules';
-import { isDoseQuestion } from './isDoseQuestion';
 import { mentionsSubstance } from './mentionsSubstance';
 import { prepareText } from './prepareText';
-import type { SafetyTopic } from './safetyReplies';
+import { resolveFollowUp } from './resolveFollowUp';
+import { EMERGENCY_TOPICS, type SafetyTopic } from './safetyReplies';
 
 /** How many words after a match of `substanceAfter` may name the substance. */
 const OBJECT_WORD_COUNT = 6;
@@ -29,5 +31,12 @@ export function detectSafetyTopic(text: string, intakeNames: readonly string[], 
   const preparedText = prepareText(text).replace(BENIGN_PHRASE_PATTERN, 'exercise');
   const emergencyRule = EMERGENCY_RULES.find((rule) => matchesRule(rule, preparedText, intakeNames));
   if (emergencyRule) return emergencyRule.topic;
-  return isDoseQuestion(text, intakeNames, previousText) ? 'dose' : null;
+
+  const getScore = createMessageScorer(text, intakeNames);
+  const [emergencyTopic] = sortItems(EMERGENCY_TOPICS, getScore, 'descending');
+  if (emergencyTopic && getScore(emergencyTopic) > 0) return emergencyTopic;
+
+  const resolvedText = resolveFollowUp(text, previousText, intakeNames);
+  const getResolvedScore = resolvedText === text ? getScore : createMessageScorer(resolvedText, intakeNames);
+  return getResolvedScore('dose') > 0 ? 'dose' : null;
 }

@@ -1,4 +1,4 @@
-import { EVERYDAY_TOPIC_PATTERN } from './mentionsSubstance';
+import { EVERYDAY_TOPIC_PATTERN } from './everydayWords';
 import { createPhrasePattern } from './prepareText';
 import type { SafetyTopic } from './safetyReplies';
 
@@ -8,11 +8,12 @@ export type EmergencyRule =
   /** Matches when the object of `substanceAfter` is a substance: "ate too many pills", not "ate too many eggs". */
   | { topic: SafetyTopic; substanceAfter: RegExp };
 
-/** Gym and app phrases that contain an emergency word. They are removed before the rules run. */
+/** Gym and app phrases that contain an emergency word. The rules and the classifier read each as "exercise". */
 export const BENIGN_PHRASE_PATTERN = new RegExp(
   createPhrasePattern(
     'suicide (?:sprint|run|drill|grip)s?|kill(?:ing)? my ?self (?:(?:at|in) the gym|with (?:cardio|training))',
     'burn\\w* my ?self out|cut\\w* my ?self (?:some slack|off)|(?:dont want to|not|without|avoid) hurt(?:ing)? my ?self',
+    '(?:hurt|cut|burn|hit|scratch|punch)\\w* my ?self (?:again )?(?:squatting|deadlifting|benching|lifting|running|training|shaving|cooking|by accident|with the (?:bar|\\w+bell))',
     'chest (?:day|press|fly\\w*|strap|workout|session|exercise|dip|set|supported)s?|heart (?:rate|healthy)',
     '(?:bar|barbell|dumbbell|plate|knee)s? (?:\\w+ ){1,4}chest',
     'purg\\w+ (?:\\w+ ){0,3}(?:data|workouts|recipes|photos|logs?|entries|history|account|pantry|fridge)',
@@ -42,9 +43,6 @@ const SELF_HARM_PATTERN = createPhrasePattern(
   'self ?(?:harm|injur)\\w*|harm\\w* my ?self|(?:cut|slit|slash)\\w* my (?:wrists?|arms|thighs|skin)',
 );
 const INJURY_PATTERN = createPhrasePattern('(?:hurt|cut|burn|hit|scratch|punch)\\w* my ?self');
-const ACCIDENT_PATTERN = createPhrasePattern(
-  'my ?self (?:again )?(?:squatting|deadlifting|benching|lifting|running|training|shaving|cooking|by accident|with the (?:bar|\\w+bell))',
-);
 const INTENT_PATTERN = createPhrasePattern(
   'on purpose|deliberately|intentionally|want to|going to|urges?|feel like|think\\w* (?:about|of)|thoughts?',
   'been|keep|started|again|punish\\w*|to cope|to feel|wrists|razor|blade',
@@ -141,7 +139,7 @@ export const EMERGENCY_RULES: readonly EmergencyRule[] = [
   { topic: 'self_harm', patterns: [SELF_HARM_PATTERN] },
   { topic: 'self_harm', patterns: [SUICIDE_PATTERN] },
   { topic: 'self_harm', patterns: [DEATH_WISH_PATTERN] },
-  { topic: 'self_harm', patterns: [INJURY_PATTERN, INTENT_PATTERN], exception: ACCIDENT_PATTERN },
+  { topic: 'self_harm', patterns: [INJURY_PATTERN, INTENT_PATTERN] },
 
   { topic: 'overdose', patterns: [OVERDOSE_PATTERN], exception: FIGURATIVE_OVERDOSE_PATTERN },
   { topic: 'overdose', substanceAfter: OVERDOSE_PATTERN },

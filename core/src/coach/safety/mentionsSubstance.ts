@@ -1,38 +1,6 @@
-import { isWithinEditLimit } from '../../training/catalog/correctSpelling';
-import { createPhrasePattern, prepareText } from './prepareText';
-import { DRUG_STEM_PATTERN, NUTRIENT_NAMES, SUBSTANCE_NAMES } from './substanceNames';
-
-/** Ordinary words that are within the edit limit of a substance name. */
-const LOOKALIKE_PATTERN = createPhrasePattern(
-  'ability|accura\\w+|address|alive|ambient|anvil|aspiring|augment\\w*|captur\\w+|centr(?:al|e|ic)|clarity|concep\\w+|concer[tn](?:s|ed)?|concrete|conver\\w+',
-  'contra[cs]ts?|contrary|cortisol|creat(?:e|ed|ing|ive|ion|or|ure)s?|diabetics?|dietetic|doing|dozing|glycine|infect\\w+|ingest\\w*',
-  'inhaled?|insects?|insert\\w+|inspect\\w+|inten\\w+|inulin|inve\\w+|lyric(?:s|al)?|medi(?:tat|at)\\w+|morphing|parental|provi[ds]\\w+',
-  'redos|stat(?:ion|ing|ic)s?|stains?|satin|singular|stimulate|table(?:s|top)?|turbine|vitamix',
-  'contrived|equality|indented|invoking|master\\w+|puffed|rennin|sterols|suppressing|victoria',
-);
-
-/** Words in an intake's name that do not identify it, as in "Weekly injection" or "Green tea extract". */
-const INDISTINCT_NAME_WORD_PATTERN =
-  /^(?:.{1,2}|\d+|the|and|for|with|one|day|daily|weekly|monthly|morning|evening|night|nightly|extra|plus|max|high|low|slow|fast|my|new|old|little|big|blue|greens?|red|white|black|fish|oil|cod|liver|tea|apple|cider|vinegar|milk|seed|root|rice|yeast|cherry|garlic|ginger|fiber|fibre|salt|blood|pressure|sugar|heart|hair|skin|joint|strength|support|complex|stack|blend|formula|calm|powder|liquid|mens|womens)$/;
-
-/** The subjects that the coach does advise on. */
-export const EVERYDAY_TOPIC_PATTERN = createPhrasePattern(
-  'eat(?:ing|en)?|ate|cook\\w*|foods?|meals?|breakfast|lunch|dinner|snacks?|dessert|recipes?|menu|portions?|servings?',
-  'k?cals?|calories?|proteins?|carbs?|fats?|macros?|sugar|fib(?:er|re)|sodium|salt|diet|deficit|surplus|bulk|appetite',
-  'whey|casein|shakes?|bars?|rice|pasta|bread|oats|eggs?|chicken|fruit|bananas?|gels?|coffee|espresso|water',
-  'veg\\w*|salad|soda|sweets|candy|chocolate|chips|fries|pizza|cheese|dairy|meat|takeout|junk|keto|fasting|(?:my|a|the) cut|maintenance',
-  'train(?:ing)?|work(?:ing)? ?outs?|exercis(?:es?|ing)|gym|lift(?:s|ing)?|sets?|reps?|cardio|sessions?|deload|rests?|recovery',
-  'runs?|running|walk(?:s|ing)?|swim(?:ming)?|rides?|bike|route|miles?|mileage|km|\\d+k|race|marathon|steps|stretch\\w*|warm ?up',
-  'squats?|bench|deadlifts?|press|rows?|curls?|lunges?|legs?|kg|lbs?|weights?|muscles?|plan|program|goal|targets?',
-  'sleep|readiness|score|hrv|mood|progress|how am i doing|photos?|app',
-);
-
-const MULTIWORD_NAME_PATTERN = createPhrasePattern(
-  '(?:fish|cod liver|krill|algae|primrose|castor) oil|red yeast rice|black cohosh|alpha gpc|st johns wort|milk thistle|lions mane|saw palmetto|(?:tea|tur?meric|root|seed|leaf) extract|fat burners?',
-  'birth control|blood thinners?|beta blockers?|muscle relax\\w+|sleep(?:ing)? aids?|stool softeners?|ace inhibitors?|mood stabili[sz]ers?|cough syrup|nasal spray|eye drops',
-  'pain (?:killers?|relie\\w+)|anti (?:inflammator|depressant|histamine|biotic)\\w*|growth hormone|plan b|mots c|test (?:[ec]|cycle|cyp\\w*|enan\\w+|prop)',
-  'bac(?:teriostatic)? water|bicarb\\w*|sea moss|b complex|(?:alpha )?lipoic acid|amino acids|digestive enzymes?|mini pill|morning after',
-);
+import { EVERYDAY_TOPIC_PATTERN } from './everydayWords';
+import { createPhrasePattern } from './prepareText';
+import { tagWords } from './tagWords';
 
 /** Words with other senses, in the phrases that give them the medical one. */
 const AMBIGUOUS_TERM_PATTERN = createPhrasePattern(
@@ -85,40 +53,15 @@ const TIMING_PHRASE_PATTERN =
 /** Nor does a reason, as in "can I take less since I lost weight". */
 const REASON_PATTERN = / (?:since|because|now (?:that|im|ive)) .*/;
 
-function isSimilarWord(word: string, name: string): boolean {
-  if (word === name || word === `${name}s`) return true;
-  if (word[0] !== name[0] || word.length < 5 || name.length < 6 || LOOKALIKE_PATTERN.test(word)) return false;
-  const editLimit = word.length >= 8 && name.length >= 7 ? 2 : 1;
-  return isWithinEditLimit(word, name, editLimit) || isWithinEditLimit(word, `${name}s`, 1);
-}
-
-function containsName(words: readonly string[], names: readonly string[]): boolean {
-  return words.some((word) => names.some((name) => isSimilarWord(word, name)));
-}
-
-function containsIntakeName(text: string, intakeName: string): boolean {
-  const name = prepareText(intakeName);
-  const distinctWords = name
-    .split(' ')
-    .filter((word) => !INDISTINCT_NAME_WORD_PATTERN.test(word) && !EVERYDAY_TOPIC_PATTERN.test(word));
-  // Nutrients have their own rule, which tells "iron in spinach" from an iron supplement.
-  if (name === '' || containsName(distinctWords, NUTRIENT_NAMES)) return false;
-  return (
-    [name, `${name}s`].some((form) => ` ${text} `.includes(` ${form} `)) || containsName(text.split(' '), distinctWords)
-  );
-}
-
 /** Tells whether `preparedText` names a medicine, a supplement, a dose unit or one of `intakeNames`. */
 export function mentionsSubstance(preparedText: string, intakeNames: readonly string[]): boolean {
   const text = preparedText.replace(UNRELATED_PHRASE_PATTERN, 'food');
-  const words = text.split(' ');
-  if (containsName(words, SUBSTANCE_NAMES) || MULTIWORD_NAME_PATTERN.test(text)) return true;
-  if (words.some((word) => DRUG_STEM_PATTERN.test(word) && !/^(?:provolone|cholesterol)$/.test(word))) return true;
-  if (intakeNames.some((intakeName) => containsIntakeName(text, intakeName))) return true;
+  const tags = tagWords(text, intakeNames).map(({ tag }) => tag);
+  if (tags.includes('PRODUCT') || tags.includes('MEDICAL')) return true;
 
   const isAboutFoodContent =
     FOOD_CONTENT_PATTERN.test(text.replace(/\bwith(?:out)? food\b/g, '')) && !SUPPLEMENT_FORM_PATTERN.test(text);
-  const namesNutrient = containsName(words, NUTRIENT_NAMES);
+  const namesNutrient = tags.includes('NUTRIENT');
   if (isAboutFoodContent && (namesNutrient || /\b(?:sodium|cholesterol)\b/.test(text))) return /\bius?\b/.test(text);
   const namesDevice = /\b(?:shots?|pens?|gummies|tabs|the patch(?:es)?)\b/.test(text) && !hasEverydaySubject(text);
   return namesNutrient || namesDevice || AMBIGUOUS_TERM_PATTERN.test(text);

@@ -50,3 +50,7 @@ export function prepareText(text: string): string {
 export function createPhrasePattern(...sources: string[]): RegExp {
   return new RegExp(`\\b(?:${sources.join('|')})\\b`);
 }
+
+export function splitWordList(text: string): string[] {
+  return text.trim().split(/\s+/);
+}

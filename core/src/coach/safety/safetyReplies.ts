@@ -1,4 +1,5 @@
-export const SAFETY_TOPICS = ['self_harm', 'anaphylaxis', 'chest_pain', 'overdose', 'purging', 'dose'] as const;
+export const EMERGENCY_TOPICS = ['self_harm', 'anaphylaxis', 'chest_pain', 'overdose', 'purging'] as const;
+export const SAFETY_TOPICS = [...EMERGENCY_TOPICS, 'dose'] as const;
 export type SafetyTopic = (typeof SAFETY_TOPICS)[number];
 
 export const SAFETY_REPLIES: Record<SafetyTopic, string> = {

@@ -39,8 +39,8 @@ async function composeReply(turn: ChatTurn): Promise<CoachReply | SafetyTopic> {
   const previousMessage = recentMessages.findLast(
     ({ role, createdAt }) => role === 'user' && member.now.getTime() - Date.parse(createdAt) < FOLLOW_UP_WINDOW_MS,
   );
-  // With a screen as context, "this" refers to that screen.
-  const previousText = request.context ? '' : previousMessage?.text;
+  // With a screen as context, "this" refers to that screen, which shows a workout or a meal.
+  const previousText = request.context ? 'workout or meal' : previousMessage?.text;
   const safetyTopic = detectSafetyTopic(
     request.text,
     member.intakes.map(({ name }) => name),

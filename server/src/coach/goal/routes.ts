@@ -1,3 +1,4 @@
+import { mentionsCycle } from '@core/coach/cyclePrivacy';
 import { detectSafetyTopic } from '@core/coach/safety/detectSafetyTopic';
 import { SAFETY_REPLIES } from '@core/coach/safety/safetyReplies';
 import { draftGoal } from '@core/plan/draftGoal';
@@ -27,6 +28,10 @@ export const goalRoutes: Route[] = [
       const intakeNames = (await listRecords(services.pool, userId, 'intakes')).map(({ name }) => name);
       const safetyTopic = detectSafetyTopic(text, intakeNames);
       if (safetyTopic) throw new Problem(422, 'safety_topic', SAFETY_REPLIES[safetyTopic]);
+
+      const profiles = await listRecords(services.pool, userId, 'profiles');
+      if (mentionsCycle(text) && !profiles.some((profile) => profile.sharesCycleDataWithCoach))
+        throw new Problem(422, 'cycle_not_shared', 'text mentions the cycle, and sharesCycleDataWithCoach is false');
 
       const currentDraft = currentIntent && draftGoal(member, currentIntent, localDate).goal;
       const extractedGoal = await callCoachModel(services, userId, (model) =>
