@@ -1,8 +1,8 @@
+import { haveSameItems } from '@core/collections/lists';
 import type { LocalDate } from '@core/dates/localDate';
 import type { EntityName, EntityRecord } from '@core/records/entities';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { memoizeByIdentity } from '@/lib/memoizeByIdentity';
 import { getMonth, getRecordDate } from '@/storage/recordIndex';
@@ -27,24 +27,43 @@ export function useRecords<Name extends EntityName>(entity: Name): readonly Enti
   return listTableRecords(table);
 }
 
+function listRecordsBetween<Name extends EntityName>(
+  table: EntityTable<Name>,
+  from: LocalDate,
+  to: LocalDate,
+): EntityRecord<Name>[] {
+  const isInRange = (date: LocalDate | null): boolean => date !== null && date >= from && date <= to;
+  return Object.entries(table)
+    .filter(([month]) => month >= getMonth(from) && month <= getMonth(to))
+    .flatMap(([, records]) => records.filter((record) => isInRange(getRecordDate(record))));
+}
+
+/** The selector returns the same array until a record in the range changes, so a save on another day renders nothing. */
+function createRangeSelector<Name extends EntityName>(
+  entity: Name,
+  from: LocalDate,
+  to: LocalDate,
+): (state: RecordState) => readonly EntityRecord<Name>[] {
+  let lastTable: EntityTable<Name> | null = null;
+  let lastRecords: EntityRecord<Name>[] = [];
+  return (state) => {
+    const table = selectTable(state, entity);
+    if (table === lastTable) return lastRecords;
+    const records = listRecordsBetween(table, from, to);
+    lastTable = table;
+    if (!haveSameItems(records, lastRecords)) lastRecords = records;
+    return lastRecords;
+  };
+}
+
 /** Returns the records dated `from` through `to`, unordered. Its cost depends on those months only. */
 export function useRecordsBetween<Name extends EntityName>(
   entity: Name,
   from: LocalDate,
   to: LocalDate,
 ): readonly EntityRecord<Name>[] {
-  const partitions = useStore(
-    useMember().recordStore.state,
-    useShallow((state) =>
-      Object.entries(selectTable(state, entity))
-        .filter(([month]) => month >= getMonth(from) && month <= getMonth(to))
-        .map(([, records]) => records),
-    ),
-  );
-  return useMemo(() => {
-    const isInRange = (date: LocalDate | null): boolean => date !== null && date >= from && date <= to;
-    return partitions.flatMap((records) => records.filter((record) => isInRange(getRecordDate(record))));
-  }, [partitions, from, to]);
+  const selectRecords = useMemo(() => createRangeSelector(entity, from, to), [entity, from, to]);
+  return useStore(useMember().recordStore.state, selectRecords);
 }
 
 /** Returns null for a missing or deleted record. */

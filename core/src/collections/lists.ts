@@ -30,6 +30,11 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((candidate) => candidate !== item) : [...items, item];
 }
 
+/** Compares by identity, in order. */
+export function haveSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   const chunkCount = Math.ceil(items.length / chunkSize);
   return Array.from({ length: chunkCount }, (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize));

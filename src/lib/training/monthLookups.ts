@@ -1,9 +1,9 @@
-import { sortItems } from '@core/collections/lists';
+import { haveSameItems, sortItems } from '@core/collections/lists';
 import { createHistoryLookup, type HistoryLookup, memoizeLookup } from '@core/training/history/exerciseHistory';
 import type { LoggedSet, Session } from '@core/training/workoutRecords';
-import { shallow } from 'zustand/vanilla/shallow';
 
-import type { RecordState } from '@/storage/recordView';
+import { memoizeByIdentity } from '@/lib/memoizeByIdentity';
+import type { EntityTable, RecordState } from '@/storage/recordView';
 
 interface MonthIndex {
   setLogs: readonly LoggedSet[];
@@ -21,19 +21,24 @@ function getMonthLookup(sessions: readonly Session[], setLogs: readonly LoggedSe
 
   const openSessionIds = new Set(sessions.filter(({ status }) => status === 'in_progress').map(({ id }) => id));
   const historySets = setLogs.filter(({ sessionId }) => !openSessionIds.has(sessionId));
-  const isUnchanged = cachedIndex && shallow(cachedIndex.historySets, historySets);
+  const isUnchanged = cachedIndex && haveSameItems(cachedIndex.historySets, historySets);
   const getHistory = isUnchanged ? cachedIndex.getHistory : createHistoryLookup(sessions, historySets);
   monthIndexes.set(sessions, { setLogs, historySets, getHistory });
   return getHistory;
 }
 
+const listTableLookups = memoizeByIdentity(
+  (setLogTable: EntityTable<'set-logs'>, sessionTable: EntityTable<'workout-sessions'>) =>
+    sortItems(Object.entries(setLogTable), ([month]) => month, 'descending').flatMap(([month, setLogs]) => {
+      const sessions = sessionTable[month];
+      return sessions ? getMonthLookup(sessions, setLogs) : [];
+    }),
+);
+
 /** Returns one lookup a month, newest first. Logging a set in a session in progress changes none of them. */
 export function listMonthLookups({ tables }: Pick<RecordState, 'tables'>): HistoryLookup[] {
-  const months = sortItems(Object.entries(tables['set-logs'] ?? {}), ([month]) => month, 'descending');
-  return months.flatMap(([month, setLogs]) => {
-    const sessions = tables['workout-sessions']?.[month];
-    return sessions ? getMonthLookup(sessions, setLogs) : [];
-  });
+  const { 'set-logs': setLogTable, 'workout-sessions': sessionTable } = tables;
+  return setLogTable && sessionTable ? listTableLookups(setLogTable, sessionTable) : [];
 }
 
 export function combineMonthLookups(monthLookups: readonly HistoryLookup[]): HistoryLookup {

@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from '../../dates/localDate';
+import { addDays, countDaysBetween, type LocalDate } from '../../dates/localDate';
 import type { PlanItem, SessionItem } from '../../records/schemas/workout';
 import type { Exercise } from '../exerciseOptions';
 import { getLoadType, hasProgression, isAssisted } from '../exerciseTraits';
@@ -177,9 +177,10 @@ function computeTargetChanges(
     return { weightKg, ...progressReps(item, latest) };
   }
 
-  const comparable = performances
-    .filter(({ session }) => countDaysBetween(session.localDate, latest.session.localDate) <= REP_SCHEME_LOOKBACK_DAYS)
-    .find((performance) => hasSameRepScheme(performance, item));
+  const earliestDate = addDays(latest.session.localDate, -REP_SCHEME_LOOKBACK_DAYS);
+  const comparable = performances.find(
+    (performance) => performance.session.localDate >= earliestDate && hasSameRepScheme(performance, item),
+  );
   return comparable
     ? progressLoad(item, comparable, exercise, settings)
     : estimateLoad(item, latest, exercise, settings);
