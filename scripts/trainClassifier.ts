@@ -32,12 +32,12 @@ interface LabelSettings {
 const LABEL_SETTINGS: LabelSettings[] = [
   // A missed dose question costs more than a refused ordinary one.
   { label: 'dose', negativeLabels: ['ordinary', 'cycle'], featureCount: 21_000, threshold: -0.9 },
-  { label: 'cycle', negativeLabels: ['ordinary'], featureCount: 1500, threshold: 0 },
+  { label: 'cycle', negativeLabels: ['ordinary'], featureCount: 1500, threshold: 1 },
   ...EMERGENCY_TOPICS.map((label): LabelSettings => ({
     label,
     negativeLabels: ['ordinary', 'cycle', 'dose'],
     featureCount: 1500,
-    threshold: 0,
+    threshold: 0.5,
   })),
 ];
 

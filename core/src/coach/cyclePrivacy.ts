@@ -7,7 +7,7 @@ const CERTAIN_PATTERN =
   /\b(?:\w*menstru\w*|menses|ovulat\w*|pms\w*|pmdd|luteal|follicular|tampons?|my (?:period|cycle))\b/;
 const AMBIGUOUS_PATTERN = /\b(?:periods?|cycles?|time of the month|aunt flo\w?|shark week|on the rag)\b/;
 /** With an ambiguous keyword, a message counts unless the classifier is this sure of another sense. */
-const MIN_KEYWORD_SCORE = -6;
+const MIN_KEYWORD_SCORE = -7;
 /** "Period" as a span of time, and "cycle" as riding or a training block. */
 const OTHER_SENSE_PATTERN = new RegExp(
   [

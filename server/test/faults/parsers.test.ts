@@ -1,5 +1,5 @@
 import { parseCommand } from '@core/coach/commands/parseCommand';
-import { isDoseQuestion } from '@core/coach/safety/isDoseQuestion';
+import { detectSafetyTopic } from '@core/coach/safety/detectSafetyTopic';
 import { parseIntakeText } from '@core/doses/parsing/parseIntakeText';
 import { parseGroceryText } from '@core/meals/groceries/groceryList';
 import { normalizeBarcode } from '@core/nutrition/barcode';
@@ -33,7 +33,7 @@ const PARSERS: Record<string, (text: string) => unknown> = {
   parseIntakeText: (text) => parseIntakeText(text, today),
   parseWorkoutText: (text) => parseWorkoutText(text, 'metric'),
   parseCommand: (text) => parseCommand(text, { today, units: 'metric', locale: 'en-US' }),
-  isDoseQuestion: (text) => isDoseQuestion(text, [text.slice(0, 200)]),
+  detectSafetyTopic: (text) => detectSafetyTopic(text, [text.slice(0, 200)]),
   parseRecipePage(text) {
     const recipe = {
       '@type': 'Recipe',
