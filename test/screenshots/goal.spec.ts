@@ -35,3 +35,11 @@ test('Home with food and no goal', async ({ app, page }) => {
   await expect(app.getText('kcal eaten')).toBeVisible();
   await captureScreen(page, 'home-no-goal');
 });
+
+test('a goal that mentions the cycle before it is shared', async ({ app, page }) => {
+  await app.openAsMember({ metrics: [createRecord('metrics')] }, { path: '/goal' });
+  await app.getField('Your goal').fill('Lose 5 kg, though I gain before my period');
+  await app.tapButton('Send');
+  await expect(app.getText(/I only read about your cycle/)).toBeVisible();
+  await captureScreen(page, 'goal-cycle-not-shared');
+});
